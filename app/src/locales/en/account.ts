@@ -1,0 +1,5 @@
+import type { account as korean } from '../ko/account';
+
+export const account: typeof korean = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { auth as korean } from '../ko/auth';
+
+export const auth: typeof korean = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { chat as korean } from '../ko/chat';
+
+export const chat: typeof korean = {
+  errors: {},
+};

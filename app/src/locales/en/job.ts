@@ -1,0 +1,5 @@
+import type { job as korean } from '../ko/job';
+
+export const job: typeof korean = {
+  errors: {},
+};

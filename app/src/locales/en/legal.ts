@@ -1,0 +1,3 @@
+import type { legal as korean } from '../ko/legal';
+
+export const legal: typeof korean = {};

@@ -1,0 +1,5 @@
+import type { location as korean } from '../ko/location';
+
+export const location: typeof korean = {
+  errors: {},
+};

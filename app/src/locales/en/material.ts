@@ -1,0 +1,5 @@
+import type { material as korean } from '../ko/material';
+
+export const material: typeof korean = {
+  errors: {},
+};

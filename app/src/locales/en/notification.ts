@@ -1,0 +1,5 @@
+import type { notification as korean } from '../ko/notification';
+
+export const notification: typeof korean = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { operator as korean } from '../ko/operator';
+
+export const operator: typeof korean = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { payout as korean } from '../ko/payout';
+
+export const payout: typeof korean = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { pro as korean } from '../ko/pro';
+
+export const pro: typeof korean = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { quote as korean } from '../ko/quote';
+
+export const quote: typeof korean = {
+  errors: {},
+};

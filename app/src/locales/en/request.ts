@@ -1,0 +1,5 @@
+import type { request as korean } from '../ko/request';
+
+export const request: typeof korean = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { review as korean } from '../ko/review';
+
+export const review: typeof korean = {
+  errors: {},
+};

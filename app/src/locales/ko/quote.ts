@@ -1,0 +1,3 @@
+export const quote = {
+  errors: {},
+};

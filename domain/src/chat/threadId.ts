@@ -1,0 +1,3 @@
+export function getThreadId(requestId: string, proId: string): string {
+  return `${requestId}:${proId}`;
+}

@@ -1,0 +1,4 @@
+export const LANGUAGES = ['ko', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export type LocalizedText = Record<Language, string>;

@@ -1,0 +1,22 @@
+/** A Firestore document path that carries the type of its document. */
+export type DocumentPath<T> = string & { readonly documentType?: T };
+
+/** A Firestore collection path that carries the type of its documents. */
+export type CollectionPath<T> = string & { readonly itemType?: T };
+
+export type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains' | 'array-contains-any';
+
+type FieldName<T> = keyof T & string;
+
+/**
+ * A query as plain data. The app and the functions share it, it serves as a cache key, and the tests
+ * check it against `firestore.indexes.json`.
+ */
+export interface DocumentQuery<T> {
+  collection: CollectionPath<T>;
+  where?: readonly (readonly [FieldName<NoInfer<T>>, FilterOperator, unknown])[];
+  orderBy?: readonly (readonly [FieldName<NoInfer<T>>, 'asc' | 'desc'])[];
+  /** One value for each `orderBy` field. */
+  startAfter?: readonly unknown[];
+  limit: number;
+}

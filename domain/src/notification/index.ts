@@ -1,0 +1,4 @@
+export * from './events';
+export * from './preferences';
+export * from './reasonCodes';
+export * from './types';

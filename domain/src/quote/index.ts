@@ -1,0 +1,3 @@
+export * from './reasonCodes';
+export * from './transitions';
+export * from './types';

@@ -1,0 +1,4 @@
+export * from './reasonCodes';
+export * from './summary';
+export * from './transitions';
+export * from './types';

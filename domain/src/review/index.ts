@@ -1,0 +1,2 @@
+export * from './reasonCodes';
+export * from './types';
