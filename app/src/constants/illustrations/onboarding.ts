@@ -49,10 +49,10 @@ export const ONBOARDING_ILLUSTRATIONS = {
     <rect x="36" y="36" width="16" height="8" rx="2" fill="#E4E4E0"/>
   `),
   map_area: createSvg(`
-    <path d="m6 20 17-5 18 5 17-5v36l-17 5-18-5-17 5z" fill="#FFFFFF"/>
-    <path d="m23 15 18 5v36l-18-5z" fill="#E4E4E0"/>
-    <ellipse cx="32" cy="39" rx="19" ry="8" fill="#FFFFFF" stroke-dasharray="2.5 4"/>
-    <path d="M32 37.8s-11 -10.45 -11 -19.8a11 11 0 0 1 22 0c0 9.35 -11 19.8 -11 19.8z" fill="#FFC933"/>
-    <circle cx="32" cy="18" r="3.85" fill="#FFFFFF"/>
+    <path d="m6 19 17-5 18 5 17-5v37l-17 5-18-5-17 5z" fill="#FFFFFF"/>
+    <path d="M23 14v37M41 19v37"/>
+    <ellipse cx="32" cy="38" rx="15" ry="7" fill="#E4E4E0"/>
+    <path d="M32 37s-10 -9.5 -10 -18a10 10 0 0 1 20 0c0 8.5 -10 18 -10 18z" fill="#FFC933"/>
+    <circle cx="32" cy="19" r="3.5" fill="#FFFFFF"/>
   `),
 };

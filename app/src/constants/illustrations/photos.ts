@@ -36,18 +36,18 @@ export const PHOTO_ILLUSTRATIONS = {
     <path d="M7.2 10.2A4 4 0 0 1 10 9h44a4 4 0 0 1 2.8 1.2L47 30H17z" fill="#FFFFFF"/>
     <path d="M17 30h30v18H17z" fill="#FFFFFF"/>
     <path d="m17 48-9.6 6M47 48l9.6 6M34 48V37h7v11"/>
-    <path d="M24 17a8 7 0 0 0 16 0z" fill="#FFC933"/>
-    <path d="M22 17h20"/>
+    <path d="M24 18a8 7 0 0 0 16 0z" fill="#FFC933"/>
+    <rect x="22" y="14" width="20" height="4" rx="1.5" fill="#E4E4E0"/>
   `),
   photo_wall: createSvg(`
-    <path d="M7 49V12a3 3 0 0 1 3-3h44a3 3 0 0 1 3 3v37z" fill="#FFFFFF"/>
-    <rect x="7" y="49" width="50" height="6" rx="1" fill="#E4E4E0"/>
-    <rect x="13" y="15" width="12" height="15" rx="1" fill="#E4E4E0"/>
-    <path d="M13 22.5h12"/>
-    <rect x="31" y="23" width="20" height="20" rx="4" fill="#FFFFFF"/>
-    <circle cx="41" cy="33" r="6.5" fill="#FFC933"/>
-    <circle cx="38.5" cy="33" r="1.2" fill="#1A1A18" stroke="none"/>
-    <circle cx="43.5" cy="33" r="1.2" fill="#1A1A18" stroke="none"/>
+    <path d="M6 50V12a3 3 0 0 1 3-3h46a3 3 0 0 1 3 3v38z" fill="#FFFFFF"/>
+    <rect x="6" y="50" width="52" height="6" rx="1" fill="#E4E4E0"/>
+    <rect x="12" y="15" width="15" height="17" rx="1" fill="#E4E4E0"/>
+    <path d="m12 29 6-6 9 8"/>
+    <rect x="32" y="24" width="21" height="21" rx="4" fill="#FFFFFF"/>
+    <circle cx="42.5" cy="34.5" r="7" fill="#FFC933"/>
+    <circle cx="40" cy="34.5" r="1.3" fill="#1A1A18" stroke="none"/>
+    <circle cx="45" cy="34.5" r="1.3" fill="#1A1A18" stroke="none"/>
   `),
   photo_damp: createSvg(`
     <rect x="7" y="8" width="50" height="48" rx="4" fill="#FFFFFF"/>
