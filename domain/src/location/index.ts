@@ -1,2 +1,7 @@
+export * from './formatAddress';
+export * from './geometry';
+export * from './jamo';
+export * from './korea';
 export * from './reasonCodes';
+export * from './schemas';
 export * from './types';

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { getBoundingBox, getDistanceKm, snapToGrid } from './geometry';
+
+const positionArbitrary = fc.record({
+  lat: fc.double({ min: 33, max: 39, noNaN: true }),
+  lng: fc.double({ min: 124, max: 132, noNaN: true }),
+});
+
+test('Seoul is 325 km from Busan', () => {
+  expect(getDistanceKm({ lat: 37.5665, lng: 126.978 }, { lat: 35.1796, lng: 129.0756 })).toBeCloseTo(325, 0);
+});
+
+test('snapToGrid moves a position by at most half a cell diagonal', () => {
+  fc.assert(
+    fc.property(positionArbitrary, (position) => getDistanceKm(position, snapToGrid(position)) < 0.354),
+    { seed: 1 },
+  );
+});
+
+test('positions in one cell snap to identical coordinates', () => {
+  fc.assert(
+    fc.property(positionArbitrary, (position) => {
+      const centre = snapToGrid(position);
+      expect(snapToGrid({ lat: centre.lat + 0.002, lng: centre.lng - 0.002 })).toEqual(centre);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('the bounding box contains every point of the circle', () => {
+  const offsetArbitrary = fc.integer({ min: -500, max: 500 }).map((thousandths) => thousandths / 1000);
+  fc.assert(
+    fc.property(positionArbitrary, offsetArbitrary, offsetArbitrary, (centre, latOffset, lngOffset) => {
+      const { lat, lng } = { lat: centre.lat + latOffset, lng: centre.lng + lngOffset };
+      const box = getBoundingBox(centre, getDistanceKm(centre, { lat, lng }));
+      return box.min_lat <= lat && lat <= box.max_lat && box.min_lng <= lng && lng <= box.max_lng;
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});

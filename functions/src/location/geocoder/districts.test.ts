@@ -1,0 +1,60 @@
+import { districtSchema, type DistrictOption } from '@bulbit/domain';
+import { expect, test } from 'vitest';
+
+import { getAllAreas, toDistrictOption } from './areas';
+import { findNearestDistrict, getDistrict, listChildDistricts } from './districts';
+
+const SEJONG_CODE = '3600000000';
+const GYEONGGI_CODE = '4100000000';
+
+function listLeaves(parentCode: string | null): DistrictOption[] {
+  return listChildDistricts(parentCode).flatMap((option) =>
+    option.level === 'neighborhood' ? [option] : listLeaves(option.district.code),
+  );
+}
+
+test('the picker reaches every neighborhood name exactly once', () => {
+  const neighborhoods = getAllAreas().filter((area) => area.level === 'neighborhood');
+  const expectedNames = new Set(neighborhoods.map((area) => toDistrictOption(area).full_name.ko));
+  expect(
+    listLeaves(null)
+      .map((option) => option.full_name.ko)
+      .sort(),
+  ).toEqual([...expectedNames].sort());
+});
+
+test('the picker goes from 세종 straight to its neighborhoods', () => {
+  expect(listChildDistricts(SEJONG_CODE).map((option) => option.district.name.ko)).toContain(
+    '세종특별자치시 한솔동',
+  );
+});
+
+test('the picker lists the 구 of a city under the province', () => {
+  expect(listChildDistricts(GYEONGGI_CODE).map((option) => option.district.short_name.ko)).toContain(
+    '수원시 장안구',
+  );
+});
+
+test('an unknown code has no children', () => {
+  expect(listChildDistricts('0000000000')).toEqual([]);
+});
+
+test('getDistrict names a neighborhood in both languages', () => {
+  expect(districtSchema.parse(getDistrict('1111010100')?.district)).toEqual({
+    code: '1111010100',
+    name: { ko: '종로구 청운동', en: 'Cheongun-dong, Jongno-gu' },
+    short_name: { ko: '청운동', en: 'Cheongun-dong' },
+  });
+});
+
+test('getDistrict returns null for an unknown code', () => {
+  expect(getDistrict('0000000000')).toBeNull();
+});
+
+test('a GPS position gives the nearest 행정동', () => {
+  expect(findNearestDistrict({ lat: 37.5006, lng: 127.0364 })?.district.name.ko).toBe('강남구 역삼1동');
+});
+
+test('a GPS position abroad gives no district', () => {
+  expect(findNearestDistrict({ lat: 34.65, lng: 129.47 })).toBeNull();
+});

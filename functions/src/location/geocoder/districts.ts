@@ -1,0 +1,30 @@
+import { type Coordinates, type DistrictOption, getDistanceKm, isInKorea } from '@bulbit/domain';
+import { minBy } from 'es-toolkit';
+
+import { getAllAreas, getAreasByCode, getSelectableChildren, toDistrictOption } from './areas';
+
+export function getDistrict(code: string): DistrictOption | null {
+  const area = getAreasByCode().get(code);
+  return area ? toDistrictOption(area) : null;
+}
+
+/** Lists the provinces for `null`, and nothing for a neighborhood or an unknown `parentCode`. */
+export function listChildDistricts(parentCode: string | null): DistrictOption[] {
+  if (parentCode === null)
+    return getAllAreas()
+      .filter((area) => area.level === 'province')
+      .map(toDistrictOption);
+  const parent = getAreasByCode().get(parentCode);
+  return parent ? getSelectableChildren(parent).map(toDistrictOption) : [];
+}
+
+/**
+ * Returns the 행정동 with the nearest centre, or `null` outside South Korea. The table has no boundaries, so
+ * near a border this can be the adjacent one. A 법정동 is skipped because its centre is only approximated.
+ */
+export function findNearestDistrict(coordinates: Coordinates): DistrictOption | null {
+  if (!isInKorea(coordinates)) return null;
+  const neighborhoods = getAllAreas().filter((area) => area.kind === 'administrative');
+  const nearest = minBy(neighborhoods, (area) => getDistanceKm(coordinates, area.centre));
+  return nearest ? toDistrictOption(nearest) : null;
+}
