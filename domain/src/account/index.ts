@@ -1,2 +1,3 @@
 export * from './reasonCodes';
 export * from './types';
+export * from './policy';

@@ -5,6 +5,7 @@ export * from './limits';
 export * from './query';
 export * from './reasonCodes';
 export * from './refusal';
+export * from './region';
 export * from './schemas';
 export * from './time';
 export * from './transitions';

@@ -6,7 +6,8 @@ export type CollectionPath<T> = string & { readonly itemType?: T };
 
 export type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains' | 'array-contains-any';
 
-type FieldName<T> = keyof T & string;
+/** `__name__` is the document id. */
+type FieldName<T> = (keyof T & string) | '__name__';
 
 /**
  * A query as plain data. The app and the functions share it, it serves as a cache key, and the tests
@@ -20,3 +21,6 @@ export interface DocumentQuery<T> {
   startAfter?: readonly unknown[];
   limit: number;
 }
+
+/** A query on documents of any type. */
+export type UntypedQuery = DocumentQuery<Record<string, unknown>>;

@@ -11,6 +11,8 @@ export type LicenseType = (typeof LICENSE_TYPES)[number];
 export interface ProProfile {
   id: string;
   status: ProStatus;
+  /** True from the first approval on. Until then no customer can read the profile. */
+  was_verified: boolean;
   business_name: string;
   license_type: LicenseType;
   registration_no: string | null;

@@ -1,0 +1,162 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_COLUMN, GUTTER, RADIUS, SPACE } from '../../constants/layout';
+import { createStylesHook } from '../../hooks/ui/theme';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
+import { useTabBarOffset } from '../../hooks/ui/useBottomPadding';
+import { SPRINGS } from '../../lib/motion';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { IsInSheetContext } from './TextInput';
+
+const TALL_SNAP_POINTS = ['94%'];
+
+interface SheetProps {
+  title: string;
+  description?: string;
+  onClose: () => void;
+  /**
+   * `content` is as high as its children and scrolls them. `tall` fills the screen: its children are a
+   * `SheetScrollView` or a bottom-sheet list, then a `Footer`.
+   */
+  height?: 'content' | 'tall';
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  // The Close button serves the screen reader.
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      accessibilityHint=""
+    />
+  );
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+function Background({ style }: Pick<BottomSheetBackdropProps, 'style'>): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().content}>
+      {children}
+    </BottomSheetScrollView>
+  );
+}
+
+/**
+ * Open while it is mounted, because a closed sheet can block touches on Android. The children render
+ * through a portal, one pass after their parent, so a text input's state must live in a child component.
+ */
+export function Sheet({
+  title,
+  description,
+  onClose,
+  height = 'content',
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useTabBarOffset() + SPACE.xs;
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    modalRef.current?.present();
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+  useAndroidBack(onClose);
+
+  const heading = (
+    <Row align="flex-start" style={styles.heading}>
+      <Column grow gap="xs" style={styles.headingText}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {description && <Text color="textSecondary">{description}</Text>}
+      </Column>
+      <IconButton icon="x" label={t('common.close')} variant="plain" onPress={onClose} />
+    </Row>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The library also reports the dismissal that follows unmounting, which could close the next sheet.
+      onDismiss={() => isMounted.current && onClose()}
+      stackBehavior="push"
+      enableDynamicSizing={height === 'content'}
+      snapPoints={height === 'tall' ? TALL_SNAP_POINTS : undefined}
+      topInset={insets.top}
+      animationConfigs={SPRINGS.sheet}
+      keyboardBlurBehavior="restore"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      backdropComponent={Backdrop}
+      handleComponent={Handle}
+      backgroundComponent={Background}
+    >
+      <IsInSheetContext value>
+        {height === 'tall' ? (
+          <View role="dialog" aria-modal aria-label={title} style={styles.tall}>
+            {heading}
+            {children}
+          </View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View role="dialog" aria-modal aria-label={title} style={CONTENT_COLUMN}>
+              {heading}
+              <View style={[styles.content, { paddingBottom }]}>{children}</View>
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACE.md,
+    marginBottom: SPACE.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.chartNeutral,
+  },
+  heading: { paddingLeft: GUTTER, paddingRight: SPACE.sm, paddingBottom: SPACE.md },
+  headingText: { paddingTop: 6 },
+  tall: { flex: 1, ...CONTENT_COLUMN },
+  content: { gap: SPACE.md, paddingHorizontal: GUTTER, paddingBottom: SPACE.xl },
+}));

@@ -1,0 +1,40 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { createContext, use, type ReactElement, type Ref } from 'react';
+import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+
+import type { TypeVariant } from '../../constants/typography';
+import { usePalette, useSurfaceScheme } from '../../hooks/ui/theme';
+import { useTypeStyle } from '../../hooks/ui/typography';
+
+export const IsInSheetContext = createContext(false);
+
+export interface TextInputProps extends NativeTextInputProps {
+  variant?: TypeVariant;
+  ref?: Ref<NativeTextInput>;
+}
+
+/** A themed input without a frame. In a sheet it makes the sheet follow the keyboard. */
+export function TextInput({ variant = 'body', style, ...props }: TextInputProps): ReactElement {
+  const palette = usePalette();
+  const {
+    style: { lineHeight, ...fontStyle },
+    maxFontSizeMultiplier,
+  } = useTypeStyle(variant);
+  const Input = (use(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput) as typeof NativeTextInput;
+  return (
+    <Input
+      keyboardAppearance={useSurfaceScheme()}
+      placeholderTextColor={palette.textSecondary}
+      cursorColor={palette.text}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // A line height moves the text of a single-line input off centre on iOS.
+      style={[
+        fontStyle,
+        { color: palette.text, padding: 0, minWidth: 0 },
+        props.multiline && { lineHeight },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

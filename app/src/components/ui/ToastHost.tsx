@@ -1,0 +1,108 @@
+import { OverlayProvider } from '@gluestack-ui/overlay';
+import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/layout';
+import { usePalette } from '../../hooks/ui/theme';
+import { subscribeToToasts, type ToastMessage } from '../../lib/toast';
+import { Button } from './Button';
+import { Entrance } from './Entrance';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { InverseSurface } from './Surface';
+import { Text } from './Text';
+
+const DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+const ICONS = {
+  info: { name: 'info', color: 'text' },
+  success: { name: 'check-circle', color: 'success' },
+  error: { name: 'alert-circle', color: 'danger' },
+} as const;
+
+function ToastEntrance({ children }: { children: ReactNode }): ReactElement {
+  return <Entrance fromY={-SPACE.lg}>{children}</Entrance>;
+}
+
+/** The library removes a toast only when it has a presence component. */
+function ToastPresence({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
+
+const useToast = createToastHook(ToastEntrance, ToastPresence);
+
+function Toast({
+  message: { text, kind = 'info', action },
+  onClose,
+}: {
+  message: ToastMessage;
+  onClose: () => void;
+}): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  // The library applies the safe area on iOS only.
+  const marginTop = SPACE.sm + (Platform.OS === 'android' ? insets.top : 0);
+  return (
+    <Row
+      role="alert"
+      gap="md"
+      style={{
+        width,
+        marginTop,
+        minHeight: 56,
+        paddingHorizontal: SPACE.lg,
+        paddingVertical: SPACE.sm,
+        borderRadius: RADIUS.card,
+        backgroundColor: palette.text,
+      }}
+    >
+      <InverseSurface>
+        <Icon {...ICONS[kind]} />
+        <Text grow variant="secondaryStrong">
+          {text}
+        </Text>
+        {action && (
+          <Button
+            size="small"
+            variant="link"
+            label={action.label}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
+        )}
+      </InverseSurface>
+    </Row>
+  );
+}
+
+function ToastListener(): null {
+  const toast = useToast();
+  const handleMessage = useEffectEvent((message: ToastMessage) => {
+    AccessibilityInfo.announceForAccessibility(message.text);
+    toast.closeAll();
+    toast.show({
+      placement: 'top',
+      duration: message.action ? ACTION_DURATION_MS : DURATION_MS,
+      render: ({ id }) => <Toast message={message} onClose={() => toast.close(id)} />,
+    });
+  });
+  useEffect(() => subscribeToToasts((message) => handleMessage(message)), []);
+  return null;
+}
+
+/** Shows the messages of `showToast` above its children, one at a time. */
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <OverlayProvider>
+      <ToastProvider>
+        <ToastListener />
+        {children}
+      </ToastProvider>
+    </OverlayProvider>
+  );
+}

@@ -1,0 +1,4 @@
+export type AuthParams = {
+  Welcome: undefined;
+  SignUp: undefined;
+};

@@ -1,0 +1,3 @@
+export type JobParams = {
+  JobDetail: { jobId: string };
+};

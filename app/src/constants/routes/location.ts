@@ -1,0 +1,3 @@
+export type LocationParams = {
+  SavedAddresses: undefined;
+};

@@ -1,0 +1,4 @@
+export type OperatorParams = {
+  Reports: undefined;
+  BlockedUsers: undefined;
+};

@@ -1,0 +1,4 @@
+export type OrderParams = {
+  Orders: undefined;
+  OrderDetail: { orderId: string };
+};

@@ -1,0 +1,4 @@
+export type PayoutParams = {
+  BankAccount: undefined;
+  OperatorPayouts: undefined;
+};

@@ -1,0 +1,7 @@
+export type ProParams = {
+  ProOnboarding: undefined;
+  VerificationStatus: undefined;
+  ProSettings: undefined;
+  ProRequest: { requestId: string };
+  ProQuote: { quoteId: string };
+};

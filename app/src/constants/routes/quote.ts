@@ -1,0 +1,3 @@
+export type QuoteParams = {
+  QuoteDetail: { quoteId: string };
+};

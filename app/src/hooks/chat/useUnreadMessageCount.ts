@@ -1,0 +1,4 @@
+// PENDING: its owner replaces this body.
+export function useUnreadMessageCount(): number {
+  return 0;
+}

@@ -1,0 +1,81 @@
+import { LIMITS, type DocumentPath, type DocumentQuery } from '@bulbit/domain';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { SnapshotListener, Unsubscribe } from '../../services/core/backend';
+import type { PagedResource, Resource } from './resource';
+import { useIsOnline } from './useIsOnline';
+import { useOnForeground } from './useOnForeground';
+import { useServices } from './useServices';
+
+type Outcome<T> =
+  { status: 'ready'; data: T } | { status: 'failed'; error: unknown } | { status: 'unconfirmed' };
+
+function isEmpty(data: unknown): boolean {
+  return data === null || (Array.isArray(data) && data.length === 0);
+}
+
+/**
+ * Holds one Firestore listener for `key`. A new `revision` subscribes again and keeps the data meanwhile.
+ * An empty cache proves nothing about the server, so it never becomes a ready, empty result.
+ */
+function useListener<T>(
+  key: string | null,
+  revision: number,
+  subscribe: (listener: SnapshotListener<T>) => Unsubscribe | undefined,
+): Resource<T> {
+  const isOnline = useIsOnline();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [state, setState] = useState<{ key: string | null; outcome: Outcome<T> }>();
+  const startListener = useEffectEvent(subscribe);
+
+  useEffect(
+    () =>
+      startListener({
+        onData: (data, isFromCache) =>
+          setState((previous) => {
+            if (!isFromCache || !isEmpty(data)) return { key, outcome: { status: 'ready', data } };
+            return previous?.key === key ? previous : { key, outcome: { status: 'unconfirmed' } };
+          }),
+        onError: (error) => setState({ key, outcome: { status: 'failed', error } }),
+      }),
+    [key, revision, attemptCount],
+  );
+
+  const outcome = state?.key === key ? state.outcome : undefined;
+  function retry(): void {
+    setState(undefined);
+    setAttemptCount((count) => count + 1);
+  }
+  useOnForeground(() => outcome?.status === 'failed' && retry());
+
+  if (outcome?.status === 'ready') return outcome;
+  if (outcome?.status === 'failed') return { ...outcome, retry };
+  return outcome || !isOnline ? { status: 'offline', retry } : { status: 'loading' };
+}
+
+/** A missing document is ready with null data. So is a null `path`, for a read that does not apply. */
+export function useLiveDocument<T>(path: DocumentPath<T> | null): Resource<T | null> {
+  const { backend } = useServices();
+  const resource = useListener<T | null>(path, 0, (listener) =>
+    path ? backend.watchDocument(path, listener) : undefined,
+  );
+  return path ? resource : { status: 'ready', data: null };
+}
+
+/** Listens to the first page of `query`, and to one more after each `loadMore`. `limit` is the page size. */
+export function useLiveList<T>(
+  query: (Omit<DocumentQuery<T>, 'limit'> & { limit?: number }) | null,
+): PagedResource<T> {
+  const { backend } = useServices();
+  const key = query && JSON.stringify(query);
+  const [pages, setPages] = useState({ key, count: 1 });
+  const pageCount = pages.key === key ? pages.count : 1;
+  const limit = (query?.limit ?? LIMITS.pageSize) * pageCount;
+
+  const resource = useListener<T[]>(key, pageCount, (listener) =>
+    query ? backend.watchQuery({ ...query, limit }, listener) : undefined,
+  );
+  const hasMore = resource.status === 'ready' && resource.data.length >= limit;
+  const paging = { hasMore, loadMore: () => hasMore && setPages({ key, count: pageCount + 1 }) };
+  return query ? { ...resource, ...paging } : { status: 'ready', data: [], ...paging };
+}

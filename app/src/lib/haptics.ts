@@ -1,0 +1,15 @@
+import * as Haptics from 'expo-haptics';
+
+const HAPTICS = {
+  selection: () => Haptics.selectionAsync(),
+  step: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export type HapticKind = keyof typeof HAPTICS;
+
+export function playHaptic(kind: HapticKind): void {
+  // A device without a haptic engine rejects, and the action goes on without feedback.
+  HAPTICS[kind]().catch(() => {});
+}

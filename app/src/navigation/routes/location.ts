@@ -1,0 +1,6 @@
+import { SavedAddressesScreen } from '../../screens/location/SavedAddressesScreen';
+import { defineRoute, type RouteDefinition } from '../routeDefinition';
+
+export const locationRoutes: RouteDefinition[] = [
+  defineRoute('SavedAddresses', SavedAddressesScreen, ['customer']),
+];

@@ -1,0 +1,3 @@
+import { defineRoute, type RouteDefinition } from '../routeDefinition';
+
+export const mediaRoutes: RouteDefinition[] = [];

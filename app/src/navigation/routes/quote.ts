@@ -1,0 +1,6 @@
+import { QuoteDetailScreen } from '../../screens/quote/QuoteDetailScreen';
+import { defineRoute, type RouteDefinition } from '../routeDefinition';
+
+export const quoteRoutes: RouteDefinition[] = [
+  defineRoute('QuoteDetail', QuoteDetailScreen, ['customer'], 'quotes/:quoteId'),
+];

@@ -1,0 +1,29 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { App } from '../../app/src/App';
+import { createDeviceServices } from '../../app/src/services/deviceServices';
+import { createDevClient } from '../client/devClient';
+import { DevMenu } from '../client/DevMenu';
+import { BASE_PORTS, getPorts } from '../emulators/settings';
+import { createPhoneMedia } from './media';
+import { createPhonePush } from './push';
+
+// The emulators run on the machine that serves this bundle.
+const bundler = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const client = createDevClient(bundler.hostname, getPorts(Number(bundler.port) - BASE_PORTS.phone));
+const deviceServices = createDeviceServices(client.services.backend, client.services.business);
+const services = {
+  ...deviceServices,
+  ...client.services,
+  media: createPhoneMedia(deviceServices.media),
+  push: createPhonePush(deviceServices.push, client.controls),
+};
+void client.syncClock();
+
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <DevMenu client={client} />
+  </>
+));

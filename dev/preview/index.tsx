@@ -1,0 +1,48 @@
+import '@expo/metro-runtime';
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { App } from '../../app/src/App';
+import type { Services } from '../../app/src/services/types';
+import { createDevClient } from '../client/devClient';
+import { DevMenu } from '../client/DevMenu';
+import type { NetworkMode } from '../client/networkFaults';
+import { BASE_PORTS, getPorts } from '../emulators/settings';
+import { createAutomation } from './automation';
+import { previewDateInput } from './dateInput';
+import { createPreviewLocation } from './location';
+import { createPreviewMedia } from './media';
+import { createPreviewPush } from './notification';
+import { createPreviewCheckout } from './payment';
+
+const ports = getPorts(Number(location.port) - BASE_PORTS.preview);
+const client = createDevClient(location.hostname, ports, browserLocalPersistence);
+
+const services: Services = {
+  ...client.services,
+  focusScreenReader(element) {
+    const heading = element as unknown as HTMLElement;
+    heading.tabIndex = -1;
+    if (!(document.activeElement instanceof HTMLInputElement)) heading.focus({ preventScroll: true });
+  },
+  dateInput: previewDateInput,
+  location: createPreviewLocation(),
+  media: createPreviewMedia(client.services.backend),
+  push: createPreviewPush(client.controls),
+  checkout: createPreviewCheckout(),
+};
+
+window.bulbit = createAutomation(client);
+void client.syncClock();
+// `?network=offline` and the other modes apply from the first read.
+const networkMode = new URLSearchParams(location.search).get('network');
+if (networkMode) void client.setNetworkMode(networkMode as NetworkMode);
+
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    {!navigator.webdriver && <DevMenu client={client} />}
+  </>
+));

@@ -1,0 +1,94 @@
+import type { DocumentPath, EpochMs, UntypedQuery } from '@bulbit/domain';
+import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { buildQuery, createReader, type Database, type Reader } from './database';
+import type { Dependencies } from './dependencies';
+
+type CommitTask = (dependencies: Dependencies) => Promise<void>;
+
+/**
+ * Firestore requires every read before the first write. This transaction holds its writes until the end,
+ * so functions from several areas can take part in any order. A read returns a document with the held
+ * writes applied; which documents a query matches depends on the stored state alone.
+ */
+export interface Transaction extends Reader {
+  now: EpochMs;
+  set<T extends object>(path: DocumentPath<T>, document: NoInfer<T>): void;
+  /** Replaces the given top-level fields of an existing document. */
+  update<T extends object>(path: DocumentPath<T>, changes: Partial<NoInfer<T>>): void;
+  delete(path: DocumentPath<unknown>): void;
+  /** Defers a gateway or push call. Its failure is logged and does not fail the action. */
+  afterCommit(task: CommitTask): void;
+}
+
+type HeldWrite = { kind: 'set' | 'update'; data: object } | { kind: 'delete' };
+
+function applyWrite(stored: object | undefined, write: HeldWrite | undefined): object | undefined {
+  if (!write) return stored;
+  if (write.kind === 'delete') return undefined;
+  return write.kind === 'set' ? write.data : stored && { ...stored, ...write.data };
+}
+
+function createTransactionReader(
+  { firestore, onRead }: Database,
+  transaction: FirestoreTransaction,
+  writes: Map<string, HeldWrite>,
+): Reader {
+  const storedByPath = new Map<string, object | undefined>();
+  return createReader(
+    async (path) => {
+      if (!storedByPath.has(path)) {
+        onRead(path, 1);
+        storedByPath.set(path, (await transaction.get(firestore.doc(path))).data());
+      }
+      return applyWrite(storedByPath.get(path), writes.get(path));
+    },
+    async (query) => {
+      const snapshot = await transaction.get(buildQuery(firestore, query));
+      onRead(query as UntypedQuery, Math.max(1, snapshot.size));
+      return snapshot.docs.flatMap(
+        (document) => applyWrite(document.data(), writes.get(document.ref.path)) ?? [],
+      );
+    },
+  );
+}
+
+/** Runs `work` atomically. `work` runs again after contention, so it must have no other side effect. */
+export async function runTransaction<Result>(
+  dependencies: Dependencies,
+  work: (transaction: Transaction) => Result | Promise<Result>,
+): Promise<Result> {
+  const { database, clock } = dependencies;
+
+  const { result, tasks } = await database.firestore.runTransaction(async (transaction) => {
+    const writes = new Map<string, HeldWrite>();
+    const tasks: CommitTask[] = [];
+    const result = await work({
+      ...createTransactionReader(database, transaction, writes),
+      now: clock.getTime(),
+      set: (path, data) => writes.set(path, { kind: 'set', data }),
+      update(path, changes) {
+        const held = writes.get(path) ?? { kind: 'update', data: {} };
+        if (held.kind !== 'delete') writes.set(path, { kind: held.kind, data: { ...held.data, ...changes } });
+      },
+      delete: (path) => writes.set(path, { kind: 'delete' }),
+      afterCommit: (task) => tasks.push(task),
+    });
+
+    for (const [path, write] of writes) {
+      const reference = database.firestore.doc(path);
+      if (write.kind === 'delete') transaction.delete(reference);
+      else if (write.kind === 'set') transaction.set(reference, write.data);
+      else transaction.update(reference, write.data);
+    }
+    return { result, tasks };
+  });
+
+  await Promise.all(
+    tasks.map((task) =>
+      task(dependencies).catch((error) => logger.error('An afterCommit task failed', error)),
+    ),
+  );
+  return result;
+}

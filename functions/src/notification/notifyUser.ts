@@ -1,0 +1,48 @@
+import {
+  isPushEnabled,
+  NOTIFICATION_EVENTS,
+  paths,
+  type NotificationEvent,
+  type UserNotification,
+} from '@bulbit/domain';
+
+import type { Dependencies } from '../core/dependencies';
+import type { Transaction } from '../core/transaction';
+
+interface NotificationInput {
+  userId: string;
+  event: NotificationEvent;
+  refId: string;
+  subject?: UserNotification['subject'];
+}
+
+async function sendPush(
+  { database, pushSender }: Dependencies,
+  notification: UserNotification,
+): Promise<void> {
+  if (!pushSender) return;
+  const { id, user_id, kind, event, ref_id } = notification;
+  const user = await database.find(paths.user(user_id));
+  if (!user?.push_token || !isPushEnabled(user.notification_preferences, kind)) return;
+  const title = NOTIFICATION_EVENTS[event].title[user.language];
+  await pushSender.send(user.push_token, title, { id, user_id, event, ref_id });
+}
+
+/** Writes a notification and pushes it after the commit. A repeated event replaces its earlier entry. */
+export function notifyUser(
+  transaction: Transaction,
+  { userId, event, refId, subject }: NotificationInput,
+): void {
+  const notification: UserNotification = {
+    id: `${userId}:${event}:${refId}`,
+    user_id: userId,
+    kind: NOTIFICATION_EVENTS[event].kind,
+    event,
+    ref_id: refId,
+    subject: subject ? { tasks: subject.tasks } : null,
+    read: false,
+    created_at: transaction.now,
+  };
+  transaction.set(paths.notification(notification.id), notification);
+  transaction.afterCommit((dependencies) => sendPush(dependencies, notification));
+}

@@ -1,0 +1,3 @@
+export interface PaymentGateway {
+  createPayment(amountKrw: number, reference: string): Promise<{ checkoutUrl: string }>;
+}

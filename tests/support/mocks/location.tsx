@@ -1,0 +1,2 @@
+// PENDING: its owner replaces this body.
+export {};

@@ -1,0 +1,19 @@
+import './mocks/core';
+import './mocks/location';
+import './mocks/media';
+import './mocks/notification';
+import './mocks/payment';
+
+import { configure } from '@testing-library/react-native';
+
+for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+}
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Snapshots from the emulators arrive at any time, so React cannot expect every update inside `act`.
+const logError = console.error;
+console.error = (message, ...values) => {
+  if (!/not wrapped in act|not configured to support act/.test(message)) logError(message, ...values);
+};
