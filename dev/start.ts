@@ -39,7 +39,11 @@ async function runSweepsUntilShutdown(): Promise<void> {
 function startExpo(directory: string, expoOptions: string[], isInteractive: boolean): Promise<unknown> {
   return execa('expo', ['start', ...expoOptions], {
     cwd: directory,
-    env: { ...EXPO_ENVIRONMENT, BROWSER: 'none', EXPO_PUBLIC_MEDIA_STORE: options['device-media'] ? 'device' : 'server' },
+    env: {
+      ...EXPO_ENVIRONMENT,
+      BROWSER: 'none',
+      EXPO_PUBLIC_MEDIA_STORE: options['device-media'] ? 'device' : 'server',
+    },
     preferLocal: true,
     reject: false,
     cancelSignal: shutdown.signal,

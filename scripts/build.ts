@@ -21,7 +21,8 @@ async function assertNoDevModules(directory: string): Promise<void> {
   for (const mapPath of mapPaths) {
     const { sources } = JSON.parse(await readFile(mapPath, 'utf8')) as { sources: string[] };
     const devModules = sources.filter((source) => DEV_MODULE.test(source));
-    if (devModules.length > 0) throw new Error(`${mapPath} contains modules from dev/: ${devModules.join(', ')}`);
+    if (devModules.length > 0)
+      throw new Error(`${mapPath} contains modules from dev/: ${devModules.join(', ')}`);
   }
 }
 
@@ -30,7 +31,16 @@ await build(getBundleOptions('functions/src/index.ts', FUNCTIONS_DIRECTORY));
 await assertNoDevModules(FUNCTIONS_DIRECTORY);
 
 // Metro's cache holds the inlined EXPO_PUBLIC_ settings of an earlier build, so it is cleared.
-await runExpoExport('app', ['--platform', 'ios', '--platform', 'android', '--source-maps', '--clear', '--output-dir', `../${APP_DIRECTORY}`]);
+await runExpoExport('app', [
+  '--platform',
+  'ios',
+  '--platform',
+  'android',
+  '--source-maps',
+  '--clear',
+  '--output-dir',
+  `../${APP_DIRECTORY}`,
+]);
 await assertNoDevModules(APP_DIRECTORY);
 
 for (const bundlePath of [...(await listFiles(APP_DIRECTORY, '.hbc')), `${FUNCTIONS_DIRECTORY}/index.js`]) {

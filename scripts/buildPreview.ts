@@ -1,3 +1,9 @@
 import { runExpoExport } from './expo';
 
-await runExpoExport('dev/preview', ['--platform', 'web', '--output-dir', '../../build/preview', ...process.argv.slice(2)]);
+await runExpoExport('dev/preview', [
+  '--platform',
+  'web',
+  '--output-dir',
+  '../../build/preview',
+  ...process.argv.slice(2),
+]);

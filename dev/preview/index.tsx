@@ -3,6 +3,7 @@ import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
+import { TextInput } from 'react-native';
 
 import { App } from '../../app/src/App';
 import type { Services } from '../../app/src/services/types';
@@ -16,6 +17,9 @@ import { createPreviewLocation } from './location';
 import { createPreviewMedia } from './media';
 import { createPreviewPush } from './notification';
 import { createPreviewCheckout } from './payment';
+
+// The bottom sheet calls this method, which react-native-web has only under its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 const ports = getPorts(Number(location.port) - BASE_PORTS.preview);
 const client = createDevClient(location.hostname, ports, browserLocalPersistence);

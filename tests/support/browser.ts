@@ -9,7 +9,7 @@ export const controls = connectControls();
 
 /** Warnings of libraries that concern react-native-web alone, and the network errors of refused calls. */
 const IGNORED_MESSAGES =
-  /useNativeDriver|pointerEvents is deprecated|Reduced motion setting|Failed to load resource|BackHandler is not supported/;
+  /useNativeDriver|pointerEvents is deprecated|Reduced motion setting|Failed to load resource|could not find scrollable ref|BackHandler is not supported/;
 
 /** Starts each test on an empty backend, and fails it if the page logs an error or a warning. */
 export const test = base.extend({

@@ -17,3 +17,11 @@ const logError = console.error;
 console.error = (message, ...values) => {
   if (!/not wrapped in act|not configured to support act/.test(message)) logError(message, ...values);
 };
+
+// @react-navigation/stack and @gluestack-ui/toast still import two deprecated React Native modules,
+// and the bottom sheet finds no native view under Jest.
+const logWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (!/^(InteractionManager|SafeAreaView) has been deprecated|scrollable node handle/.test(message))
+    logWarning(message, ...values);
+};

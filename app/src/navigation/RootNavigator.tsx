@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { SheetHost } from '../components/ui';
 import { APP_SCHEME, type RootParams } from '../constants/routes';
 import { usePalette } from '../hooks/ui/theme';
 import { navigationRef } from '../lib/navigationRef';
@@ -53,7 +53,7 @@ export function RootNavigator({
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator
           initialRouteName={INITIAL_ROUTES[audience]}
           screenOptions={{
@@ -67,7 +67,7 @@ export function RootNavigator({
           ))}
         </Stack.Navigator>
         {children}
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -36,3 +36,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// A test picks a date with fireEvent(screen.getByTestId('native-date-picker'), 'valueChange', {}, date).
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { View } = require('react-native');
+  return { __esModule: true, default: (props) => <View testID="native-date-picker" {...props} /> };
+});

@@ -1,13 +1,14 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { useEffect, useRef, useState, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
 import { CONTENT_COLUMN, GUTTER, RADIUS, SPACE } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/ui/theme';
@@ -20,6 +21,21 @@ import { Text } from './Text';
 import { IsInSheetContext } from './TextInput';
 
 const TALL_SNAP_POINTS = ['94%'];
+const CLOSE_DURATION_MS = 180;
+
+const useOpenSheetCount = create<number>(() => 0);
+
+/** Draws open sheets above its children, which the screen reader then skips. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useOpenSheetCount((count) => count > 0);
+  return (
+    <PortalProvider>
+      <View aria-hidden={isCovered} collapsable={false} style={{ flex: 1 }}>
+        {children}
+      </View>
+    </PortalProvider>
+  );
+}
 
 interface SheetProps {
   title: string;
@@ -79,17 +95,24 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useTabBarOffset() + SPACE.xs;
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isMounted = useRef(false);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isClosing, setIsClosing] = useState(false);
+  const finishClosing = useEffectEvent(onClose);
 
   useEffect(() => {
-    isMounted.current = true;
-    modalRef.current?.present();
-    return () => {
-      isMounted.current = false;
-    };
+    Keyboard.dismiss();
+    useOpenSheetCount.setState((count) => count + 1);
+    return () => useOpenSheetCount.setState((count) => count - 1);
   }, []);
-  useAndroidBack(onClose);
+  useEffect(() => {
+    if (!isClosing) return;
+    sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
+    const timer = setTimeout(() => finishClosing(), CLOSE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  const startClosing = (): void => setIsClosing(true);
+  useAndroidBack(startClosing);
 
   const heading = (
     <Row align="flex-start" style={styles.heading}>
@@ -99,44 +122,47 @@ export function Sheet({
         </Text>
         {description && <Text color="textSecondary">{description}</Text>}
       </Column>
-      <IconButton icon="x" label={t('common.close')} variant="plain" onPress={onClose} />
+      <IconButton icon="x" label={t('common.close')} variant="plain" onPress={startClosing} />
     </Row>
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // The library also reports the dismissal that follows unmounting, which could close the next sheet.
-      onDismiss={() => isMounted.current && onClose()}
-      stackBehavior="push"
-      enableDynamicSizing={height === 'content'}
-      snapPoints={height === 'tall' ? TALL_SNAP_POINTS : undefined}
-      topInset={insets.top}
-      animationConfigs={SPRINGS.sheet}
-      keyboardBlurBehavior="restore"
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel=""
-      backdropComponent={Backdrop}
-      handleComponent={Handle}
-      backgroundComponent={Background}
-    >
-      <IsInSheetContext value>
-        {height === 'tall' ? (
-          <View role="dialog" aria-modal aria-label={title} style={styles.tall}>
-            {heading}
-            {children}
-          </View>
-        ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View role="dialog" aria-modal aria-label={title} style={CONTENT_COLUMN}>
-              {heading}
-              <View style={[styles.content, { paddingBottom }]}>{children}</View>
-            </View>
-          </BottomSheetScrollView>
-        )}
-      </IsInSheetContext>
-    </BottomSheetModal>
+    <Portal>
+      <View style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          ref={sheetRef}
+          onClose={isClosing ? undefined : onClose}
+          enablePanDownToClose
+          enableDynamicSizing={height === 'content'}
+          snapPoints={height === 'tall' ? TALL_SNAP_POINTS : undefined}
+          topInset={insets.top}
+          animationConfigs={SPRINGS.sheet}
+          keyboardBlurBehavior="restore"
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel=""
+          backdropComponent={Backdrop}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+        >
+          <IsInSheetContext value>
+            {height === 'tall' ? (
+              <View role="dialog" aria-modal aria-label={title} style={styles.tall}>
+                {heading}
+                {children}
+              </View>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View role="dialog" aria-modal aria-label={title} style={CONTENT_COLUMN}>
+                  {heading}
+                  <View style={[styles.content, { paddingBottom }]}>{children}</View>
+                </View>
+              </BottomSheetScrollView>
+            )}
+          </IsInSheetContext>
+        </BottomSheet>
+      </View>
+    </Portal>
   );
 }
 

@@ -30,7 +30,7 @@ export function TextInput({ variant = 'body', style, ...props }: TextInputProps)
       // A line height moves the text of a single-line input off centre on iOS.
       style={[
         fontStyle,
-        { color: palette.text, padding: 0, minWidth: 0 },
+        { color: palette.text, paddingVertical: 0, paddingHorizontal: 0, minWidth: 0 },
         props.multiline && { lineHeight },
         style,
       ]}
