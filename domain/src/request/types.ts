@@ -2,6 +2,8 @@ import type { CalendarDate, Category, EpochMs } from '../core';
 import type { Address, Coordinates, District } from '../location/types';
 import type { MaterialLine } from '../material/types';
 import type { MediaKey } from '../media/types';
+import type { SymptomCode } from './symptoms';
+import type { TaskDetailCode } from './taskDetails';
 
 export const SPACE_TYPES = ['apartment', 'house', 'office', 'shop', 'other'] as const;
 export type SpaceType = (typeof SPACE_TYPES)[number];
@@ -21,7 +23,7 @@ export interface RequestTask {
   id: string;
   category: Category;
   quantity: number;
-  detail_codes: string[];
+  detail_codes: TaskDetailCode[];
   /** Free text, masked. */
   detail: string | null;
 }
@@ -35,7 +37,7 @@ export interface WorkRequest extends Coordinates {
   tasks: RequestTask[];
   /** The categories of `tasks`, for the feed query. */
   categories: Category[];
-  symptom_codes: string[];
+  symptom_codes: SymptomCode[];
   materials: MaterialLine[];
   photo_keys: MediaKey[];
   /** Empty means any day. */
@@ -74,6 +76,7 @@ export interface RequestContact {
   phone: string | null;
   /** The unmasked originals of the request's free text. */
   note: string | null;
+  /** By task id. */
   task_details: Record<string, string>;
 }
 

@@ -1,0 +1,20 @@
+import { collections, OPEN_REQUEST_STATUSES, paths, requestMachine } from '@bulbit/domain';
+
+import { defineSweep } from '../core/sweep';
+import { runTransaction } from '../core/transaction';
+import { closeRequest } from './closeRequest';
+
+export const expireRequests = defineSweep({
+  name: 'expireRequests',
+  intervalMinutes: 10,
+  collection: collections.requests,
+  where: [['status', 'in', OPEN_REQUEST_STATUSES]],
+  dueField: 'expires_at',
+  handle: ({ id }, dependencies) =>
+    runTransaction(dependencies, async (transaction) => {
+      const request = await transaction.get(paths.request(id));
+      if (requestMachine.canApply(request.status, 'expire', 'system')) {
+        await closeRequest(transaction, request, 'expire');
+      }
+    }),
+});

@@ -1,0 +1,78 @@
+import {
+  collections,
+  DAY_MS,
+  isPreferredDateAllowed,
+  LIMITS,
+  OPEN_REQUEST_STATUSES,
+  paths,
+  Refusal,
+  submitRequestContract,
+  type District,
+} from '@bulbit/domain';
+
+import { defineCallable } from '../core/callable';
+import { findOwnedDocument } from '../core/ownership';
+import { consumeRateLimit } from '../core/rateLimit';
+import { runTransaction, type Transaction } from '../core/transaction';
+import { priceMaterials } from '../material/priceMaterials';
+import { attachMedia } from '../media/attachMedia';
+import { notifyMatchingPros } from '../pro/notifyMatchingPros';
+import { buildRequestDocuments } from './buildRequestDocuments';
+
+/** Professionals read the district's name before payment, so it comes from the table and not the caller. */
+async function lookUpDistrict(code: string): Promise<District> {
+  const { getDistrict } = await import('../location/geocoder');
+  const option = getDistrict(code);
+  if (!option || option.level === 'province') throw new Refusal('request_district_unknown');
+  return option.district;
+}
+
+/** Every submission writes the customer's rate-limit document, which serializes the open-request count. */
+async function enforceRequestLimits(transaction: Transaction, customerId: string): Promise<void> {
+  await consumeRateLimit(transaction, {
+    key: `request:${customerId}`,
+    maxCount: LIMITS.requestsPerDay,
+    windowMs: DAY_MS,
+    reason: 'daily_request_limit',
+  });
+  const openRequests = await transaction.list({
+    collection: collections.requests,
+    where: [
+      ['customer_id', '==', customerId],
+      ['status', 'in', OPEN_REQUEST_STATUSES],
+      ['expires_at', '>', transaction.now],
+    ],
+    limit: LIMITS.openRequestCount,
+  });
+  if (openRequests.length >= LIMITS.openRequestCount) {
+    throw new Refusal('too_many_open_requests', { max_count: LIMITS.openRequestCount });
+  }
+}
+
+export const submitRequest = defineCallable(submitRequestContract, async (input, context) => {
+  const { request_id } = input;
+  const customer = context.user;
+  const district = await lookUpDistrict(input.address.district.code);
+
+  await runTransaction(context, async (transaction) => {
+    const { now } = transaction;
+    if (await findOwnedDocument(transaction, paths.request(request_id), 'customer_id', customer)) return;
+
+    if (!input.preferred_dates.every((date) => isPreferredDateAllowed(date, now))) {
+      throw new Refusal('preferred_date_out_of_range', { day_count: LIMITS.preferredDateDays });
+    }
+    await enforceRequestLimits(transaction, customer.id);
+
+    const materials = await priceMaterials(transaction, input.materials);
+    const { request, contact } = buildRequestDocuments({ input, customer, district, materials, now });
+    if (!materials.every(({ category }) => request.categories.includes(category))) {
+      throw new Refusal('material_outside_tasks');
+    }
+    await attachMedia(transaction, { keys: input.photo_keys, ownerId: customer.id, kind: 'request' });
+
+    transaction.set(paths.request(request_id), request);
+    transaction.set(paths.requestContact(request_id), contact);
+    transaction.afterCommit((dependencies) => notifyMatchingPros(dependencies, request));
+  });
+  return { request_id };
+});
