@@ -1,3 +1,4 @@
+export * from './contracts';
 export * from './formatAddress';
 export * from './geometry';
 export * from './jamo';

@@ -1,2 +1,4 @@
+export * from './contracts';
+export * from './mediaKey';
 export * from './reasonCodes';
 export * from './types';

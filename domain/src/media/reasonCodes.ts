@@ -1,1 +1,6 @@
-export type MediaReasonCode = never;
+export type MediaReasonCode =
+  | 'photo_format_unsupported'
+  | 'photo_too_large'
+  | 'photo_dimensions_exceeded'
+  | 'photo_unavailable'
+  | 'upload_limit_reached';

@@ -1,3 +1,29 @@
-import type { Area } from '../core/area';
+import {
+  findNearestDistrictContract,
+  geocodeAddressContract,
+  listDistrictsContract,
+  suggestDistrictsContract,
+} from '@bulbit/domain';
 
-export const locationArea: Area = {};
+import type { Area } from '../core/area';
+import { defineCallable } from '../core/callable';
+
+const geocodeAddress = defineCallable(geocodeAddressContract, async ({ text }) =>
+  (await import('./geocoder')).geocodeAddress(text),
+);
+
+const suggestDistricts = defineCallable(suggestDistrictsContract, async ({ text }) =>
+  (await import('./geocoder')).suggestDistricts(text),
+);
+
+const listDistricts = defineCallable(listDistrictsContract, async ({ parent_code }) =>
+  (await import('./geocoder')).listChildDistricts(parent_code),
+);
+
+const findNearestDistrict = defineCallable(findNearestDistrictContract, async (coordinates) =>
+  (await import('./geocoder')).findNearestDistrict(coordinates),
+);
+
+export const locationArea: Area = {
+  callables: [geocodeAddress, suggestDistricts, listDistricts, findNearestDistrict],
+};

@@ -1,5 +1,41 @@
 import type { media as korean } from '../ko/media';
 
 export const media: typeof korean = {
-  errors: {},
+  add: 'Add a photo',
+  addSlot: 'Add a photo: {{label}}',
+  photoName: 'Photo {{number}}',
+  galleryPhoto: '{{label}} {{number}} of {{total}}',
+  view: 'View {{label}}',
+  remove: 'Remove {{label}}',
+  retry: 'Upload {{label}} again',
+  count: '{{photoCount}} of {{maxCount}} photos',
+  preparing: 'Preparing the photo',
+  loadFailed: "Couldn't load this photo",
+  unreadable: "A photo couldn't be read. Please choose another.",
+  pickerFailed: "Couldn't get the photo. Please try again.",
+  source: {
+    title: 'Add a photo',
+    camera: 'Take a photo',
+    library: 'Choose from library',
+    denied: "Bulbit can't use the camera. Tap again to allow it, or choose from your library.",
+    blocked: 'Camera access is off. Turn it on in Settings, or choose from your library.',
+  },
+  status: {
+    waiting: 'Uploads when online',
+    uploading: 'Uploading',
+    uploaded: 'Uploaded',
+    failed: 'Try again',
+    refused: "Can't be uploaded",
+    missing: 'Photo is gone',
+  },
+  failedNotice: "A photo wasn't uploaded. {{reason}}",
+  missingNotice: 'A photo is no longer on this phone. Remove it and choose it again.',
+  viewer: { previous: 'Previous photo', next: 'Next photo', zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  errors: {
+    photo_format_unsupported: 'Only JPEG and PNG photos can be uploaded.',
+    photo_too_large: 'A photo can be up to 10 MB.',
+    photo_dimensions_exceeded: 'A photo can be up to 40 megapixels.',
+    photo_unavailable: "A photo couldn't be found. Remove it and add it again.",
+    upload_limit_reached: 'You can upload 200 photos a day. Please try again tomorrow.',
+  },
 };
