@@ -1,1 +1,5 @@
+export * from './contact';
+export * from './contracts';
+export * from './oneTimeCode';
+export * from './phone';
 export * from './reasonCodes';
