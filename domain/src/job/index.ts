@@ -1,2 +1,6 @@
+export * from './actions';
+export * from './contracts';
 export * from './reasonCodes';
+export * from './transitions';
 export * from './types';
+export * from './visits';

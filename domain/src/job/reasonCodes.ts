@@ -1,1 +1,1 @@
-export type JobReasonCode = never;
+export type JobReasonCode = 'invalid_visit_time' | 'report_window_closed';

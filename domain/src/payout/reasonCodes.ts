@@ -1,1 +1,1 @@
-export type PayoutReasonCode = never;
+export type PayoutReasonCode = 'bank_account_missing';

@@ -1,7 +1,8 @@
 import type { EpochMs } from '../core';
 import type { RequestSummary } from '../request/types';
 
-export type PayoutStatus = 'held' | 'eligible' | 'paid' | 'cancelled';
+export const PAYOUT_STATUSES = ['held', 'eligible', 'paid', 'cancelled'] as const;
+export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
 
 /** Its id is its job's id. */
 export interface Payout {
@@ -13,6 +14,8 @@ export interface Payout {
   fee_krw: number;
   net_krw: number;
   created_at: EpochMs;
+  /** When the job was completed. */
+  eligible_at: EpochMs | null;
   paid_at: EpochMs | null;
 }
 
@@ -21,4 +24,16 @@ export interface BankAccount {
   bank_code: string;
   account_no: string;
   holder_name: string;
+}
+
+export interface MonthlyEarnings {
+  net_krw: number;
+  job_count: number;
+}
+
+/** A professional's running totals. Every payout change updates them, so showing them costs one read. */
+export interface Earnings {
+  net_krw_by_status: Record<PayoutStatus, number>;
+  /** The completed jobs, keyed by the Seoul month (`YYYY-MM`) of their completion. */
+  months: Record<string, MonthlyEarnings>;
 }

@@ -1,2 +1,5 @@
+export * from './authorName';
+export * from './contracts';
+export * from './rating';
 export * from './reasonCodes';
 export * from './types';

@@ -1,1 +1,1 @@
-export type ReviewReasonCode = never;
+export type ReviewReasonCode = 'already_reviewed' | 'job_not_completed';

@@ -4,9 +4,11 @@ import type { EpochMs } from '../core';
 export interface Review {
   id: string;
   job_id: string;
+  /** The client's id of the submission, which tells a repeated call from a second review. */
+  submission_id: string;
   customer_id: string;
   pro_id: string;
-  /** Null after the author's account is deleted. */
+  /** Partly hidden. Null after the author's account is deleted. */
   author_name: string | null;
   stars: number;
   text: string | null;

@@ -1,4 +1,44 @@
-import type { Dependencies } from '../core/dependencies';
+import {
+  collections,
+  jobMachine,
+  LIMITS,
+  paths,
+  REPORTABLE_JOB_STATUSES,
+  type Job,
+  type JobDispute,
+} from '@bulbit/domain';
 
-// PENDING: its owner replaces this body.
-export async function disputeProJobs(dependencies: Dependencies, proId: string): Promise<void> {}
+import type { Dependencies } from '../core/dependencies';
+import { runTransaction } from '../core/transaction';
+import { applyJobEvent } from './applyJobEvent';
+
+const SUSPENSION_DISPUTE: JobDispute = { category: 'pro_suspended', text: null, photo_keys: [] };
+
+function disputeJob(dependencies: Dependencies, jobId: string): Promise<void> {
+  return runTransaction(dependencies, async (transaction) => {
+    const job = await transaction.get(paths.job(jobId));
+    if (!jobMachine.canApply(job.status, 'report', 'system')) return;
+    await applyJobEvent(transaction, job, {
+      event: 'report',
+      actor: 'system',
+      changes: { dispute: SUSPENSION_DISPUTE },
+    });
+  });
+}
+
+/** Hands the active jobs of a suspended professional to the operators. */
+export async function disputeProJobs(dependencies: Dependencies, proId: string): Promise<void> {
+  let page: Job[];
+  // A disputed job leaves the query, so each page starts from the beginning.
+  do {
+    page = await dependencies.database.list({
+      collection: collections.jobs,
+      where: [
+        ['pro_id', '==', proId],
+        ['status', 'in', REPORTABLE_JOB_STATUSES],
+      ],
+      limit: LIMITS.pageSize,
+    });
+    for (const job of page) await disputeJob(dependencies, job.id);
+  } while (page.length === LIMITS.pageSize);
+}

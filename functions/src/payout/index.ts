@@ -1,3 +1,5 @@
 import type { Area } from '../core/area';
+import { recordPayout } from './recordPayout';
+import { saveBankAccount } from './saveBankAccount';
 
-export const payoutArea: Area = {};
+export const payoutArea: Area = { callables: [saveBankAccount, recordPayout] };

@@ -1,3 +1,4 @@
 import type { Area } from '../core/area';
+import { submitReview } from './submitReview';
 
-export const reviewArea: Area = {};
+export const reviewArea: Area = { callables: [submitReview] };

@@ -1,3 +1,3 @@
 export const payout = {
-  errors: {},
+  errors: { bank_account_missing: '기사님이 아직 정산 계좌를 등록하지 않았어요.' },
 };

@@ -1,0 +1,62 @@
+import {
+  addDays,
+  approveJobContract,
+  cancelJobContract,
+  finishJobContract,
+  getSeoulDate,
+  getSeoulInstant,
+  paths,
+  reportProblemContract,
+  setVisitTimeContract,
+  startJobContract,
+  type Job,
+  type JobStatus,
+  type User,
+} from '@bulbit/domain';
+
+import type { Controls } from '../functions/controls';
+
+interface JobParties {
+  customer: Pick<User, 'id'>;
+  pro: Pick<User, 'id'>;
+  job: Pick<Job, 'id'>;
+}
+
+/**
+ * Takes a job to `status` through the real handlers. `scheduled` sets a visit for tomorrow at 10:00,
+ * `disputed` reports the finished work, and `refunded` is the customer's cancellation.
+ */
+export async function advanceJob(
+  controls: Controls,
+  { customer, pro, job }: JobParties,
+  status: JobStatus,
+): Promise<Job> {
+  const input = { job_id: job.id };
+  const tomorrow = addDays(getSeoulDate(await controls.getTime()), 1);
+
+  const setVisit = (): Promise<null> =>
+    controls.call(pro, setVisitTimeContract, { ...input, visit_at: getSeoulInstant(tomorrow, '10:00') });
+  const start = (): Promise<null> => controls.call(pro, startJobContract, input);
+  const finish = (): Promise<null> => controls.call(pro, finishJobContract, { ...input, photo_keys: [] });
+  const approve = (): Promise<null> => controls.call(customer, approveJobContract, input);
+  const report = (): Promise<null> =>
+    controls.call(customer, reportProblemContract, {
+      ...input,
+      category: 'defect',
+      text: '새로 단 거실 등이 계속 깜빡여요. 스위치를 껐다 켜도 그대로예요.',
+      photo_keys: [],
+    });
+  const cancel = (): Promise<null> =>
+    controls.call(customer, cancelJobContract, { ...input, reason: '이사 날짜가 바뀌었어요.' });
+
+  const steps: Record<JobStatus, (() => Promise<null>)[]> = {
+    scheduled: [setVisit],
+    in_progress: [start],
+    finished: [start, finish],
+    completed: [start, finish, approve],
+    disputed: [start, finish, report],
+    refunded: [cancel],
+  };
+  for (const runStep of steps[status]) await runStep();
+  return controls.get(paths.job(job.id));
+}

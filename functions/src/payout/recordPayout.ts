@@ -1,0 +1,26 @@
+import { paths, recordPayoutContract, Refusal } from '@bulbit/domain';
+
+import { defineCallable } from '../core/callable';
+import { runTransaction } from '../core/transaction';
+import { notifyUser } from '../notification/notifyUser';
+import { logOperatorAction } from '../operator/logOperatorAction';
+import { applyPayoutEvent } from './payoutLedger';
+
+export const recordPayout = defineCallable(recordPayoutContract, (input, context) =>
+  runTransaction(context, async (transaction) => {
+    const payout = await transaction.get(paths.payout(input.payout_id));
+    if (payout.status === 'paid') return null;
+
+    await applyPayoutEvent(transaction, payout.id, 'record_transfer', 'operator');
+    if (!(await transaction.find(paths.bankAccount(payout.pro_id))))
+      throw new Refusal('bank_account_missing');
+    logOperatorAction(transaction, context.user, { kind: 'record_payout', targetId: payout.id });
+    notifyUser(transaction, {
+      userId: payout.pro_id,
+      event: 'payout_paid',
+      refId: payout.id,
+      subject: payout.request,
+    });
+    return null;
+  }),
+);
