@@ -1,4 +1,5 @@
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { copyFile, readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -29,6 +30,8 @@ async function assertNoDevModules(directory: string): Promise<void> {
 await writeBundleManifest(FUNCTIONS_DIRECTORY, '24');
 await build(getBundleOptions('functions/src/index.ts', FUNCTIONS_DIRECTORY));
 await assertNoDevModules(FUNCTIONS_DIRECTORY);
+// The Firebase CLI reads the functions' settings from the directory that it deploys.
+if (existsSync('functions/.env')) await copyFile('functions/.env', `${FUNCTIONS_DIRECTORY}/.env`);
 
 // Metro's cache holds the inlined EXPO_PUBLIC_ settings of an earlier build, so it is cleared.
 await runExpoExport('app', [

@@ -64,7 +64,11 @@ export function createControls(environment: DevEnvironment): Controls {
     ...fakeGateway.controls,
     async createUser(role, overrides = {}) {
       const { phone = `+8210${randomInt(20_000_000, 100_000_000)}`, email = null } = overrides;
-      const { uid } = await auth.createUser({ phoneNumber: phone ?? undefined, email: email ?? undefined });
+      const { uid } = await auth.createUser({
+        phoneNumber: phone ?? undefined,
+        email: email ?? undefined,
+        emailVerified: email !== null,
+      });
       const defaults = { display_name: DEFAULT_NAMES[role], language: 'ko' } as const;
       return createProfile(dependencies, { ...defaults, ...overrides, id: uid, role, phone, email });
     },

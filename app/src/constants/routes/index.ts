@@ -7,7 +7,6 @@ import type { ChatParams } from './chat';
 import type { JobParams } from './job';
 import type { LocationParams } from './location';
 import type { MaterialParams } from './material';
-import type { MediaParams } from './media';
 import type { NotificationParams } from './notification';
 import type { OperatorParams } from './operator';
 import type { OrderParams } from './order';
@@ -42,7 +41,6 @@ export type RootParams = {
   JobParams &
   LocationParams &
   MaterialParams &
-  MediaParams &
   NotificationParams &
   OperatorParams &
   OrderParams &

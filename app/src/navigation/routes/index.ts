@@ -8,7 +8,6 @@ import { chatRoutes } from './chat';
 import { jobRoutes } from './job';
 import { locationRoutes } from './location';
 import { materialRoutes } from './material';
-import { mediaRoutes } from './media';
 import { notificationRoutes } from './notification';
 import { operatorRoutes } from './operator';
 import { orderRoutes } from './order';
@@ -27,7 +26,6 @@ export const ROUTES: RouteDefinition[] = [
   ...jobRoutes,
   ...locationRoutes,
   ...materialRoutes,
-  ...mediaRoutes,
   ...notificationRoutes,
   ...operatorRoutes,
   ...orderRoutes,

@@ -1,3 +1,0 @@
-import { defineRoute, type RouteDefinition } from '../routeDefinition';
-
-export const mediaRoutes: RouteDefinition[] = [];
