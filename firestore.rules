@@ -33,6 +33,10 @@ service cloud.firestore {
       return exists(/databases/$(database)/documents/jobs/$(requestId));
     }
 
+    function isJobPro(requestId) {
+      return hasJob(requestId) && isUser(getJob(requestId).pro_id);
+    }
+
     function changesOnly(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
@@ -101,11 +105,12 @@ service cloud.firestore {
 
     match /requests/{requestId} {
       allow read: if isMissing() || isUser(resource.data.customer_id) || isOperator();
-      allow get: if isMember() && request.auth.uid in resource.data.quoted_pro_ids;
+      // Until a job exists the request holds competitors' prices, so professionals read it through callables.
+      allow get: if isJobPro(requestId);
 
       match /private/{documentId} {
         allow get: if isUser(get(/databases/$(database)/documents/requests/$(requestId)).data.customer_id);
-        allow get: if hasJob(requestId) && isUser(getJob(requestId).pro_id)
+        allow get: if isJobPro(requestId)
           && (getJob(requestId).chat_closes_at == null || request.time.toMillis() < getJob(requestId).chat_closes_at);
       }
     }

@@ -17,7 +17,7 @@ export interface DocumentQuery<T> {
   collection: CollectionPath<T>;
   where?: readonly (readonly [FieldName<NoInfer<T>>, FilterOperator, unknown])[];
   orderBy?: readonly (readonly [FieldName<NoInfer<T>>, 'asc' | 'desc'])[];
-  /** One value for each `orderBy` field. */
+  /** The values of the leading `orderBy` fields. */
   startAfter?: readonly unknown[];
   limit: number;
 }
