@@ -4,11 +4,15 @@ import type { RequestSummary } from '../request/types';
 
 export type QuoteStatus = 'sent' | 'withdrawn' | 'accepted' | 'declined' | 'expired';
 
-export interface QuoteLine {
-  task_id: string;
+/** Line totals including VAT, not unit prices. */
+export interface QuoteAmounts {
   travel_krw: number;
   material_krw: number;
   labor_krw: number;
+}
+
+export interface QuoteLine extends QuoteAmounts {
+  task_id: string;
 }
 
 export interface Quote {

@@ -1,0 +1,83 @@
+import {
+  collections,
+  findQuoteObstacle,
+  getNearbyRequestContract,
+  LIMITS,
+  listFeedContract,
+  paths,
+  Refusal,
+  toNearbyRequest,
+  type Category,
+  type DocumentQuery,
+  type FeedCursor,
+  type NearbyRequest,
+  type ServiceArea,
+  type WorkRequest,
+} from '@bulbit/domain';
+
+import { defineCallable } from '../core/callable';
+import { findObstacleOrBlock, getCoverage } from './coverage';
+
+/** A circle covers π/4 of its bounding box, so this many candidates give one row on average. */
+const CANDIDATES_PER_ROW = 4 / Math.PI;
+const MIN_BATCH_SIZE = 5;
+
+/** Selects the newest listed requests in the area's bounding box. */
+function getCandidateQuery(
+  area: ServiceArea,
+  categories: Category[],
+  cursor: FeedCursor | null,
+  limit: number,
+): DocumentQuery<WorkRequest> {
+  return {
+    collection: collections.requests,
+    where: [
+      ['is_listed', '==', true],
+      ['categories', 'array-contains-any', categories],
+      ['lat', '>=', area.min_lat],
+      ['lat', '<=', area.max_lat],
+      ['lng', '>=', area.min_lng],
+      ['lng', '<=', area.max_lng],
+    ],
+    // Firestore sorts by every range field. The unique `id` precedes them, so the cursor needs no position.
+    orderBy: [
+      ['created_at', 'desc'],
+      ['id', 'desc'],
+      ['lat', 'desc'],
+      ['lng', 'desc'],
+    ],
+    startAfter: cursor ? [cursor.created_at, cursor.id] : undefined,
+    limit,
+  };
+}
+
+export const listFeed = defineCallable(listFeedContract, async (input, { database, clock, user }) => {
+  const coverage = await getCoverage(database, user.id);
+  if (coverage.profile.status !== 'verified') throw new Refusal('pro_not_verified');
+  const categories = coverage.profile.categories.filter((category) => !input.category || category === input.category);
+  if (categories.length === 0) return { requests: [], next_cursor: null };
+
+  const now = clock.getTime();
+  const requests: NearbyRequest[] = [];
+  let cursor = input.cursor ?? null;
+  for (;;) {
+    const missingCount = LIMITS.pageSize - requests.length;
+    const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(missingCount * CANDIDATES_PER_ROW));
+    const candidates = await database.list(getCandidateQuery(coverage.area, categories, cursor, batchSize));
+    for (const candidate of candidates) {
+      cursor = { created_at: candidate.created_at, id: candidate.id };
+      if (findQuoteObstacle(coverage, candidate, now) === null) requests.push(toNearbyRequest(coverage, candidate));
+      if (requests.length === LIMITS.pageSize) return { requests, next_cursor: cursor };
+    }
+    if (candidates.length < batchSize) return { requests, next_cursor: null };
+  }
+});
+
+export const getNearbyRequest = defineCallable(getNearbyRequestContract, async (input, context) => {
+  const { database, clock, settings, user } = context;
+  const coverage = await getCoverage(database, user.id);
+  const request = await database.get(paths.request(input.request_id));
+  const obstacle = await findObstacleOrBlock(database, coverage, request, clock.getTime());
+  if (obstacle && !request.quoted_pro_ids.includes(user.id)) throw new Refusal(obstacle);
+  return { request: toNearbyRequest(coverage, request), obstacle, fee_percent: settings.platformFeePercent };
+});

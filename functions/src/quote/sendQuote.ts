@@ -1,0 +1,103 @@
+import {
+  getPlatformFee,
+  getQuoteTotal,
+  getRequestSummary,
+  HOUR_MS,
+  isQuoteDateAllowed,
+  isQuoteValid,
+  isRequestListed,
+  maskContactDetails,
+  paths,
+  Refusal,
+  requestMachine,
+  sendQuoteContract,
+  type ParsedInput,
+  type Quote,
+  type QuoteLine,
+  type WorkRequest,
+} from '@bulbit/domain';
+
+import { openThread } from '../chat/openThread';
+import { defineCallable } from '../core/callable';
+import { findOwnedDocument } from '../core/ownership';
+import { consumeRateLimit } from '../core/rateLimit';
+import { runTransaction, type Transaction } from '../core/transaction';
+import { notifyUser } from '../notification/notifyUser';
+import { findObstacleOrBlock, getCoverage } from '../pro/coverage';
+import { closeQuote } from './closeQuotes';
+import { listActiveQuotes, refreshQuoteSummary } from './refreshQuoteSummary';
+
+type Input = ParsedInput<typeof sendQuoteContract>;
+
+/** Each replacement sends the customer a push. */
+const REPLACEMENTS_PER_HOUR = 5;
+
+/** Returns one line for each task, in the order of the tasks. */
+function alignLines(lines: QuoteLine[], { tasks }: WorkRequest): QuoteLine[] {
+  const aligned = tasks.flatMap((task) => lines.find((line) => line.task_id === task.id) ?? []);
+  if (aligned.length !== tasks.length || lines.length !== tasks.length) throw new Refusal('quote_lines_mismatch');
+  return aligned;
+}
+
+/** Keeps the professional at one active quote on the request. */
+async function closePreviousQuote(transaction: Transaction, input: Input, proId: string): Promise<void> {
+  const key = `replace_quote:${input.request_id}:${proId}`;
+  await consumeRateLimit(transaction, { key, maxCount: REPLACEMENTS_PER_HOUR, windowMs: HOUR_MS });
+  const previous = (await listActiveQuotes(transaction, input.request_id)).find((quote) => quote.pro_id === proId);
+  if (!previous) return;
+  if (!isQuoteValid(previous, transaction.now)) closeQuote(transaction, previous, 'expire', 'system');
+  else if (previous.id === input.replaces_quote_id) closeQuote(transaction, previous, 'withdraw', 'pro');
+  else throw new Refusal('quote_already_sent');
+}
+
+function takeQuoteSlot(transaction: Transaction, request: WorkRequest, proId: string): void {
+  const changes = {
+    status: requestMachine.getNextStatus(request.status, 'receive_quote', 'pro'),
+    quoted_pro_ids: [...request.quoted_pro_ids, proId],
+  };
+  transaction.update(paths.request(request.id), { ...changes, is_listed: isRequestListed(changes) });
+}
+
+export const sendQuote = defineCallable(sendQuoteContract, (input, context) =>
+  runTransaction(context, async (transaction) => {
+    const { user, settings } = context;
+    const existing = await findOwnedDocument(transaction, paths.quote(input.id), 'pro_id', user);
+    if (existing) return existing;
+
+    const coverage = await getCoverage(transaction, user.id);
+    const request = await transaction.get(paths.request(input.request_id));
+    const obstacle = await findObstacleOrBlock(transaction, coverage, request, transaction.now);
+    if (obstacle) throw new Refusal(obstacle);
+    if (![input.earliest_visit, input.valid_until].every((date) => isQuoteDateAllowed(date, transaction.now))) {
+      throw new Refusal('quote_date_out_of_range');
+    }
+
+    const lines = alignLines(input.lines, request);
+    const totalKrw = getQuoteTotal(lines);
+    const { business_name, license_type, rating_avg, rating_count } = coverage.profile;
+    const quote: Quote = {
+      id: input.id,
+      request_id: request.id,
+      customer_id: request.customer_id,
+      pro_id: user.id,
+      status: 'sent',
+      lines,
+      note: input.note ? maskContactDetails(input.note) : null,
+      earliest_visit: input.earliest_visit,
+      valid_until: input.valid_until,
+      total_krw: totalKrw,
+      fee_krw: getPlatformFee(totalKrw, settings.platformFeePercent),
+      pro: { business_name, license_type, rating_avg, rating_count },
+      request: getRequestSummary(request),
+      created_at: transaction.now,
+    };
+
+    if (request.quoted_pro_ids.includes(user.id)) await closePreviousQuote(transaction, input, user.id);
+    else takeQuoteSlot(transaction, request, user.id);
+    transaction.set(paths.quote(quote.id), quote);
+    await refreshQuoteSummary(transaction, request.id, quote);
+    await openThread(transaction, request, quote);
+    notifyUser(transaction, { userId: request.customer_id, event: 'quote_received', refId: quote.id, subject: request });
+    return quote;
+  }),
+);
