@@ -10,15 +10,14 @@ import {
 } from '@bulbit/domain';
 
 import type { Controls } from '../functions/controls';
-import { SAMPLE_ADDRESS } from './location';
 import { uploadSamplePhoto } from './media';
 
 export type ApplicationOverrides = Partial<ContractInput<typeof submitProApplicationContract>>;
 
 /** 10 km around 서교동, about 2 km from `SAMPLE_ADDRESS`. */
 export const SAMPLE_AREA: ServiceAreaInput = {
-  lat: SAMPLE_ADDRESS.lat,
-  lng: 126.9215,
+  lat: 37.55477,
+  lng: 126.92094,
   radius_km: 10,
   district: {
     code: '1144066000',
@@ -28,7 +27,11 @@ export const SAMPLE_AREA: ServiceAreaInput = {
 };
 
 /** Submits an application for every category in `SAMPLE_AREA`, and returns the pending profile. */
-export async function applyAsPro(controls: Controls, user: User, overrides: ApplicationOverrides = {}): Promise<ProProfile> {
+export async function applyAsPro(
+  controls: Controls,
+  user: User,
+  overrides: ApplicationOverrides = {},
+): Promise<ProProfile> {
   await controls.call(user, submitProApplicationContract, {
     legal_name: user.display_name,
     business_name: '밝은전기',
@@ -50,8 +53,13 @@ export async function createVerifiedPro(
   controls: Controls,
   { user, operator, ...overrides }: ApplicationOverrides & { user?: User; operator?: User } = {},
 ): Promise<User> {
-  const pro = user ?? (await controls.createUser('pro', overrides.legal_name ? { display_name: overrides.legal_name } : {}));
+  const pro =
+    user ??
+    (await controls.createUser('pro', overrides.legal_name ? { display_name: overrides.legal_name } : {}));
   const { submitted_at } = await applyAsPro(controls, pro, overrides);
-  await controls.call(operator ?? (await controls.createUser('operator')), approveProContract, { pro_id: pro.id, submitted_at });
+  await controls.call(operator ?? (await controls.createUser('operator')), approveProContract, {
+    pro_id: pro.id,
+    submitted_at,
+  });
   return pro;
 }

@@ -18,7 +18,18 @@ import type { Controls } from '../functions/controls';
 import { createVerifiedPro } from './pro';
 import { submitSampleRequest } from './request';
 
-const BUSINESS_NAMES = ['밝은전기', '한빛전기공사', '우리동네 전기', '대성전력', '새빛조명', '든든전기', '마포전업사', '으뜸전기', '한결전기', '바른전기'];
+const BUSINESS_NAMES = [
+  '밝은전기',
+  '한빛전기공사',
+  '우리동네 전기',
+  '대성전력',
+  '새빛조명',
+  '든든전기',
+  '마포전업사',
+  '으뜸전기',
+  '한결전기',
+  '바른전기',
+];
 
 const SAMPLE_AMOUNTS: QuoteAmounts[] = [
   { travel_krw: 20_000, material_krw: 35_000, labor_krw: 40_000 },
@@ -77,7 +88,9 @@ export async function createQuotedRequest(
   const operator = await controls.createUser('operator');
   const area = { lat: request.lat, lng: request.lng + 0.02, district: request.district, radius_km: 10 };
   const pros = await Promise.all(
-    BUSINESS_NAMES.slice(0, quoteCount).map((business_name) => createVerifiedPro(controls, { business_name, area, operator })),
+    BUSINESS_NAMES.slice(0, quoteCount).map((business_name) =>
+      createVerifiedPro(controls, { business_name, area, operator }),
+    ),
   );
   const quotes: Quote[] = [];
   for (const [index, pro] of pros.entries()) {

@@ -13,7 +13,8 @@ export interface ProCoverage {
   area: Circle;
 }
 
-export type QuoteObstacle = 'pro_not_verified' | 'request_not_matching' | 'request_not_quotable' | 'quote_cap_reached';
+export type QuoteObstacle =
+  'pro_not_verified' | 'request_not_matching' | 'request_not_quotable' | 'quote_cap_reached';
 
 export function getServiceAreaCentre(area: Circle): Coordinates {
   return { lat: area.area_lat, lng: area.area_lng };

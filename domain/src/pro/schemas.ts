@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { CATEGORIES, categorySchema, LIMITS, nameSchema, noteSchema } from '../core';
 import { isInKorea } from '../location/korea';
 import { coordinatesSchema, districtSchema } from '../location/schemas';
+import { mediaKeySchema } from '../media/mediaKey';
 import { LICENSE_TYPES } from './types';
 
 /** Issuers' formats differ (`서울-01234`, `21201050123A`), so an operator compares it with the photo. */
@@ -18,7 +19,10 @@ const registrationNumberSchema = z
   .string()
   .trim()
   .max(LIMITS.nameLength)
-  .refine((text) => text === '' || parseRegistrationNumber(text) !== null, 'registration_no must have 10 digits')
+  .refine(
+    (text) => text === '' || parseRegistrationNumber(text) !== null,
+    'registration_no must have 10 digits',
+  )
   .transform(parseRegistrationNumber);
 
 export const serviceAreaInputSchema = coordinatesSchema
@@ -40,14 +44,12 @@ export const proSettingsSchema = z.object({
   introduction: noteSchema.nullish(),
 });
 
-const documentKeySchema = z.string().min(1).max(200);
-
 export const proApplicationSchema = proSettingsSchema.extend({
   legal_name: nameSchema,
   business_name: nameSchema,
   license_type: z.enum(LICENSE_TYPES),
   license_no: licenseNumberSchema,
   registration_no: registrationNumberSchema.nullish(),
-  license_doc_key: documentKeySchema,
-  id_doc_key: documentKeySchema,
+  license_doc_key: mediaKeySchema,
+  id_doc_key: mediaKeySchema,
 });

@@ -51,21 +51,20 @@ export interface ServiceArea extends BoundingBox {
 }
 
 /** A request as the callables show it to a professional: no position, no customer and no competitor's price. */
-export interface NearbyRequest
-  extends Pick<
-    WorkRequest,
-    | 'id'
-    | 'space_type'
-    | 'tasks'
-    | 'symptom_codes'
-    | 'materials'
-    | 'photo_keys'
-    | 'preferred_dates'
-    | 'note'
-    | 'district'
-    | 'created_at'
-    | 'expires_at'
-  > {
+export interface NearbyRequest extends Pick<
+  WorkRequest,
+  | 'id'
+  | 'space_type'
+  | 'tasks'
+  | 'symptom_codes'
+  | 'materials'
+  | 'photo_keys'
+  | 'preferred_dates'
+  | 'note'
+  | 'district'
+  | 'created_at'
+  | 'expires_at'
+> {
   /** Whole kilometres, at least 1. */
   distance_km: number;
   /** The slots of the quote cap that are taken. */

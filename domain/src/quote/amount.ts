@@ -2,7 +2,8 @@ import { LIMITS } from '../core';
 
 export type KrwAmountProblem = 'empty' | 'negative' | 'fraction' | 'too_large' | 'not_a_number';
 
-export type KrwAmountReading = { amountKrw: number; problem: null } | { amountKrw: null; problem: KrwAmountProblem };
+export type KrwAmountReading =
+  { amountKrw: number; problem: null } | { amountKrw: null; problem: KrwAmountProblem };
 
 const DIGITS = /^(\d+|\d{1,3}(,\d{3})+)$/;
 

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, CATEGORIES, clientIdSchema, defineContract, documentIdSchema, LIMITS, noteSchema } from '../core';
+import {
+  calendarDateSchema,
+  CATEGORIES,
+  clientIdSchema,
+  defineContract,
+  documentIdSchema,
+  LIMITS,
+  noteSchema,
+} from '../core';
 import { getQuoteTotal } from './totals';
 import type { Quote } from './types';
 

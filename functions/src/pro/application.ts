@@ -77,7 +77,8 @@ export const updateProSettings = defineCallable(updateProSettingsContract, (inpu
     transaction.update(paths.pro(profile.id), {
       categories: input.categories ?? profile.categories,
       // A callable turns an omitted field into null, so only the empty string clears the introduction.
-      introduction: typeof input.introduction === 'string' ? maskIntroduction(input.introduction) : profile.introduction,
+      introduction:
+        typeof input.introduction === 'string' ? maskIntroduction(input.introduction) : profile.introduction,
     });
     if (input.area) saveServiceArea(transaction, profile.id, input.area);
     return null;

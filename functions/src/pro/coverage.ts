@@ -18,7 +18,10 @@ export interface StoredCoverage {
 
 /** Refuses a professional who has not applied. */
 export async function getCoverage(reader: Reader, proId: string): Promise<StoredCoverage> {
-  const [profile, area] = await Promise.all([reader.find(paths.pro(proId)), reader.find(paths.serviceArea(proId))]);
+  const [profile, area] = await Promise.all([
+    reader.find(paths.pro(proId)),
+    reader.find(paths.serviceArea(proId)),
+  ]);
   if (!profile || !area) throw new Refusal('pro_not_verified');
   return { profile, area };
 }

@@ -54,7 +54,9 @@ function getCandidateQuery(
 export const listFeed = defineCallable(listFeedContract, async (input, { database, clock, user }) => {
   const coverage = await getCoverage(database, user.id);
   if (coverage.profile.status !== 'verified') throw new Refusal('pro_not_verified');
-  const categories = coverage.profile.categories.filter((category) => !input.category || category === input.category);
+  const categories = coverage.profile.categories.filter(
+    (category) => !input.category || category === input.category,
+  );
   if (categories.length === 0) return { requests: [], next_cursor: null };
 
   const now = clock.getTime();
@@ -66,7 +68,8 @@ export const listFeed = defineCallable(listFeedContract, async (input, { databas
     const candidates = await database.list(getCandidateQuery(coverage.area, categories, cursor, batchSize));
     for (const candidate of candidates) {
       cursor = { created_at: candidate.created_at, id: candidate.id };
-      if (findQuoteObstacle(coverage, candidate, now) === null) requests.push(toNearbyRequest(coverage, candidate));
+      if (findQuoteObstacle(coverage, candidate, now) === null)
+        requests.push(toNearbyRequest(coverage, candidate));
       if (requests.length === LIMITS.pageSize) return { requests, next_cursor: cursor };
     }
     if (candidates.length < batchSize) return { requests, next_cursor: null };

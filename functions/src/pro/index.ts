@@ -4,5 +4,14 @@ import { getNearbyRequest, listFeed } from './feed';
 import { approvePro, rejectPro, restorePro, suspendProCallable } from './verification';
 
 export const proArea: Area = {
-  callables: [submitProApplication, updateProSettings, approvePro, rejectPro, suspendProCallable, restorePro, listFeed, getNearbyRequest],
+  callables: [
+    submitProApplication,
+    updateProSettings,
+    approvePro,
+    rejectPro,
+    suspendProCallable,
+    restorePro,
+    listFeed,
+    getNearbyRequest,
+  ],
 };

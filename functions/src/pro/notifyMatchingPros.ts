@@ -31,10 +31,15 @@ function getAreaQuery({ lat, lng }: WorkRequest, last: ServiceArea | undefined):
   };
 }
 
-async function isRecipient({ database, clock }: Dependencies, area: ServiceArea, request: WorkRequest): Promise<boolean> {
+async function isRecipient(
+  { database, clock }: Dependencies,
+  area: ServiceArea,
+  request: WorkRequest,
+): Promise<boolean> {
   if (!isInServiceArea(area, request)) return false;
   const profile = await database.find(paths.pro(area.id));
-  if (!profile || (await findObstacleOrBlock(database, { profile, area }, request, clock.getTime()))) return false;
+  if (!profile || (await findObstacleOrBlock(database, { profile, area }, request, clock.getTime())))
+    return false;
   const user = await database.find(paths.user(area.id));
   return user !== null && user.deletion_requested_at === null && user.suspended_at === null;
 }

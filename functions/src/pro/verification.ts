@@ -36,7 +36,11 @@ export const rejectPro = defineCallable(rejectProContract, async (input, context
   await runTransaction(context, async (transaction) => {
     const profile = await getReviewedProfile(transaction, input);
     if (profile.status === 'rejected') return;
-    await applyDecision(transaction, profile, { operator: context.user, event: 'reject', reason: input.reason });
+    await applyDecision(transaction, profile, {
+      operator: context.user,
+      event: 'reject',
+      reason: input.reason,
+    });
   });
   // A professional whose changed license is rejected can still have quotes from before the change.
   await withdrawProQuotes(context, input.pro_id);

@@ -21,7 +21,9 @@ import { listActiveQuotes, refreshQuoteSummary } from './refreshQuoteSummary';
 type ClosingEvent = 'withdraw' | 'decline' | 'expire';
 
 export function closeQuote(transaction: Transaction, quote: Quote, event: ClosingEvent, actor: Actor): void {
-  transaction.update(paths.quote(quote.id), { status: quoteMachine.getNextStatus(quote.status, event, actor) });
+  transaction.update(paths.quote(quote.id), {
+    status: quoteMachine.getNextStatus(quote.status, event, actor),
+  });
 }
 
 function closeIfSent(dependencies: Dependencies, quoteId: string, event: ClosingEvent): Promise<void> {
@@ -34,11 +36,20 @@ function closeIfSent(dependencies: Dependencies, quoteId: string, event: Closing
 }
 
 /** Applies `event` to the request's sent quotes, notifies their professionals, and refreshes the summary. */
-export async function closeSentQuotes(transaction: Transaction, requestId: string, event: 'decline' | 'expire'): Promise<void> {
+export async function closeSentQuotes(
+  transaction: Transaction,
+  requestId: string,
+  event: 'decline' | 'expire',
+): Promise<void> {
   const quotes = await listActiveQuotes(transaction, requestId);
   for (const quote of quotes.filter(({ status }) => status === 'sent')) {
     closeQuote(transaction, quote, event, 'system');
-    notifyUser(transaction, { userId: quote.pro_id, event: 'quote_declined', refId: quote.id, subject: quote.request });
+    notifyUser(transaction, {
+      userId: quote.pro_id,
+      event: 'quote_declined',
+      refId: quote.id,
+      subject: quote.request,
+    });
   }
   await refreshQuoteSummary(transaction, requestId);
 }

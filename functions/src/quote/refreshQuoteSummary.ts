@@ -22,7 +22,11 @@ export async function listActiveQuotes(transaction: Transaction, requestId: stri
  * Recomputes the request's `quote_count` and `lowest_quote_krw`. Call it after the status writes. A query
  * does not return a quote that the same transaction creates, so that one is passed as `createdQuote`.
  */
-export async function refreshQuoteSummary(transaction: Transaction, requestId: string, createdQuote?: Quote): Promise<void> {
+export async function refreshQuoteSummary(
+  transaction: Transaction,
+  requestId: string,
+  createdQuote?: Quote,
+): Promise<void> {
   const quotes = await listActiveQuotes(transaction, requestId);
   if (createdQuote) quotes.push(createdQuote);
   transaction.update(paths.request(requestId), {

@@ -35,7 +35,8 @@ const REPLACEMENTS_PER_HOUR = 5;
 /** Returns one line for each task, in the order of the tasks. */
 function alignLines(lines: QuoteLine[], { tasks }: WorkRequest): QuoteLine[] {
   const aligned = tasks.flatMap((task) => lines.find((line) => line.task_id === task.id) ?? []);
-  if (aligned.length !== tasks.length || lines.length !== tasks.length) throw new Refusal('quote_lines_mismatch');
+  if (aligned.length !== tasks.length || lines.length !== tasks.length)
+    throw new Refusal('quote_lines_mismatch');
   return aligned;
 }
 
@@ -43,7 +44,9 @@ function alignLines(lines: QuoteLine[], { tasks }: WorkRequest): QuoteLine[] {
 async function closePreviousQuote(transaction: Transaction, input: Input, proId: string): Promise<void> {
   const key = `replace_quote:${input.request_id}:${proId}`;
   await consumeRateLimit(transaction, { key, maxCount: REPLACEMENTS_PER_HOUR, windowMs: HOUR_MS });
-  const previous = (await listActiveQuotes(transaction, input.request_id)).find((quote) => quote.pro_id === proId);
+  const previous = (await listActiveQuotes(transaction, input.request_id)).find(
+    (quote) => quote.pro_id === proId,
+  );
   if (!previous) return;
   if (!isQuoteValid(previous, transaction.now)) closeQuote(transaction, previous, 'expire', 'system');
   else if (previous.id === input.replaces_quote_id) closeQuote(transaction, previous, 'withdraw', 'pro');
@@ -68,7 +71,9 @@ export const sendQuote = defineCallable(sendQuoteContract, (input, context) =>
     const request = await transaction.get(paths.request(input.request_id));
     const obstacle = await findObstacleOrBlock(transaction, coverage, request, transaction.now);
     if (obstacle) throw new Refusal(obstacle);
-    if (![input.earliest_visit, input.valid_until].every((date) => isQuoteDateAllowed(date, transaction.now))) {
+    if (
+      ![input.earliest_visit, input.valid_until].every((date) => isQuoteDateAllowed(date, transaction.now))
+    ) {
       throw new Refusal('quote_date_out_of_range');
     }
 
@@ -97,7 +102,12 @@ export const sendQuote = defineCallable(sendQuoteContract, (input, context) =>
     transaction.set(paths.quote(quote.id), quote);
     await refreshQuoteSummary(transaction, request.id, quote);
     await openThread(transaction, request, quote);
-    notifyUser(transaction, { userId: request.customer_id, event: 'quote_received', refId: quote.id, subject: request });
+    notifyUser(transaction, {
+      userId: request.customer_id,
+      event: 'quote_received',
+      refId: quote.id,
+      subject: request,
+    });
     return quote;
   }),
 );
