@@ -1,3 +1,6 @@
+export * from './closure';
+export * from './contracts';
+export * from './parties';
 export * from './reasonCodes';
 export * from './threadId';
 export * from './types';

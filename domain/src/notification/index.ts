@@ -1,4 +1,6 @@
+export * from './contracts';
 export * from './events';
 export * from './preferences';
 export * from './reasonCodes';
+export * from './reference';
 export * from './types';

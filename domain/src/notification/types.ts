@@ -1,5 +1,5 @@
 import type { EpochMs } from '../core';
-import type { RequestSummary } from '../request/types';
+import type { RequestTask } from '../request/types';
 import type { NotificationEvent } from './events';
 
 export type NotificationKind =
@@ -35,7 +35,7 @@ export interface UserNotification {
   /** The id of the document that the event's `target` names. */
   ref_id: string;
   /** What the event is about, such as the tasks of a request. Never a name, address or message. */
-  subject: Pick<RequestSummary, 'tasks'> | null;
+  subject: { tasks: Pick<RequestTask, 'category' | 'quantity'>[] } | null;
   read: boolean;
   created_at: EpochMs;
 }

@@ -1,1 +1,1 @@
-export type OperatorReasonCode = never;
+export type OperatorReasonCode = 'report_own_content' | 'report_limit_reached';

@@ -1,3 +1,5 @@
 import type { Area } from '../core/area';
+import { markThreadRead } from './markThreadRead';
+import { sendMessage } from './sendMessage';
 
-export const chatArea: Area = {};
+export const chatArea: Area = { callables: [sendMessage, markThreadRead] };

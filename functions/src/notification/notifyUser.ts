@@ -1,4 +1,5 @@
 import {
+  getNotificationId,
   isPushEnabled,
   NOTIFICATION_EVENTS,
   paths,
@@ -34,12 +35,12 @@ export function notifyUser(
   { userId, event, refId, subject }: NotificationInput,
 ): void {
   const notification: UserNotification = {
-    id: `${userId}:${event}:${refId}`,
+    id: getNotificationId(userId, event, refId),
     user_id: userId,
     kind: NOTIFICATION_EVENTS[event].kind,
     event,
     ref_id: refId,
-    subject: subject ? { tasks: subject.tasks } : null,
+    subject: subject ? { tasks: subject.tasks.map(({ category, quantity }) => ({ category, quantity })) } : null,
     read: false,
     created_at: transaction.now,
   };

@@ -1,0 +1,40 @@
+import type { EpochMs } from '../core';
+import type { Job } from '../job/types';
+import type { ProProfile } from '../pro/types';
+import type { Quote } from '../quote/types';
+import { OPEN_REQUEST_STATUSES } from '../request/transitions';
+import type { WorkRequest } from '../request/types';
+import type { ChatClosure } from './reasonCodes';
+import type { Thread } from './types';
+
+/** The documents around a thread. One that is missing or not yet loaded is null, and closes nothing. */
+export interface ChatFacts {
+  thread: Pick<Thread, 'customer_name' | 'pro_name' | 'blocker_ids'>;
+  request: Pick<WorkRequest, 'status' | 'expires_at'> | null;
+  quote: Pick<Quote, 'status'> | null;
+  /** The job of the thread's own professional. */
+  job: Pick<Job, 'chat_closes_at'> | null;
+  pro: Pick<ProProfile, 'status'> | null;
+}
+
+function getUnpaidClosure({ request, quote, pro }: ChatFacts, now: EpochMs): ChatClosure | null {
+  if (!request || !quote || quote.status === 'accepted') return null;
+  const isOpen = OPEN_REQUEST_STATUSES.includes(request.status);
+  if (request.status === 'cancelled') return 'chat_request_cancelled';
+  if (request.status === 'expired' || (isOpen && now >= request.expires_at)) return 'chat_request_expired';
+  // Another quote's acceptance can still be reverted, so only its payment closes this thread.
+  if (quote.status === 'declined' || !(isOpen || request.status === 'accepted')) return 'chat_quote_declined';
+  return pro?.status === 'suspended' ? 'chat_pro_suspended' : null;
+}
+
+function getJobClosure({ chat_closes_at }: Pick<Job, 'chat_closes_at'>, now: EpochMs): ChatClosure | null {
+  return chat_closes_at !== null && now >= chat_closes_at ? 'chat_period_ended' : null;
+}
+
+/** Returns why a thread is read-only at `now`, or null when both parties can write. */
+export function getChatClosure(facts: ChatFacts, now: EpochMs): ChatClosure | null {
+  const { thread, job } = facts;
+  if (thread.customer_name === null || thread.pro_name === null) return 'chat_party_deleted';
+  const closure = job ? getJobClosure(job, now) : getUnpaidClosure(facts, now);
+  return closure ?? (thread.blocker_ids.length > 0 ? 'chat_blocked' : null);
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { clientIdSchema, createTextSchema, defineContract, documentIdSchema, LIMITS } from '../core';
+import type { Message } from './types';
+
+const MAX_MEDIA_KEY_LENGTH = 256;
+
+export const messageBodySchema = createTextSchema(LIMITS.messageLength);
+
+export const sendMessageContract = defineContract<Message>()({
+  name: 'sendMessage',
+  access: ['customer', 'pro'],
+  input: z
+    .object({
+      thread_id: documentIdSchema,
+      message_id: clientIdSchema,
+      body: messageBodySchema,
+      image_key: z.string().min(1).max(MAX_MEDIA_KEY_LENGTH).nullish(),
+    })
+    .refine(({ body, image_key }) => body !== '' || Boolean(image_key), { path: ['body'] }),
+});
+
+export const markThreadReadContract = defineContract()({
+  name: 'markThreadRead',
+  access: ['customer', 'pro'],
+  /** `sequence` is that of the newest message on the reader's screen. */
+  input: z.object({ thread_id: documentIdSchema, sequence: z.int().min(1) }),
+});

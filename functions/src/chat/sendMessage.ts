@@ -1,0 +1,68 @@
+import {
+  getChatClosure,
+  getOtherParty,
+  maskContactDetails,
+  paths,
+  Refusal,
+  sendMessageContract,
+  type ChatFacts,
+  type Thread,
+} from '@bulbit/domain';
+
+import { defineCallable } from '../core/callable';
+import type { Reader } from '../core/database';
+import { findOwnedDocument } from '../core/ownership';
+import { runTransaction } from '../core/transaction';
+import { attachMedia } from '../media/attachMedia';
+import { notifyUser } from '../notification/notifyUser';
+import { appendMessage } from './appendMessage';
+import { getOwnThread } from './getOwnThread';
+
+async function readChatFacts(reader: Reader, thread: Thread): Promise<ChatFacts> {
+  const [request, quote, job, pro] = await Promise.all([
+    reader.find(paths.request(thread.request_id)),
+    reader.find(paths.quote(thread.quote_id)),
+    reader.find(paths.job(thread.request_id)),
+    reader.find(paths.pro(thread.pro_id)),
+  ]);
+  return { thread, request, quote, pro, job: job?.pro_id === thread.pro_id ? job : null };
+}
+
+export const sendMessage = defineCallable(sendMessageContract, (input, context) =>
+  runTransaction(context, async (transaction) => {
+    const { user } = context;
+    const { thread, party } = await getOwnThread(transaction, input.thread_id, user);
+    // A repeat succeeds even if the thread has closed since the first call.
+    const messagePath = paths.message(thread.id, input.message_id);
+    const existing = await findOwnedDocument(transaction, messagePath, 'sender_id', user);
+    if (existing) return existing;
+
+    const facts = await readChatFacts(transaction, thread);
+    const closure = getChatClosure(facts, transaction.now);
+    if (closure) throw new Refusal(closure);
+    if (input.image_key) {
+      await attachMedia(transaction, { keys: [input.image_key], ownerId: user.id, kind: 'chat' });
+    }
+
+    const body = facts.job ? input.body : maskContactDetails(input.body);
+    const message = appendMessage(transaction, thread, {
+      id: input.message_id,
+      sender_id: user.id,
+      body,
+      image_key: input.image_key ?? null,
+      is_masked: body !== input.body,
+    });
+
+    const recipient = getOtherParty(party);
+    transaction.update(paths.thread(thread.id), {
+      unread_counts: { ...thread.unread_counts, [recipient]: thread.unread_counts[recipient] + 1 },
+    });
+    notifyUser(transaction, {
+      userId: thread[`${recipient}_id`],
+      event: 'message_received',
+      refId: thread.id,
+      subject: thread.request,
+    });
+    return message;
+  }),
+);

@@ -1,0 +1,22 @@
+import { collections, markAllNotificationsReadContract, paths } from '@bulbit/domain';
+
+import { forEachDocument } from '../chat/forEachDocument';
+import { defineCallable } from '../core/callable';
+
+export const markAllNotificationsRead = defineCallable(
+  markAllNotificationsReadContract,
+  async (_input, { database, user }) => {
+    await forEachDocument(
+      database,
+      {
+        collection: collections.notifications,
+        where: [
+          ['user_id', '==', user.id],
+          ['read', '==', false],
+        ],
+      },
+      ({ id }) => database.firestore.doc(paths.notification(id)).update({ read: true }),
+    );
+    return null;
+  },
+);
