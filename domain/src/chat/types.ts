@@ -26,13 +26,7 @@ export interface Thread {
 }
 
 export type ChatJobEventKind =
-  | 'created'
-  | 'visit_set'
-  | 'started'
-  | 'finished'
-  | 'completed'
-  | 'disputed'
-  | 'refunded';
+  'created' | 'visit_set' | 'started' | 'finished' | 'completed' | 'disputed' | 'refunded';
 
 export interface ChatJobEvent {
   kind: ChatJobEventKind;

@@ -8,7 +8,9 @@ export const reportMachine = defineStateMachine<ReportStatus, 'resolve'>([
 ]);
 
 /** A profile cannot be hidden apart from its account, and a deleted account cannot be suspended. */
-export function getReportDecisions(report: Pick<ContentReport, 'target' | 'reported_name'>): ReportDecision[] {
+export function getReportDecisions(
+  report: Pick<ContentReport, 'target' | 'reported_name'>,
+): ReportDecision[] {
   const isAvailable = {
     hide: report.target.kind !== 'profile',
     suspend: report.reported_name !== null,

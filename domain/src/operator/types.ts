@@ -61,7 +61,12 @@ export interface ContentReport {
   category: ReportCategory;
   note: string | null;
   status: ReportStatus;
-  resolution: { decision: ReportDecision; reason: string; operator_name: string; resolved_at: EpochMs } | null;
+  resolution: {
+    decision: ReportDecision;
+    reason: string;
+    operator_name: string;
+    resolved_at: EpochMs;
+  } | null;
   created_at: EpochMs;
 }
 

@@ -18,7 +18,10 @@ function anonymizeThread(dependencies: Dependencies, threadId: string, party: Ch
 }
 
 /** Deletes the messages of `user` and their name from each thread. The other party keeps their own messages. */
-export async function eraseUserChat(dependencies: Dependencies, user: Pick<User, 'id' | 'role'>): Promise<void> {
+export async function eraseUserChat(
+  dependencies: Dependencies,
+  user: Pick<User, 'id' | 'role'>,
+): Promise<void> {
   const { database } = dependencies;
   const party = user.role;
   if (party === 'operator') return;

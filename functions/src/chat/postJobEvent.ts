@@ -4,7 +4,11 @@ import type { Transaction } from '../core/transaction';
 import { appendMessage } from './appendMessage';
 
 /** `job` is the job after the event. The event has its own notification, so it does not count as unread. */
-export async function postJobEvent(transaction: Transaction, job: Job, event: ChatJobEventKind): Promise<void> {
+export async function postJobEvent(
+  transaction: Transaction,
+  job: Job,
+  event: ChatJobEventKind,
+): Promise<void> {
   const thread = await transaction.get(paths.thread(getThreadId(job.request_id, job.pro_id)));
   appendMessage(transaction, thread, {
     id: `event-${thread.last_sequence + 1}`,

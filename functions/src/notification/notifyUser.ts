@@ -40,7 +40,9 @@ export function notifyUser(
     kind: NOTIFICATION_EVENTS[event].kind,
     event,
     ref_id: refId,
-    subject: subject ? { tasks: subject.tasks.map(({ category, quantity }) => ({ category, quantity })) } : null,
+    subject: subject
+      ? { tasks: subject.tasks.map(({ category, quantity }) => ({ category, quantity })) }
+      : null,
     read: false,
     created_at: transaction.now,
   };

@@ -1,4 +1,10 @@
-import { collections, LIMITS, paths, registerPushTokenContract, revokePushTokenContract } from '@bulbit/domain';
+import {
+  collections,
+  LIMITS,
+  paths,
+  registerPushTokenContract,
+  revokePushTokenContract,
+} from '@bulbit/domain';
 
 import { defineCallable } from '../core/callable';
 import { runTransaction } from '../core/transaction';

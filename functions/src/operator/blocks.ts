@@ -22,7 +22,11 @@ export function getBlockersCollection(userId: string): CollectionPath<{ id: stri
 }
 
 /** Returns a name that the blocker can already see. */
-async function getVisibleName(transaction: Transaction, blocked: User, newestThread?: Thread): Promise<string> {
+async function getVisibleName(
+  transaction: Transaction,
+  blocked: User,
+  newestThread?: Thread,
+): Promise<string> {
   if (blocked.role === 'customer') {
     return newestThread?.customer_name ?? abbreviateCustomerName(blocked.display_name);
   }

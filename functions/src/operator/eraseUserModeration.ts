@@ -16,8 +16,10 @@ function deleteBlock(dependencies: Dependencies, blockerId: string, blockedId: s
 export async function eraseUserModeration(dependencies: Dependencies, userId: string): Promise<void> {
   const { database } = dependencies;
   for (const field of ['reporter_id', 'reported_user_id'] as const) {
-    await forEachDocument(database, { collection: collections.reports, where: [[field, '==', userId]] }, ({ id }) =>
-      database.firestore.doc(paths.report(id)).delete(),
+    await forEachDocument(
+      database,
+      { collection: collections.reports, where: [[field, '==', userId]] },
+      ({ id }) => database.firestore.doc(paths.report(id)).delete(),
     );
   }
   await forEachDocument(database, { collection: collections.blocks(userId) }, ({ id }) =>

@@ -4,4 +4,6 @@ import { restoreCustomer } from './customerSuspension';
 import { reportContent } from './reportContent';
 import { resolveReport } from './resolveReport';
 
-export const operatorArea: Area = { callables: [reportContent, setUserBlock, resolveReport, restoreCustomer] };
+export const operatorArea: Area = {
+  callables: [reportContent, setUserBlock, resolveReport, restoreCustomer],
+};

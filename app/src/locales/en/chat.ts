@@ -58,7 +58,12 @@ export const chat: typeof korean = {
       job: { first: "I'm on my way", second: "I've arrived", third: 'Can I park there?' },
     },
   },
-  menu: { label: 'Chat menu', profile: "View the electrician's profile", report: 'Report', reportHint: 'To report one message, press and hold it.' },
+  menu: {
+    label: 'Chat menu',
+    profile: "View the electrician's profile",
+    report: 'Report',
+    reportHint: 'To report one message, press and hold it.',
+  },
   operatorNotice: 'You can read this chat while the job is disputed.',
   blockedByYou: 'You blocked this person. Unblock them to chat again.',
   errors: {

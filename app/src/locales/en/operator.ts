@@ -71,7 +71,8 @@ export const operator: typeof korean = {
     action: { hide: 'Hide the content', suspend: 'Suspend the account', dismiss: 'Dismiss the report' },
     effect: {
       hide: 'Users will no longer see this content.',
-      suspend: "This also hides a reported message or review. An electrician's quotes are withdrawn and active jobs become disputes.",
+      suspend:
+        "This also hides a reported message or review. An electrician's quotes are withdrawn and active jobs become disputes.",
       dismiss: 'The content and the account stay as they are.',
     },
     outcome: { hide: 'Hidden', suspend: 'Suspended', dismiss: 'Dismissed' },

@@ -10,7 +10,10 @@ export const chat = {
       pro: '견적을 보내면 고객님과 여기서 이야기할 수 있어요.',
     },
     emptyAction: { customer: '무료로 견적 요청하기', pro: '근처 요청 보기' },
-    quoteOnly: { customer: '견적이 도착했어요. 궁금한 점을 물어보세요.', pro: '견적을 보냈어요. 먼저 인사해 보세요.' },
+    quoteOnly: {
+      customer: '견적이 도착했어요. 궁금한 점을 물어보세요.',
+      pro: '견적을 보냈어요. 먼저 인사해 보세요.',
+    },
     ownPreview: '나: {{text}}',
     unsent: '보내지 못한 메시지가 있어요',
     unread_one: '안 읽은 메시지 {{count}}개',
@@ -56,7 +59,12 @@ export const chat = {
       job: { first: '지금 출발해요', second: '도착했어요', third: '주차할 수 있나요?' },
     },
   },
-  menu: { label: '대화 메뉴', profile: '기사님 프로필 보기', report: '신고하기', reportHint: '메시지 하나를 신고하려면 그 메시지를 길게 누르세요.' },
+  menu: {
+    label: '대화 메뉴',
+    profile: '기사님 프로필 보기',
+    report: '신고하기',
+    reportHint: '메시지 하나를 신고하려면 그 메시지를 길게 누르세요.',
+  },
   operatorNotice: '분쟁을 확인하는 동안 읽기만 할 수 있어요.',
   blockedByYou: '차단한 상대예요. 차단을 풀면 다시 대화할 수 있어요.',
   errors: {
