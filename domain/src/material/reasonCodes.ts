@@ -1,1 +1,1 @@
-export type MaterialReasonCode = never;
+export type MaterialReasonCode = 'material_unavailable' | 'material_price_changed' | 'stock_out_of_range';

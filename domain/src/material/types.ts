@@ -13,6 +13,8 @@ export interface Material {
   stock: number;
   /** `active && stock > 0`, stored so that a list needs one equality filter. */
   is_available: boolean;
+  /** The prefixes under which a search finds the material. */
+  search_tokens: string[];
   created_at: EpochMs;
 }
 
@@ -25,3 +27,9 @@ export interface MaterialLine {
   category: Category;
   image_key: MediaKey;
 }
+
+/** What a client sends for a line. `price_krw` is the unit price that the customer saw. */
+export type MaterialPick = Pick<MaterialLine, 'material_id' | 'quantity' | 'price_krw'>;
+
+/** A material as lists show it and as the device caches it. */
+export type CatalogItem = Omit<Material, 'search_tokens'>;

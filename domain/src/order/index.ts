@@ -1,2 +1,4 @@
+export * from './contracts';
 export * from './reasonCodes';
+export * from './transitions';
 export * from './types';

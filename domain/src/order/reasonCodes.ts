@@ -1,1 +1,1 @@
-export type OrderReasonCode = never;
+export type OrderReasonCode = 'order_already_shipped' | 'too_many_unpaid_orders';

@@ -1,0 +1,29 @@
+import { collections, paths } from '@bulbit/domain';
+
+import type { Dependencies } from '../core/dependencies';
+import { defineSweep } from '../core/sweep';
+import { runTransaction } from '../core/transaction';
+import { settleOrderPayment } from '../payment/closeUnpaid';
+import { closeOrder } from './closeOrder';
+
+/** Settles the payment first, so that a capture that was made in time keeps the order. */
+export async function closeUnpaidOrder(
+  dependencies: Dependencies,
+  orderId: string,
+  cause: 'customer' | 'payment_timeout',
+): Promise<void> {
+  await settleOrderPayment(dependencies, orderId);
+  await runTransaction(dependencies, async (transaction) => {
+    const order = await transaction.get(paths.order(orderId));
+    if (order.status === 'pending_payment') await closeOrder(transaction, order, cause);
+  });
+}
+
+export const expireUnpaidOrders = defineSweep({
+  name: 'expireUnpaidOrders',
+  intervalMinutes: 1,
+  collection: collections.orders,
+  where: [['status', '==', 'pending_payment']],
+  dueField: 'payment_due_at',
+  handle: (order, dependencies) => closeUnpaidOrder(dependencies, order.id, 'payment_timeout'),
+});
