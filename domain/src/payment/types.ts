@@ -8,7 +8,16 @@ export interface PaymentTarget {
   id: string;
 }
 
-/** One attempt to pay. */
+/** A gateway adapter maps its vendor's failure codes to these. */
+export type DeclineReason = 'insufficient_funds' | 'card_rejected' | 'cancelled' | 'timed_out';
+
+/** A capture that pays for nothing, and is refunded automatically. */
+export type RejectedCaptureReason = 'late_capture' | 'amount_mismatch';
+
+/** `abandoned`: the gateway had no result when the acceptance or the order was closed. */
+export type PaymentFailureReason = DeclineReason | RejectedCaptureReason | 'abandoned';
+
+/** One attempt to pay. Its id, the gateway's reference, names the target and the attempt. */
 export interface Payment {
   id: string;
   customer_id: string;
@@ -16,13 +25,25 @@ export interface Payment {
   quote_id: string | null;
   job_id: string | null;
   order_id: string | null;
+  /** Counts the target's attempts from 1. */
+  attempt_number: number;
   amount_krw: number;
+  /** What the gateway charged, which can differ from `amount_krw`. */
+  captured_krw: number;
   refunded_krw: number;
   provider_ref: string | null;
   status: PaymentStatus;
-  failure_reason: string | null;
+  /** True while the customer may have been charged and the gateway gives no result. */
+  is_result_unknown: boolean;
+  failure_reason: PaymentFailureReason | null;
   created_at: EpochMs;
+  /** The end of the payment window in which the attempt began. */
+  due_at: EpochMs;
+  /** When the sweep next asks the gateway. Null once the result is final. */
+  next_check_at: EpochMs | null;
 }
+
+export type RefundStatus = 'pending' | 'failed' | 'done';
 
 /** Its id is the idempotency key that the gateway receives. */
 export interface Refund {
@@ -30,6 +51,10 @@ export interface Refund {
   payment_id: string;
   customer_id: string;
   amount_krw: number;
-  status: 'pending' | 'failed' | 'done';
+  status: RefundStatus;
+  failure_count: number;
   created_at: EpochMs;
+  /** When the sweep next sends it. Null once it is done. */
+  next_attempt_at: EpochMs | null;
+  refunded_at: EpochMs | null;
 }
