@@ -7,23 +7,31 @@ import type { WorkRequest } from '../request/types';
 import type { ChatClosure } from './reasonCodes';
 import type { Thread } from './types';
 
+export type ChatRequestState = Pick<WorkRequest, 'status' | 'expires_at'>;
+
 /** The documents around a thread. One that is missing or not yet loaded is null, and closes nothing. */
 export interface ChatFacts {
   thread: Pick<Thread, 'customer_name' | 'pro_name' | 'blocker_ids'>;
-  request: Pick<WorkRequest, 'status' | 'expires_at'> | null;
+  request: ChatRequestState | null;
   quote: Pick<Quote, 'status'> | null;
   /** The job of the thread's own professional. */
   job: Pick<Job, 'chat_closes_at'> | null;
   pro: Pick<ProProfile, 'status'> | null;
 }
 
+function getRequestClosure({ status, expires_at }: ChatRequestState, now: EpochMs): ChatClosure | null {
+  if (OPEN_REQUEST_STATUSES.includes(status)) return now >= expires_at ? 'chat_request_expired' : null;
+  // An acceptance can still be reverted, so only its payment closes the other threads.
+  if (status === 'accepted') return null;
+  if (status === 'cancelled') return 'chat_request_cancelled';
+  return status === 'expired' ? 'chat_request_expired' : 'chat_quote_declined';
+}
+
 function getUnpaidClosure({ request, quote, pro }: ChatFacts, now: EpochMs): ChatClosure | null {
-  if (!request || !quote || quote.status === 'accepted') return null;
-  const isOpen = OPEN_REQUEST_STATUSES.includes(request.status);
-  if (request.status === 'cancelled') return 'chat_request_cancelled';
-  if (request.status === 'expired' || (isOpen && now >= request.expires_at)) return 'chat_request_expired';
-  // Another quote's acceptance can still be reverted, so only its payment closes this thread.
-  if (quote.status === 'declined' || !(isOpen || request.status === 'accepted')) return 'chat_quote_declined';
+  if (!quote || quote.status === 'accepted') return null;
+  const requestClosure = request && getRequestClosure(request, now);
+  if (requestClosure) return requestClosure;
+  if (quote.status === 'declined') return 'chat_quote_declined';
   return pro?.status === 'suspended' ? 'chat_pro_suspended' : null;
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { clientIdSchema, createTextSchema, defineContract, documentIdSchema, LIMITS } from '../core';
+import type { ChatRequestState } from './closure';
 import type { Message } from './types';
 
 const MAX_MEDIA_KEY_LENGTH = 256;
@@ -18,6 +19,13 @@ export const sendMessageContract = defineContract<Message>()({
       image_key: z.string().min(1).max(MAX_MEDIA_KEY_LENGTH).nullish(),
     })
     .refine(({ body, image_key }) => body !== '' || Boolean(image_key), { path: ['body'] }),
+});
+
+/** A professional cannot read the request document before their job exists. */
+export const getChatRequestStateContract = defineContract<ChatRequestState>()({
+  name: 'getChatRequestState',
+  access: ['pro'],
+  input: z.object({ thread_id: documentIdSchema }),
 });
 
 export const markThreadReadContract = defineContract()({

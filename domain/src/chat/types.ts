@@ -19,7 +19,8 @@ export interface Thread {
   /** The `sequence` of the newest message. */
   last_sequence: number;
   last_message: MessagePreview | null;
-  unread_counts: Record<ChatParty, number>;
+  customer_unread_count: number;
+  pro_unread_count: number;
   /** The parties who block the other one. A user's own block list is private, so the thread repeats it. */
   blocker_ids: string[];
   updated_at: EpochMs;

@@ -6,13 +6,13 @@ import { forEachDocument } from './forEachDocument';
 
 function anonymizeThread(dependencies: Dependencies, threadId: string, party: ChatParty): Promise<void> {
   return runTransaction(dependencies, async (transaction) => {
-    const { request, last_message, unread_counts, ...thread } = await transaction.get(paths.thread(threadId));
+    const { request, last_message, ...thread } = await transaction.get(paths.thread(threadId));
     const tasksWithoutText = request.tasks.map((task) => ({ ...task, detail: null }));
     transaction.update(paths.thread(threadId), {
       [`${party}_name`]: null,
       request: party === 'customer' ? { ...request, tasks: tasksWithoutText } : request,
       last_message: last_message?.sender_id === thread[`${party}_id`] ? null : last_message,
-      unread_counts: { ...unread_counts, [getOtherParty(party)]: 0 },
+      [`${getOtherParty(party)}_unread_count`]: 0,
     });
   });
 }

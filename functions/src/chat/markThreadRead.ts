@@ -25,10 +25,9 @@ export const markThreadRead = defineCallable(markThreadReadContract, (input, con
     for (const { id } of messages) {
       transaction.update(paths.message(thread.id, id), { read_at: transaction.now });
     }
-    const unreadCount = Math.max(0, thread.unread_counts[party] - messages.length);
-    transaction.update(paths.thread(thread.id), {
-      unread_counts: { ...thread.unread_counts, [party]: unreadCount },
-    });
+    const unreadField = `${party}_unread_count` as const;
+    const unreadCount = Math.max(0, thread[unreadField] - messages.length);
+    transaction.update(paths.thread(thread.id), { [unreadField]: unreadCount });
 
     const notificationPath = paths.notification(
       getNotificationId(context.user.id, 'message_received', thread.id),

@@ -37,7 +37,8 @@ export async function openThread(
     customer_name: abbreviateCustomerName(customer.display_name),
     last_sequence: 0,
     last_message: null,
-    unread_counts: { customer: 0, pro: 0 },
+    customer_unread_count: 0,
+    pro_unread_count: 0,
     blocker_ids: [...(customerBlock ? [customer.id] : []), ...(proBlock ? [quote.pro_id] : [])],
   });
 }

@@ -54,9 +54,8 @@ export const sendMessage = defineCallable(sendMessageContract, (input, context) 
     });
 
     const recipient = getOtherParty(party);
-    transaction.update(paths.thread(thread.id), {
-      unread_counts: { ...thread.unread_counts, [recipient]: thread.unread_counts[recipient] + 1 },
-    });
+    const unreadField = `${recipient}_unread_count` as const;
+    transaction.update(paths.thread(thread.id), { [unreadField]: thread[unreadField] + 1 });
     notifyUser(transaction, {
       userId: thread[`${recipient}_id`],
       event: 'message_received',

@@ -1,7 +1,20 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// PENDING: its owner replaces this body.
+import { useUnreadNotificationCount } from '../../hooks/notification/useNotifications';
+import { IconButton } from '../ui';
+
 /** The bell with its unread count, for a `TabHeader`. */
-export function NotificationButton(): ReactNode {
-  return null;
+export function NotificationButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="bell"
+      label={t('notification.title')}
+      badgeCount={useUnreadNotificationCount()}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
 }

@@ -1,4 +1,5 @@
 export type OperatorParams = {
   Reports: undefined;
+  ReportDetail: { reportId: string };
   BlockedUsers: undefined;
 };

@@ -32,8 +32,7 @@ export const chat: typeof korean = {
     resend: 'Resend',
     masked: 'Contact details are hidden before payment',
     hidden: 'Bulbit hid this message',
-    options: 'Message options',
-    reportHint: 'Press and hold to report',
+    report: 'Report this message',
     deleteUnsent: 'Delete the unsent message',
     deleteTitle: 'Delete this message?',
     deleteBody: "It hasn't been sent yet, and we'll stop trying to send it.",
@@ -47,7 +46,13 @@ export const chat: typeof korean = {
     disputed: 'A problem was reported. Bulbit can read this chat',
     refunded: 'The job was cancelled and is being refunded',
   },
-  composer: { label: 'Message', placeholder: 'Write a message', send: 'Send', addPhoto: 'Send a photo' },
+  composer: {
+    label: 'Message',
+    placeholder: 'Write a message',
+    send: 'Send',
+    addPhoto: 'Send a photo',
+    willMask: 'Contact details will be hidden until payment.',
+  },
   quickReplies: {
     customer: {
       quote: { first: 'How long will it take?', second: 'When can you come?', third: 'Any extra costs?' },
@@ -61,9 +66,10 @@ export const chat: typeof korean = {
   menu: {
     label: 'Chat menu',
     profile: "View the electrician's profile",
-    report: 'Report',
-    reportHint: 'To report one message, press and hold it.',
+    reportMessage: 'Report a message',
+    reportUser: 'Report this user',
   },
+  chooseMessage: 'Tap the flag beside the message to report.',
   operatorNotice: 'You can read this chat while the job is disputed.',
   blockedByYou: 'You blocked this person. Unblock them to chat again.',
   errors: {
@@ -71,7 +77,7 @@ export const chat: typeof korean = {
     chat_period_ended: 'This chat closed 14 days after the job ended.',
     chat_request_cancelled: 'The request was cancelled, so this chat is closed.',
     chat_request_expired: 'The request expired, so this chat is closed.',
-    chat_quote_declined: 'Another quote was chosen, so this chat is closed.',
+    chat_quote_declined: 'This quote was not chosen, so this chat is closed.',
     chat_pro_suspended: 'The electrician is suspended, so this chat is closed.',
     chat_blocked: "This chat is blocked, so messages can't be sent.",
     chat_photo_missing: 'The photo is no longer on this device. Please pick it again.',

@@ -64,7 +64,6 @@ export const operator: typeof korean = {
     photo: 'Reported photo',
     reported: 'Reported user',
     reporter: 'Reported by',
-    reportedAt: 'Reported at',
     note: "The reporter's note",
     reason: 'Reason',
     resolved: 'The report is resolved.',

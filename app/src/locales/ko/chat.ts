@@ -33,8 +33,7 @@ export const chat = {
     resend: '다시 보내기',
     masked: '결제 전이라 연락처를 가렸어요',
     hidden: '운영팀이 숨긴 메시지예요',
-    options: '메시지 옵션',
-    reportHint: '길게 누르면 신고할 수 있어요',
+    report: '이 메시지 신고',
     deleteUnsent: '보내지 못한 메시지 삭제',
     deleteTitle: '이 메시지를 삭제할까요?',
     deleteBody: '아직 보내지 못한 메시지예요. 삭제하면 다시 보내지 않아요.',
@@ -48,7 +47,13 @@ export const chat = {
     disputed: '문제가 접수되어 운영팀이 대화를 볼 수 있어요',
     refunded: '작업이 취소되어 환불돼요',
   },
-  composer: { label: '메시지', placeholder: '메시지 쓰기', send: '보내기', addPhoto: '사진 보내기' },
+  composer: {
+    label: '메시지',
+    placeholder: '메시지 쓰기',
+    send: '보내기',
+    addPhoto: '사진 보내기',
+    willMask: '결제 전이라 연락처는 가려서 보내요.',
+  },
   quickReplies: {
     customer: {
       quote: { first: '얼마나 걸리나요?', second: '언제 오실 수 있나요?', third: '추가 비용이 있을까요?' },
@@ -62,9 +67,10 @@ export const chat = {
   menu: {
     label: '대화 메뉴',
     profile: '기사님 프로필 보기',
-    report: '신고하기',
-    reportHint: '메시지 하나를 신고하려면 그 메시지를 길게 누르세요.',
+    reportMessage: '메시지 신고하기',
+    reportUser: '사용자 신고하기',
   },
+  chooseMessage: '신고할 메시지 옆의 깃발을 눌러 주세요.',
   operatorNotice: '분쟁을 확인하는 동안 읽기만 할 수 있어요.',
   blockedByYou: '차단한 상대예요. 차단을 풀면 다시 대화할 수 있어요.',
   errors: {
@@ -72,7 +78,7 @@ export const chat = {
     chat_period_ended: '작업이 끝나고 14일이 지나 대화가 닫혔어요.',
     chat_request_cancelled: '요청이 취소되어 대화가 닫혔어요.',
     chat_request_expired: '요청 기간이 끝나 대화가 닫혔어요.',
-    chat_quote_declined: '다른 견적이 선택되어 대화가 닫혔어요.',
+    chat_quote_declined: '이 견적은 선택되지 않아 대화가 닫혔어요.',
     chat_pro_suspended: '기사님 활동이 정지되어 메시지를 보낼 수 없어요.',
     chat_blocked: '차단된 대화라 메시지를 보낼 수 없어요.',
     chat_photo_missing: '사진이 기기에 남아 있지 않아요. 다시 골라 주세요.',

@@ -62,7 +62,6 @@ export const operator = {
     photo: '신고된 사진',
     reported: '신고된 사람',
     reporter: '신고한 사람',
-    reportedAt: '신고 시각',
     note: '신고한 사람의 설명',
     reason: '처리 이유',
     resolved: '신고를 처리했어요.',
