@@ -53,7 +53,6 @@ service cloud.firestore {
       let toggles = user.notification_preferences;
       return isText(user.display_name, 40) && user.display_name.trim().size() > 0
         && user.language in ['ko', 'en']
-        && (user.push_token == null || isText(user.push_token, 4096))
         && toggles.keys().hasOnly(['quotes', 'messages', 'progress'])
         && toggles.quotes is bool && toggles.messages is bool && toggles.progress is bool;
     }
@@ -73,7 +72,7 @@ service cloud.firestore {
       allow get: if request.auth != null && request.auth.uid == userId;
       allow read: if isOperator();
       allow update: if isUser(userId)
-        && changesOnly(['display_name', 'language', 'push_token', 'notification_preferences'])
+        && changesOnly(['display_name', 'language', 'notification_preferences'])
         && hasValidPreferences(request.resource.data);
 
       match /addresses/{addressId} {

@@ -9,6 +9,7 @@ import { useProfile, useSessionUserId } from '../hooks/core/useSession';
 import { UserContext } from '../hooks/core/useUser';
 import { useUploadWorker } from '../hooks/media/useUploadWorker';
 import { usePushListener } from '../hooks/notification/usePushListener';
+import { usePendingPushRevocation } from '../hooks/notification/useUnregisterPush';
 import { RootNavigator } from './RootNavigator';
 import type { Audience } from './routeDefinition';
 
@@ -35,6 +36,7 @@ function BackgroundWorkers(): null {
 function Session({ userId }: { userId: string | null }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const profile = useProfile(userId);
+  usePendingPushRevocation(userId === null);
   useEffect(() => {
     hideSplashScreen();
     return () => queryClient.clear();
