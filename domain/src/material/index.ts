@@ -4,3 +4,4 @@ export * from './reasonCodes';
 export * from './schemas';
 export * from './search';
 export * from './types';
+export * from './suggestions';

@@ -63,3 +63,21 @@ export function reconcileMaterialLines(
   }
   return { lines: currentLines, changes };
 }
+
+/** Tells whether `lines` is within its limit with a line for `materialId`. */
+export function canHoldMaterial(lines: readonly MaterialLine[], materialId: string): boolean {
+  return lines.length < LIMITS.materialLineCount || lines.some((line) => line.material_id === materialId);
+}
+
+export function getLineQuantity(lines: readonly MaterialLine[], materialId: string): number {
+  return lines.find((line) => line.material_id === materialId)?.quantity ?? 0;
+}
+
+export function subtractMaterialLines(
+  lines: readonly MaterialLine[],
+  subtracted: readonly MaterialLine[],
+): MaterialLine[] {
+  return lines
+    .map((line) => ({ ...line, quantity: line.quantity - getLineQuantity(subtracted, line.material_id) }))
+    .filter((line) => line.quantity > 0);
+}

@@ -9,7 +9,7 @@ import {
   type LocalizedText,
 } from '../core';
 import { mediaKeySchema } from '../media/mediaKey';
-import type { MaterialLine, MaterialPick } from './types';
+import type { CatalogItem, MaterialLine, MaterialPick } from './types';
 
 export const MATERIAL_LIMITS = { nameLength: 60, specLength: 120, hintLength: 120, stock: 99_999 } as const;
 
@@ -49,3 +49,10 @@ export const materialPicksSchema = z
 export const materialLineSchema = materialPickSchema.extend(
   materialFieldsSchema.pick({ name: true, category: true, image_key: true }).shape,
 ) satisfies z.ZodType<MaterialLine>;
+
+export const catalogItemSchema = materialFieldsSchema.extend({
+  id: documentIdSchema,
+  stock: z.int(),
+  is_available: z.boolean(),
+  created_at: z.number(),
+}) satisfies z.ZodType<CatalogItem>;

@@ -54,6 +54,8 @@ export function createMaterialSearchTokens(material: SearchableMaterial): string
 export interface MaterialSearch {
   /** The stored token of the whole text without its spaces. */
   phraseToken: string;
+  /** False when the text is longer than a token, so that `phraseToken` also finds other materials. */
+  isPhraseExact: boolean;
   /** The token of the longest word, for words that are not adjacent in a name. Null for a single word. */
   wordToken: string | null;
   wordKeys: string[];
@@ -63,9 +65,11 @@ export interface MaterialSearch {
 export function parseMaterialSearch(text: string): MaterialSearch | null {
   const wordKeys = text.split(/\s+/).map(getSearchKey).filter(Boolean);
   if (wordKeys.length === 0) return null;
+  const phrase = wordKeys.join('');
   const longestKey = wordKeys.reduce((longest, key) => (key.length > longest.length ? key : longest));
   return {
-    phraseToken: wordKeys.join('').slice(0, MAX_TOKEN_LENGTH),
+    phraseToken: phrase.slice(0, MAX_TOKEN_LENGTH),
+    isPhraseExact: phrase.length <= MAX_TOKEN_LENGTH,
     wordToken: wordKeys.length > 1 ? longestKey.slice(0, MAX_TOKEN_LENGTH) : null,
     wordKeys,
   };

@@ -26,16 +26,15 @@ export const material: typeof korean = {
   },
   picker: {
     title: 'Materials for your work',
-    payLater: 'Nothing to pay now. You pay for materials with the quote you choose.',
+    payLater: 'Nothing to pay now. You pay with the quote.',
     done_one: 'Continue with {{count}} item',
     done_other: 'Continue with {{count}} items',
     skip: 'Continue without materials',
     picked: 'Added',
-    pickedQuantity: 'Quantity added',
     noPicksTitle: 'Nothing added yet',
     noPicksBody: 'Tap Add on a material that you like.',
     backToList: 'Back to the list',
-    excess: "You asked for {{task}} and added {{picked}}. That's fine if you want spares.",
+    excess: "That's {{excess}} more than {{task}}. Spares are fine.",
     adviceTitle: 'Best left to the electrician',
     advice: {
       breaker_panel:

@@ -24,16 +24,15 @@ export const material = {
   },
   picker: {
     title: '고른 작업에 맞는 자재',
-    payLater: '지금은 결제하지 않아요. 자재값은 견적을 고른 뒤에 함께 결제해요.',
+    payLater: '지금은 결제하지 않아요. 견적을 고른 뒤에 함께 내요.',
     done_one: '{{count}}개 담고 다음',
     done_other: '{{count}}개 담고 다음',
     skip: '자재 없이 다음',
     picked: '담은 자재',
-    pickedQuantity: '담은 수량',
     noPicksTitle: '아직 담은 자재가 없어요',
     noPicksBody: '마음에 드는 자재에서 담기를 눌러 주세요.',
     backToList: '목록으로',
-    excess: '요청한 작업은 {{task}}인데 {{picked}}개를 담았어요. 여분이라면 그대로 두세요.',
+    excess: '{{task}}보다 {{excess}}개 더 담았어요. 여분이면 괜찮아요.',
     adviceTitle: '기사님께 맡기는 게 좋아요',
     advice: {
       breaker_panel: '차단기는 집의 전선에 맞아야 안전해요. 기사님이 직접 보고 알맞은 것을 골라 드려요.',

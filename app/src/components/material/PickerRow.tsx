@@ -1,0 +1,72 @@
+import { createMaterialLine, getLineQuantity, type CatalogItem } from '@bulbit/domain';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { SPACE } from '../../constants/layout';
+import { addPickedItem, setPickedLine, type PickerStore } from '../../hooks/material/usePickerStore';
+import { useIsStacked } from '../../hooks/ui/typography';
+import { localize } from '../../lib/i18n';
+import { AdaptiveCell, AdaptiveRow, Amount, Column, Row, Text, Touchable } from '../ui';
+import { MaterialPicture } from './MaterialPicture';
+import { QuantityControl } from './QuantityControl';
+import { StockBadge } from './StockBadge';
+
+const PICTURE_SIZE = 92;
+
+interface PickerItemProps {
+  store: PickerStore;
+  item: CatalogItem;
+}
+
+/** The price and the stepper. It is the only part of a row that a press renders again. */
+export function PickerQuantity({ store, item }: PickerItemProps): ReactElement {
+  const quantity = useStore(store, ({ lines }) => getLineQuantity(lines, item.id));
+  return (
+    <Column gap="xs">
+      <Row wrap gap="xs" justify="space-between">
+        <Amount size="small" krw={item.price_krw} />
+        <QuantityControl
+          item={item}
+          quantity={quantity}
+          onAdd={() => addPickedItem(store, item)}
+          onChange={(nextQuantity) => setPickedLine(store, createMaterialLine(item, nextQuantity))}
+        />
+      </Row>
+      <StockBadge item={item} quantity={quantity} />
+    </Column>
+  );
+}
+
+export const PickerRow = memo(function PickerRow({
+  store,
+  item,
+  onOpen,
+}: PickerItemProps & { onOpen: (item: CatalogItem) => void }): ReactElement {
+  const { t } = useTranslation();
+  const isStacked = useIsStacked();
+  const name = localize(item.name);
+  return (
+    <AdaptiveRow gap="md" align="flex-start" style={styles.row}>
+      <Touchable aria-label={t('material.openDetail', { name })} onPress={() => onOpen(item)}>
+        <MaterialPicture material={item} height={PICTURE_SIZE} width={isStacked ? '100%' : PICTURE_SIZE} />
+      </Touchable>
+      <AdaptiveCell gap="xs">
+        <Touchable style={styles.description} onPress={() => onOpen(item)}>
+          <Text variant="title">{name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {localize(item.spec)}
+          </Text>
+          <Text variant="secondary">{localize(item.hint)}</Text>
+        </Touchable>
+        <PickerQuantity store={store} item={item} />
+      </AdaptiveCell>
+    </AdaptiveRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.md },
+  description: { gap: SPACE.xxs },
+});
