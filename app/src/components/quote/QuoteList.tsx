@@ -1,8 +1,58 @@
-import type { WorkRequest } from '@bulbit/domain';
-import type { ReactNode } from 'react';
+import type { Quote, WorkRequest } from '@bulbit/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// PENDING: its owner replaces this body.
+import { SPACE } from '../../constants/layout';
+import { useRequestQuotes } from '../../hooks/quote/useRequestQuotes';
+import { flagLowest, sortQuotes, type QuoteSortOrder } from '../../lib/quote/comparison';
+import { Button, CardsSkeleton, Column, Entrance, ResourceView } from '../ui';
+import { QuoteCard } from './QuoteCard';
+import { QuoteSortChips } from './QuoteSortChips';
+
+function SortedQuotes({ quotes, requestId }: { quotes: Quote[]; requestId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [order, setOrder] = useState<QuoteSortOrder>('price');
+  const sortedQuotes = sortQuotes(quotes, order);
+  const lowestFlags = flagLowest(sortedQuotes.map((quote) => quote.total_krw));
+  const earliestFlags = flagLowest(sortedQuotes.map((quote) => quote.earliest_visit));
+  const maxTotalKrw = Math.max(...quotes.map((quote) => quote.total_krw));
+  const hasChoice = quotes.length > 1;
+
+  return (
+    <Column gap="md">
+      {hasChoice && <QuoteSortChips order={order} onChange={setOrder} />}
+      {sortedQuotes.map((quote, index) => (
+        <Entrance key={quote.id} fromY={SPACE.md}>
+          <QuoteCard
+            quote={quote}
+            maxTotalKrw={maxTotalKrw}
+            isLowest={lowestFlags[index] === true}
+            isEarliest={earliestFlags[index] === true}
+          />
+        </Entrance>
+      ))}
+      {hasChoice && (
+        <Button
+          variant="outline"
+          icon="columns"
+          label={t('quote.comparison.open')}
+          onPress={() => navigation.navigate('QuoteComparison', { requestId })}
+        />
+      )}
+    </Column>
+  );
+}
+
 /** The live quote cards of a request for its customer, with sorting and the link to the comparison. */
-export function QuoteList(props: { request: WorkRequest }): ReactNode {
-  return null;
+export function QuoteList({ request }: { request: WorkRequest }): ReactElement {
+  return (
+    <ResourceView
+      resource={useRequestQuotes(request.id)}
+      skeleton={<CardsSkeleton cardCount={request.quote_count} />}
+    >
+      {(quotes) => quotes.length > 0 && <SortedQuotes quotes={quotes} requestId={request.id} />}
+    </ResourceView>
+  );
 }

@@ -1,3 +1,4 @@
 export type QuoteParams = {
   QuoteDetail: { quoteId: string };
+  QuoteComparison: { requestId: string };
 };

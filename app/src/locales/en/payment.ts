@@ -15,9 +15,7 @@ export const payment: typeof korean = {
     order:
       "If you don't pay in time, the order is cancelled. You can cancel for a full refund until it ships.",
   },
-  pay: 'Pay',
-  resume: 'Continue payment',
-  retry: 'Retry',
+  pay: { ready: 'Pay', unfinished: 'Continue', failed: 'Retry' },
   checkAgain: 'Check again',
   offline: 'Connect to the internet to pay.',
   unfinished: {
@@ -40,6 +38,7 @@ export const payment: typeof korean = {
   },
   undo: {
     action: 'Undo acceptance',
+    confirm: 'Yes, undo it',
     title: 'Undo the acceptance?',
     description:
       'You can choose a quote again. If your payment has already gone through, the job stays booked.',

@@ -13,9 +13,7 @@ export const payment = {
     order:
       '시간 안에 결제하지 않으면 주문이 자동으로 취소돼요. 발송 전에는 취소하고 전액을 돌려받을 수 있어요.',
   },
-  pay: '결제하기',
-  resume: '이어서 결제하기',
-  retry: '다시 결제하기',
+  pay: { ready: '결제하기', unfinished: '이어서 결제', failed: '다시 결제하기' },
   checkAgain: '결과 다시 확인하기',
   offline: '인터넷에 연결되어야 결제할 수 있어요.',
   unfinished: {
@@ -38,6 +36,7 @@ export const payment = {
   },
   undo: {
     action: '수락 취소하기',
+    confirm: '네, 취소할게요',
     title: '수락을 취소할까요?',
     description: '견적을 다시 고를 수 있어요. 결제가 이미 끝났다면 작업은 그대로 확정돼요.',
     done: '수락을 취소했어요.',

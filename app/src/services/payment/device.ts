@@ -1,6 +1,13 @@
+import { CHECKOUT_RETURN_URL } from '@bulbit/domain';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
 import type { CheckoutBrowser } from './types';
 
-// PENDING: its owner replaces this body.
 export function createDeviceCheckout(): CheckoutBrowser {
-  return {};
+  return {
+    async open(checkoutUrl) {
+      // Without an ephemeral session, iOS first asks whether the app may use the site "to sign in".
+      await openAuthSessionAsync(checkoutUrl, CHECKOUT_RETURN_URL, { preferEphemeralSession: true });
+    },
+  };
 }

@@ -1,2 +1,5 @@
-// PENDING: its owner replaces this body.
-export interface CheckoutBrowser {}
+/** Shows the gateway's hosted checkout page. */
+export interface CheckoutBrowser {
+  /** Resolves when the page has closed. It carries no result: only the server knows whether money moved. */
+  open(checkoutUrl: string): Promise<void>;
+}

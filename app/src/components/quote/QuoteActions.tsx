@@ -1,0 +1,83 @@
+import { getThreadId, type Quote } from '@bulbit/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RootParams } from '../../constants/routes';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
+import type { QuoteAcceptance } from '../../hooks/quote/useAcceptQuote';
+import type { QuoteStanding } from '../../lib/quote/standing';
+import { AdaptiveCell, AdaptiveRow, Button, CountingAmount, Footer } from '../ui';
+
+interface QuoteActionsProps {
+  quote: Quote;
+  standing: QuoteStanding;
+  acceptance: QuoteAcceptance;
+}
+
+function MainAction({ quote, standing, acceptance }: QuoteActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<StackNavigationProp<RootParams>>();
+  const isOnline = useIsOnline();
+  const requestId = quote.request_id;
+
+  switch (standing) {
+    case 'acceptable':
+      return (
+        <Button
+          label={t('quote.detail.accept')}
+          detail={<CountingAmount krw={acceptance.totalKrw} size="small" />}
+          isDisabled={!isOnline}
+          isLoading={acceptance.isPending}
+          haptic="step"
+          onPress={acceptance.start}
+        />
+      );
+    case 'awaiting_payment':
+    case 'other_accepted':
+      return (
+        <Button
+          label={t('quote.detail.openPayment')}
+          onPress={() => navigation.navigate('Payment', { target: { kind: 'request', id: requestId } })}
+        />
+      );
+    case 'booked':
+    case 'other_booked':
+      return (
+        <Button
+          label={t('quote.detail.openJob')}
+          onPress={() => navigation.navigate('JobDetail', { jobId: requestId }, { pop: true })}
+        />
+      );
+    default:
+      return (
+        <Button
+          label={t('quote.detail.openRequest')}
+          onPress={() => navigation.popTo('RequestDetail', { requestId })}
+        />
+      );
+  }
+}
+
+export function QuoteActions(props: QuoteActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const threadId = getThreadId(props.quote.request_id, props.quote.pro_id);
+  return (
+    <Footer hint={props.standing === 'acceptable' && !isOnline ? t('quote.detail.offline') : null}>
+      <AdaptiveRow align="stretch">
+        <Button
+          size="small"
+          variant="outline"
+          label={t('quote.detail.chat')}
+          onPress={() => navigation.navigate('Chat', { threadId })}
+        />
+        <AdaptiveCell>
+          <MainAction {...props} />
+        </AdaptiveCell>
+      </AdaptiveRow>
+    </Footer>
+  );
+}
