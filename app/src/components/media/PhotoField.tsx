@@ -1,14 +1,121 @@
-import type { MediaKind } from '@bulbit/domain';
-import type { ReactNode } from 'react';
+import { Refusal, type MediaKind } from '@bulbit/domain';
+import { chunk, range } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// PENDING: its owner replaces this body.
-/** Takes or picks photos into the upload queue, with progress, retry, view and removal. `slots` name what to photograph. */
-export function PhotoField(props: {
+import { useServices } from '../../hooks/core/useServices';
+import { releasePhotos } from '../../hooks/media/queueActions';
+import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
+import { usePhotoUploads, type PhotoUpload } from '../../hooks/media/usePhotoUploads';
+import { useIsStacked } from '../../hooks/ui/typography';
+import { describeError } from '../../lib/describeError';
+import { Column, Notice, Row } from '../ui';
+import { CameraTile, LibraryTile, PreparingTile, type PhotoSlot } from './AddPhotoTile';
+import { CameraDenialNotice } from './CameraDenialNotice';
+import { PhotoViewer, type ViewerPhoto } from './PhotoViewer';
+import { UploadTile } from './UploadTile';
+
+interface PhotoFieldProps {
   kind: MediaKind;
+  /** Ids in the upload queue, or keys of photos that are already stored. */
   photoIds: string[];
   onChange: (photoIds: string[]) => void;
   maxCount: number;
-  slots?: { label: string; illustration: import('../../constants/illustrations').IllustrationName }[];
-}): ReactNode {
-  return null;
+  /** What to photograph. A slot disappears once its photo is taken. */
+  slots?: PhotoSlot[];
+}
+
+function TileGrid({ tiles }: { tiles: ReactElement[] }): ReactElement {
+  const columnCount = useIsStacked() ? 1 : 2;
+  return (
+    <>
+      {chunk(tiles, columnCount).map((rowTiles, rowIndex) => (
+        <Row key={rowIndex} align="stretch" gap="md">
+          {range(columnCount).map((columnIndex) => (
+            <Column key={columnIndex} grow>
+              {rowTiles[columnIndex]}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </>
+  );
+}
+
+function getViewerPhotos({ localUri, key }: PhotoUpload): ViewerPhoto[] {
+  if (localUri) return [{ uri: localUri }];
+  return key ? [{ mediaKey: key }] : [];
+}
+
+/** Takes or picks photos into the upload queue, with progress, retry, view and removal. */
+export function PhotoField({
+  kind,
+  photoIds,
+  onChange,
+  maxCount,
+  slots = [],
+}: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { media } = useServices();
+  const { photos, missingIds } = usePhotoUploads(photoIds);
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  const { pickPhotos, preparingCount, cameraDenial } = usePhotoPicker({
+    kind,
+    target: kind,
+    maxCount: maxCount - photos.length,
+    onAdd: (addedIds) => onChange([...photoIds, ...addedIds]),
+  });
+
+  function removePhoto(id: string): void {
+    onChange(photoIds.filter((photoId) => photoId !== id));
+    releasePhotos(media, [id]);
+  }
+
+  const freeCount = Math.max(0, maxCount - photos.length - preparingCount);
+  const openSlots = slots.filter((slot) => !photos.some((photo) => photo.slotLabel === slot.label));
+  const failure = photos.find((photo) => photo.failure)?.failure;
+
+  const tiles = [
+    ...photos.map((photo, index) => (
+      <UploadTile
+        key={photo.id}
+        photo={photo}
+        label={photo.slotLabel ?? t('media.photoName', { number: index + 1 })}
+        onView={() => setViewedIndex(photos.slice(0, index).flatMap(getViewerPhotos).length)}
+        onRemove={() => removePhoto(photo.id)}
+      />
+    )),
+    ...range(preparingCount).map((index) => <PreparingTile key={index} />),
+    ...openSlots
+      .slice(0, freeCount)
+      .map((slot) => (
+        <CameraTile key={slot.label} slot={slot} onPress={() => pickPhotos('camera', slot.label)} />
+      )),
+  ];
+  if (freeCount > 0) {
+    if (openSlots.length === 0) tiles.push(<CameraTile key="camera" onPress={() => pickPhotos('camera')} />);
+    tiles.push(<LibraryTile key="library" onPress={() => pickPhotos('library')} />);
+  }
+
+  return (
+    <Column gap="md">
+      {cameraDenial && <CameraDenialNotice denial={cameraDenial} />}
+      {failure && (
+        <Notice
+          tone="danger"
+          text={t('media.failedNotice', { reason: describeError(new Refusal(failure)) })}
+        />
+      )}
+      {missingIds.length > 0 && <Notice tone="warning" text={t('media.missingNotice')} />}
+      <TileGrid tiles={tiles} />
+      {viewedIndex !== null && (
+        <PhotoViewer
+          photos={photos.flatMap(getViewerPhotos)}
+          initialIndex={viewedIndex}
+          label={t('media.photos')}
+          onClose={() => setViewedIndex(null)}
+        />
+      )}
+    </Column>
+  );
 }

@@ -1,5 +1,11 @@
-// PENDING: its owner replaces this body.
+import { getPhotoDirectoryName } from '../../lib/media/queuedPhoto';
+import { useServices } from '../core/useServices';
+
 /** Returns the function that deletes the signed-in user's photo files and image cache, for sign-out. */
 export function useDeleteLocalPhotos(): (userId: string) => Promise<void> {
-  return async () => {};
+  const { files, imageCache } = useServices().media;
+  return async (userId) => {
+    files.deleteDirectory(getPhotoDirectoryName(userId));
+    await imageCache.clear();
+  };
 }

@@ -1,7 +1,48 @@
-import type { Backend } from '../core/backend';
-import type { MediaServices } from './types';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
-// PENDING: its owner replaces this body.
-export function createDeviceMedia(_backend: Backend): MediaServices {
-  return {};
+import type { Backend } from '../core/backend';
+import { devicePhotoPicker } from './devicePhotoPicker';
+import { reencodePhoto } from './reencodePhoto';
+import { createServerMediaStore } from './serverMediaStore';
+import type { ImageCache, MediaServices, PhotoFiles } from './types';
+
+const devicePhotoFiles: PhotoFiles = {
+  async save(sourceUri, fileName) {
+    const temporaryFile = new File(await reencodePhoto(sourceUri, fileName));
+    const file = new File(Paths.document, fileName);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await temporaryFile.move(file);
+  },
+  findUri(fileName) {
+    const file = new File(Paths.document, fileName);
+    return file.exists ? file.uri : null;
+  },
+  delete(fileName) {
+    const file = new File(Paths.document, fileName);
+    if (file.exists) file.delete();
+  },
+  deleteDirectory(directoryName) {
+    const directory = new Directory(Paths.document, directoryName);
+    if (directory.exists) directory.delete();
+  },
+};
+
+const deviceImageCache: ImageCache = {
+  async findUri(cacheKey) {
+    const path = await Image.getCachePathAsync(cacheKey);
+    return path && `file://${path}`;
+  },
+  async clear() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};
+
+export function createDeviceMedia(backend: Backend): MediaServices {
+  return {
+    store: createServerMediaStore(backend, (uri) => new File(uri).base64()),
+    picker: devicePhotoPicker,
+    files: devicePhotoFiles,
+    imageCache: deviceImageCache,
+  };
 }
