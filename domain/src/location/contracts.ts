@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ROLES } from '../account/types';
 import { createTextSchema, defineContract, LIMITS } from '../core';
 import { coordinatesSchema, districtCodeSchema } from './schemas';
-import type { DistrictOption, GeocodeResult } from './types';
+import type { AddressDetails, DistrictOption, GeocodeResult } from './types';
 
 const addressQuerySchema = z.object({ text: createTextSchema(LIMITS.addressLength).min(1) });
 
@@ -13,7 +13,8 @@ export const geocodeAddressContract = defineContract<GeocodeResult>()({
   input: addressQuerySchema,
 });
 
-export const suggestDistrictsContract = defineContract<DistrictOption[]>()({
+/** Also returns the street and unit of `text`, which survive the choice of a suggestion. */
+export const suggestDistrictsContract = defineContract<AddressDetails & { suggestions: DistrictOption[] }>()({
   name: 'suggestDistricts',
   access: ROLES,
   input: addressQuerySchema,

@@ -1,5 +1,76 @@
 import type { location as korean } from '../ko/location';
 
 export const location: typeof korean = {
+  current: {
+    title: 'Use my location',
+    reason: 'We check it once, to find your neighborhood',
+    locating: 'Finding your location',
+    offline: 'This needs a connection. Type the address instead.',
+    failure: {
+      denied: "That's fine, we don't need your location. Type the address below.",
+      blocked: 'Location access is off. Type the address below, or turn it on in Settings.',
+      timeout: "We couldn't find your location in 10 seconds. Type the address below.",
+      unavailable: "We couldn't get your location. Turn on your phone's location, or type the address below.",
+      abroad: "You're outside Korea. Type the Korean address below.",
+      unreachable: "We couldn't reach the server. Tap again, or type the address below.",
+    },
+  },
+  search: {
+    label: 'Type an address',
+    placeholder: 'e.g. Mangwon-dong',
+    clear: 'Clear the address',
+    submit: 'Find this address',
+    offline: "We'll check this address when you reconnect.",
+    noMatch:
+      'We couldn\'t find that address. Write it like "Mangwon-dong, Mapo-gu", or choose from the list.',
+    choices: 'Which of these is it?',
+    needsNeighborhood: 'Which neighborhood in {{district}}?',
+  },
+  districts: {
+    open: 'Choose from a list',
+    up: 'Previous list',
+    province: 'Choose a city or province',
+    city_district: 'Choose a district',
+    neighborhood: 'Choose a neighborhood',
+  },
+  confirm: {
+    exact: 'Found by your location',
+    approximate: 'Approximate area',
+    change: 'Change the address',
+    street: 'Street address',
+    streetPlaceholder: 'e.g. 22 World Cup-ro 13-gil',
+    unit: 'Unit number',
+    unitPlaceholder: 'e.g. Building 101, Unit 502',
+    privacy: {
+      request:
+        'Until you pay, electricians see only the neighborhood and distance. Only the one you pay sees the full address.',
+      shipping: 'This address is used for delivery only.',
+    },
+  },
+  map: {
+    label: 'Map: {{caption}}',
+    radius: '{{radiusKm}} km radius',
+    moveHint: 'Tap the map to move the centre.',
+  },
+  saved: {
+    title: 'Saved addresses',
+    single: 'Saved address',
+    showAll: 'Show all saved addresses',
+    noStreet: 'No street address yet',
+    emptyTitle: 'No saved addresses',
+    emptyBody: 'Save an address and choose it in one tap next time.',
+    add: 'Add an address',
+    editTitle: 'Edit address',
+    edit: 'Edit',
+    editAddress: 'Edit {{address}}',
+    deleteAddress: 'Delete {{address}}',
+    deleteTitle: 'Delete this address?',
+    deleteNote: 'Requests and orders that you already sent keep their address.',
+    missingAddress: 'Find the address first',
+    tooLong: 'Shorten the address',
+    savedToast: 'Address saved',
+    discardTitle: 'Leave without saving?',
+    discard: 'Leave',
+  },
   errors: {},
 };
