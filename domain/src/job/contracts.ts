@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { defineContract, documentIdSchema, LIMITS, requiredNoteSchema } from '../core';
+import { mediaKeySchema } from '../media/mediaKey';
 import { DISPUTE_OUTCOMES, PROBLEM_CATEGORIES } from './types';
 
 const jobInputSchema = z.object({ job_id: documentIdSchema });
 
-/** The server checks each key's owner and kind when it attaches the photo. */
 const photoKeysSchema = z
-  .array(documentIdSchema)
+  .array(mediaKeySchema)
   .max(LIMITS.photoCount)
   .transform((keys) => [...new Set(keys)]);
 

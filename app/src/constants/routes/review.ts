@@ -1,3 +1,4 @@
 export type ReviewParams = {
   ProProfile: { proId: string };
+  Review: { jobId: string };
 };

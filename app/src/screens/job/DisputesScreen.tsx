@@ -1,12 +1,45 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../components/ui';
+import { DisputeCard } from '../../components/job/DisputeCard';
+import { FilterChips } from '../../components/job/FilterChips';
+import { QueueCount } from '../../components/job/QueueCount';
+import { EmptyState, PagedList, Screen, TabHeader } from '../../components/ui';
+import { useNow } from '../../hooks/core/useNow';
+import { useDisputes, type DisputeFilter } from '../../hooks/job/useJobLists';
 
-// PENDING: its owner replaces this body.
+const FILTERS: readonly DisputeFilter[] = ['open', 'resolved'];
+
 export function DisputesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [filter, setFilter] = useState<DisputeFilter>('open');
+  const disputes = useDisputes(filter);
+  const emptyKey = filter === 'open' ? 'job.dispute.emptyOpen' : 'job.dispute.emptyResolved';
   return (
-    <Screen>
-      <Text>Disputes</Text>
+    <Screen isScrollable={false} header={<TabHeader title={t('common.tabs.Disputes')} />}>
+      <PagedList
+        resource={disputes}
+        header={
+          <>
+            <FilterChips
+              values={FILTERS}
+              selected={filter}
+              getLabel={(value) => t(`job.dispute.${value}`)}
+              onSelect={setFilter}
+            />
+            {filter === 'open' && <QueueCount queue={disputes} />}
+          </>
+        }
+        renderItem={(job) => <DisputeCard job={job} now={now} />}
+        empty={
+          <EmptyState
+            illustration="empty_queue"
+            title={t(`${emptyKey}.title`)}
+            body={t(`${emptyKey}.body`)}
+          />
+        }
+      />
     </Screen>
   );
 }

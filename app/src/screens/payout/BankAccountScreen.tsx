@@ -1,12 +1,109 @@
+import { ACCOUNT_NUMBER_LENGTH, LIMITS, type BankAccount } from '@bulbit/domain';
 import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../components/ui';
+import { BankField } from '../../components/payout/BankField';
+import {
+  Button,
+  CardsSkeleton,
+  Column,
+  ConfirmSheet,
+  Footer,
+  Footnote,
+  Header,
+  Question,
+  ResourceView,
+  Screen,
+  TextField,
+} from '../../components/ui';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
+import { useUser } from '../../hooks/core/useUser';
+import { useBankAccountForm } from '../../hooks/payout/useBankAccountForm';
+import { useBankAccount } from '../../hooks/payout/usePayouts';
 
-// PENDING: its owner replaces this body.
-export function BankAccountScreen(): ReactElement {
+function BankAccountForm({ account }: { account: BankAccount | null }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { control, isPending, submit, discard } = useBankAccountForm(account);
+  const footer = (
+    <Footer hint={isOnline ? null : t('common.offline.action')}>
+      <Button
+        label={t('common.save')}
+        endIcon="check"
+        isDisabled={!isOnline}
+        isLoading={isPending}
+        onPress={submit}
+      />
+    </Footer>
+  );
+
   return (
-    <Screen>
-      <Text>BankAccount</Text>
+    <Screen header={<Header title={t('payout.account.title')} />} footer={footer}>
+      <Question title={t('payout.account.question')} description={t('payout.account.description')}>
+        <Column gap="xl">
+          <Controller
+            control={control}
+            name="bank_code"
+            render={({ field, fieldState }) => (
+              <BankField bankCode={field.value} onChange={field.onChange} isInvalid={fieldState.invalid} />
+            )}
+          />
+          <Controller
+            control={control}
+            name="account_no"
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={field.ref}
+                label={t('payout.account.number')}
+                hint={t('payout.account.numberHint')}
+                inputMode="numeric"
+                autoComplete="off"
+                value={field.value}
+                onChangeText={field.onChange}
+                error={fieldState.error && t('payout.account.numberInvalid', ACCOUNT_NUMBER_LENGTH)}
+              />
+            )}
+          />
+          <Controller
+            control={control}
+            name="holder_name"
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={field.ref}
+                label={t('payout.account.holder')}
+                autoComplete="name"
+                value={field.value}
+                onChangeText={field.onChange}
+                lengthLimit={LIMITS.nameLength}
+                error={fieldState.error && t('payout.account.holderMissing')}
+              />
+            )}
+          />
+          <Footnote icon="lock" text={t('payout.account.privacy')} />
+        </Column>
+      </Question>
+      {discard && (
+        <ConfirmSheet
+          isDestructive
+          title={t('payout.account.discardTitle')}
+          description={t('payout.account.discardDescription')}
+          confirmLabel={t('payout.account.discard')}
+          onConfirm={discard.confirm}
+          onClose={discard.cancel}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function BankAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const account = useBankAccount(useUser().id);
+  if (account.status === 'ready') return <BankAccountForm account={account.data} />;
+  return (
+    <Screen header={<Header title={t('payout.account.title')} />}>
+      <ResourceView resource={account} skeleton={<CardsSkeleton />} />
     </Screen>
   );
 }

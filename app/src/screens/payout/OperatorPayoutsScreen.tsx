@@ -1,12 +1,47 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../components/ui';
+import { FilterChips } from '../../components/job/FilterChips';
+import { QueueCount } from '../../components/job/QueueCount';
+import { RecordTransferSheet } from '../../components/payout/RecordTransferSheet';
+import { TransferCard, type Transfer } from '../../components/payout/TransferCard';
+import { EmptyState, Header, PagedList, Screen } from '../../components/ui';
+import { useNow } from '../../hooks/core/useNow';
+import { useTransfers, type TransferStatus } from '../../hooks/payout/usePayouts';
 
-// PENDING: its owner replaces this body.
+const STATUSES: readonly TransferStatus[] = ['eligible', 'paid'];
+
 export function OperatorPayoutsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [status, setStatus] = useState<TransferStatus>('eligible');
+  const [transfer, setTransfer] = useState<Transfer | null>(null);
+  const payouts = useTransfers(status);
   return (
-    <Screen>
-      <Text>OperatorPayouts</Text>
+    <Screen isScrollable={false} header={<Header title={t('payout.transfer.title')} />}>
+      <PagedList
+        resource={payouts}
+        header={
+          <>
+            <FilterChips
+              values={STATUSES}
+              selected={status}
+              getLabel={(value) => t(`payout.transfer.${value}`)}
+              onSelect={setStatus}
+            />
+            {status === 'eligible' && <QueueCount queue={payouts} />}
+          </>
+        }
+        renderItem={(payout) => <TransferCard payout={payout} now={now} onRecord={setTransfer} />}
+        empty={
+          <EmptyState
+            illustration="empty_queue"
+            title={t(`payout.transfer.empty.${status}.title`)}
+            body={t(`payout.transfer.empty.${status}.body`)}
+          />
+        }
+      />
+      {transfer && <RecordTransferSheet transfer={transfer} onClose={() => setTransfer(null)} />}
     </Screen>
   );
 }

@@ -1,0 +1,33 @@
+import type { MediaKey } from '@bulbit/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PhotoGallery } from '../media/PhotoGallery';
+import { Card, Column, Text } from '../ui';
+
+function PhotoGroup({ label, mediaKeys }: { label: string; mediaKeys: MediaKey[] }): ReactElement {
+  return (
+    <Column gap="sm">
+      <Text variant="secondaryStrong">{label}</Text>
+      <PhotoGallery mediaKeys={mediaKeys} label={label} />
+    </Column>
+  );
+}
+
+/** The request's photos and the professional's. Renders nothing without any. */
+export function JobPhotos({
+  beforeKeys,
+  afterKeys,
+}: {
+  beforeKeys: MediaKey[];
+  afterKeys: MediaKey[];
+}): ReactNode {
+  const { t } = useTranslation();
+  if (beforeKeys.length + afterKeys.length === 0) return null;
+  return (
+    <Card gap="lg">
+      {beforeKeys.length > 0 && <PhotoGroup label={t('job.photos.before')} mediaKeys={beforeKeys} />}
+      {afterKeys.length > 0 && <PhotoGroup label={t('job.photos.after')} mediaKeys={afterKeys} />}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Job, RequestContact, WorkRequest } from '@bulbit/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUser } from '../../hooks/core/useUser';
+import { useJobRecords } from '../../hooks/job/useJob';
+import { RefundStatus } from '../payment/RefundStatus';
+import { PayoutBreakdown } from '../payout/PayoutBreakdown';
+import { QuoteTable } from '../quote/QuoteTable';
+import { RequestFacts } from '../request/RequestFacts';
+import { Card, CardsSkeleton, ResourceView, SectionTitle } from '../ui';
+import { JobPhotos } from './JobPhotos';
+import { JobReceipt } from './JobReceipt';
+
+/** The chosen professional reads the customer's own words, where others see masked contact details. */
+function restoreMaskedText(request: WorkRequest, contact: RequestContact): WorkRequest {
+  const tasks = request.tasks.map((task) => ({
+    ...task,
+    detail: contact.task_details[task.id] ?? task.detail,
+  }));
+  return { ...request, tasks, note: contact.note };
+}
+
+/** The photos, the money and the request of a job, as far as the user's role may see them. */
+export function JobRecordSections({
+  job,
+  contact,
+}: {
+  job: Job;
+  contact?: RequestContact | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  return (
+    <ResourceView resource={useJobRecords(job)} skeleton={<CardsSkeleton cardCount={2} />}>
+      {({ request, quote, order, payout }) => (
+        <>
+          <JobPhotos beforeKeys={request?.photo_keys ?? []} afterKeys={job.after_photo_keys} />
+          <SectionTitle title={t(role === 'pro' ? 'job.receipt.quoteTitle' : 'job.receipt.title')} />
+          {quote && <QuoteTable quote={quote} />}
+          {payout && (
+            <Card>
+              <PayoutBreakdown payout={payout} />
+            </Card>
+          )}
+          {role !== 'pro' && <JobReceipt job={job} order={order} />}
+          {role === 'customer' && <RefundStatus paymentId={job.payment_id} />}
+          {request && (
+            <>
+              <SectionTitle title={t('job.requestTitle')} />
+              <RequestFacts
+                request={{
+                  ...(contact ? restoreMaskedText(request, contact) : request),
+                  // The photos are shown above, and the customer can drop materials before paying.
+                  photo_keys: [],
+                  materials: request.acceptance?.materials ?? [],
+                }}
+              />
+            </>
+          )}
+        </>
+      )}
+    </ResourceView>
+  );
+}

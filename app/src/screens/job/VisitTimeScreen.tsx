@@ -1,0 +1,96 @@
+import { addDays, getLastVisitDate, getSeoulDate, type Job } from '@bulbit/domain';
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JobGate } from '../../components/job/JobGate';
+import { SubmitFooter } from '../../components/job/SubmitFooter';
+import { VisitChoices } from '../../components/job/VisitChoices';
+import { Column, Header, Notice, Question, Screen } from '../../components/ui';
+import type { ScreenProps } from '../../constants/routes';
+import { useNow } from '../../hooks/core/useNow';
+import { useVisitForm } from '../../hooks/job/useVisitForm';
+import { formatDate, formatDateTime } from '../../lib/format';
+
+const SUGGESTED_DAY_COUNT = 5;
+const SUGGESTED_TIMES = [
+  '09:00',
+  '10:00',
+  '11:00',
+  '13:00',
+  '14:00',
+  '15:00',
+  '16:00',
+  '17:00',
+  '18:00',
+  '19:00',
+];
+const DEFAULT_TIME = '10:00';
+
+function VisitTimeForm({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const form = useVisitForm(job, now);
+  const today = getSeoulDate(now);
+  const { preferredDates, visitAt } = form;
+
+  return (
+    <Screen
+      header={<Header title={t('job.visit.title')} />}
+      footer={
+        <SubmitFooter
+          label={t('job.visit.submit')}
+          form={form}
+          hint={visitAt === null ? null : formatDateTime(visitAt, 'weekday')}
+        />
+      }
+    >
+      <Question title={t('job.visit.question')} description={t('job.visit.description')}>
+        <Column gap="xl">
+          {preferredDates.length > 0 && (
+            <Notice
+              icon="calendar"
+              text={t('job.visit.preferred', {
+                dates: preferredDates.map((date) => formatDate(date)).join(', '),
+              })}
+            />
+          )}
+          <VisitChoices
+            title={t('job.visit.date')}
+            suggestions={[
+              ...range(SUGGESTED_DAY_COUNT).map((index) => addDays(today, index)),
+              ...preferredDates,
+            ]}
+            value={form.date}
+            onChange={form.setDate}
+            formatValue={(date) => (date === today ? t('common.today') : formatDate(date))}
+            otherLabel={t('job.visit.otherDate')}
+            picker={{
+              mode: 'date',
+              minDate: today,
+              maxDate: getLastVisitDate(now),
+              initialValue: form.date ?? today,
+            }}
+          />
+          <VisitChoices
+            title={t('job.visit.time')}
+            suggestions={SUGGESTED_TIMES}
+            value={form.time}
+            onChange={form.setTime}
+            otherLabel={t('job.visit.otherTime')}
+            picker={{ mode: 'time', initialValue: form.time ?? DEFAULT_TIME }}
+          />
+        </Column>
+      </Question>
+    </Screen>
+  );
+}
+
+export function VisitTimeScreen({ route }: ScreenProps<'VisitTime'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <JobGate jobId={route.params.jobId} title={t('job.visit.title')}>
+      {(job) => <VisitTimeForm job={job} />}
+    </JobGate>
+  );
+}
