@@ -12,11 +12,11 @@ import {
   quantitySchema,
 } from '../core';
 import { addressSchema } from '../location/schemas';
+import { materialPicksSchema } from '../material/schemas';
+import { mediaKeySchema } from '../media/mediaKey';
 import { SYMPTOM_CODES } from './symptoms';
 import { getTaskDetailCodes, isCountedCategory } from './taskDetails';
 import { SPACE_TYPES } from './types';
-
-const MEDIA_KEY_LENGTH = 300;
 
 function hasUniqueValues(values: readonly string[]): boolean {
   return new Set(values).size === values.length;
@@ -40,13 +40,6 @@ const taskSchema = z
     'quantity must be 1 for a category that is not counted',
   );
 
-const materialPickSchema = z.object({
-  material_id: documentIdSchema,
-  quantity: quantitySchema,
-  /** The unit price that the customer saw. */
-  price_krw: z.int().min(0),
-});
-
 export const submitRequestContract = defineContract<{ request_id: string }>()({
   name: 'submitRequest',
   access: ['customer'],
@@ -58,13 +51,10 @@ export const submitRequestContract = defineContract<{ request_id: string }>()({
       .min(1)
       .refine((tasks) => hasUniqueValues(tasks.map(({ category }) => category))),
     symptom_codes: z.array(z.enum(SYMPTOM_CODES)).refine(hasUniqueValues),
-    photo_keys: z.array(z.string().max(MEDIA_KEY_LENGTH)).max(LIMITS.photoCount).refine(hasUniqueValues),
+    photo_keys: z.array(mediaKeySchema).max(LIMITS.photoCount).refine(hasUniqueValues),
     address: addressSchema,
     preferred_dates: z.array(calendarDateSchema).max(LIMITS.preferredDateCount).refine(hasUniqueValues),
-    materials: z
-      .array(materialPickSchema)
-      .max(LIMITS.materialLineCount)
-      .refine((picks) => hasUniqueValues(picks.map(({ material_id }) => material_id))),
+    materials: materialPicksSchema,
     note: noteSchema.nullish(),
   }),
 });

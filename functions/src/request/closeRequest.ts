@@ -14,12 +14,7 @@ export async function closeRequest(
   const status = requestMachine.getNextStatus(request.status, event, isExpiry ? 'system' : 'customer');
 
   await closeSentQuotes(transaction, request.id, isExpiry ? 'expire' : 'decline');
-  transaction.update(paths.request(request.id), {
-    status,
-    is_listed: false,
-    quote_count: 0,
-    lowest_quote_krw: null,
-  });
+  transaction.update(paths.request(request.id), { status, is_listed: false });
   if (isExpiry) {
     notifyUser(transaction, {
       userId: request.customer_id,
