@@ -1,4 +1,26 @@
-// PENDING: its owner replaces this body.
+import { collections } from '@bulbit/domain';
+import { sumBy } from 'es-toolkit';
+
+import { getData } from '../core/resource';
+import { useLiveList } from '../core/useLiveData';
+import { useUser } from '../core/useUser';
+import { useChatParty } from './useChatParty';
+
+/** This many unread threads already make the badge show `99+`. */
+const MAX_THREAD_COUNT = 100;
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  const userId = useUser().id;
+  const party = useChatParty();
+  const threads = useLiveList(
+    party && {
+      collection: collections.threads,
+      where: [
+        [`${party}_id`, '==', userId],
+        [`${party}_unread_count`, '>', 0],
+      ],
+      limit: MAX_THREAD_COUNT,
+    },
+  );
+  return party ? sumBy(getData(threads) ?? [], (thread) => thread[`${party}_unread_count`]) : 0;
 }

@@ -3,7 +3,6 @@ import type { chat as korean } from '../ko/chat';
 export const chat: typeof korean = {
   title: 'Chat',
   customerName: '{{name}}',
-  bothNames: '{{customer}} · {{pro}}',
   photo: 'Photo',
   threads: {
     emptyTitle: 'No conversations yet',
@@ -30,7 +29,10 @@ export const chat: typeof korean = {
     read: 'Read',
     sending: 'Sending',
     resend: 'Resend',
+    resendOffline: "We'll send it as soon as you reconnect.",
     masked: 'Contact details are hidden before payment',
+    viewPhoto: 'View the photo',
+    own: 'You',
     hidden: 'Bulbit hid this message',
     report: 'Report this message',
     deleteUnsent: 'Delete the unsent message',
@@ -50,7 +52,6 @@ export const chat: typeof korean = {
     label: 'Message',
     placeholder: 'Write a message',
     send: 'Send',
-    addPhoto: 'Send a photo',
     willMask: 'Contact details will be hidden until payment.',
   },
   quickReplies: {

@@ -1,7 +1,6 @@
 export const chat = {
   title: '채팅',
   customerName: '{{name}} 고객님',
-  bothNames: '{{customer}} · {{pro}}',
   photo: '사진',
   threads: {
     emptyTitle: '아직 대화가 없어요',
@@ -31,7 +30,10 @@ export const chat = {
     read: '읽음',
     sending: '보내는 중',
     resend: '다시 보내기',
+    resendOffline: "인터넷에 연결되면 자동으로 보내요.",
     masked: '결제 전이라 연락처를 가렸어요',
+    viewPhoto: '사진 크게 보기',
+    own: '나',
     hidden: '운영팀이 숨긴 메시지예요',
     report: '이 메시지 신고',
     deleteUnsent: '보내지 못한 메시지 삭제',
@@ -51,7 +53,6 @@ export const chat = {
     label: '메시지',
     placeholder: '메시지 쓰기',
     send: '보내기',
-    addPhoto: '사진 보내기',
     willMask: '결제 전이라 연락처는 가려서 보내요.',
   },
   quickReplies: {
