@@ -13,12 +13,22 @@ interface TextBubbleProps {
   variant: 'incoming' | 'outgoing' | 'unsent' | 'hidden';
 }
 
-const TEXT_COLORS = { incoming: 'text', outgoing: 'onText', unsent: 'onText', hidden: 'textSecondary' } as const;
+const TEXT_COLORS = {
+  incoming: 'text',
+  outgoing: 'onText',
+  unsent: 'onText',
+  hidden: 'textSecondary',
+} as const;
 
 export function TextBubble({ text, senderName, variant }: TextBubbleProps): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="group" aria-label={`${senderName}: ${text}`} style={[styles.bubble, styles[variant]]}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${senderName}: ${text}`}
+      style={[styles.bubble, styles[variant]]}
+    >
       <Text selectable color={TEXT_COLORS[variant]}>
         {text}
       </Text>

@@ -37,7 +37,11 @@ export function ChatFooter({
     <Footer>
       {closure === 'chat_blocked' && thread.blocker_ids.includes(user.id) ? (
         <Notice icon="slash" text={t('chat.blockedByYou')}>
-          <UnblockButton userId={thread[`${otherParty}_id`]} name={formatPartyName(thread, otherParty)} variant="card" />
+          <UnblockButton
+            userId={thread[`${otherParty}_id`]}
+            name={formatPartyName(thread, otherParty)}
+            variant="card"
+          />
         </Notice>
       ) : (
         <Notice icon="lock" text={t(`errors.${closure}`)} />

@@ -41,18 +41,31 @@ export function ChatMenu({ thread, party, onReportMessage }: ChatMenuProps): Rea
       {sheet === 'menu' && (
         <Sheet title={formatPartyName(thread, otherParty)} onClose={closeSheet}>
           <ListGroup>
-            {otherParty === 'pro' && <ListRow icon="user" title={t('chat.menu.profile')} onPress={openProfile} />}
+            {otherParty === 'pro' && (
+              <ListRow icon="user" title={t('chat.menu.profile')} onPress={openProfile} />
+            )}
             {thread.last_sequence > 0 && (
-              <ListRow icon="message-circle" title={t('chat.menu.reportMessage')} onPress={startMessageReport} />
+              <ListRow
+                icon="message-circle"
+                title={t('chat.menu.reportMessage')}
+                onPress={startMessageReport}
+              />
             )}
             <ListRow icon="flag" title={t('chat.menu.reportUser')} onPress={() => setSheet('report')} />
             {!thread.blocker_ids.includes(user.id) && (
-              <ListRow isDestructive icon="slash" title={t('operator.block.action')} onPress={() => setSheet('block')} />
+              <ListRow
+                isDestructive
+                icon="slash"
+                title={t('operator.block.action')}
+                onPress={() => setSheet('block')}
+              />
             )}
           </ListGroup>
         </Sheet>
       )}
-      {sheet === 'report' && <ReportSheet target={{ kind: 'profile', user_id: otherId }} onClose={closeSheet} />}
+      {sheet === 'report' && (
+        <ReportSheet target={{ kind: 'profile', user_id: otherId }} onClose={closeSheet} />
+      )}
       {sheet === 'block' && (
         <ConfirmSheet
           isDestructive

@@ -22,7 +22,9 @@ export function ChatPhoto({ photo }: { photo: ViewerPhoto }): ReactElement {
           <MediaImage mediaKey={photo.mediaKey} label="" width={PHOTO_SIZE} height={PHOTO_SIZE} />
         )}
       </Touchable>
-      {isViewerOpen && <PhotoViewer photos={[photo]} label={t('chat.photo')} onClose={() => setIsViewerOpen(false)} />}
+      {isViewerOpen && (
+        <PhotoViewer photos={[photo]} label={t('chat.photo')} onClose={() => setIsViewerOpen(false)} />
+      )}
     </>
   );
 }

@@ -12,7 +12,11 @@ const SKELETON_BUBBLES = [
   { align: 'flex-end', width: '64%', height: 70 },
 ] as const;
 
-export function BubblesSkeleton({ bubbleCount = SKELETON_BUBBLES.length }: { bubbleCount?: number }): ReactElement {
+export function BubblesSkeleton({
+  bubbleCount = SKELETON_BUBBLES.length,
+}: {
+  bubbleCount?: number;
+}): ReactElement {
   return (
     <Skeleton>
       {SKELETON_BUBBLES.slice(0, bubbleCount).map(({ align, ...size }) => (

@@ -41,10 +41,18 @@ interface MessageRowProps {
 }
 
 /** Its props are primitives or stable objects, so a new message renders only the rows that it changes. */
-export const MessageRow = memo(function MessageRow({ entry, dayLabel, ...props }: MessageRowProps): ReactElement {
+export const MessageRow = memo(function MessageRow({
+  entry,
+  dayLabel,
+  ...props
+}: MessageRowProps): ReactElement {
   function renderEntry(): ReactElement {
     if (isQueued(entry)) return <UnsentMessage message={entry} />;
-    return entry.job_event ? <JobEventBadge event={entry.job_event} /> : <StoredMessage message={entry} {...props} />;
+    return entry.job_event ? (
+      <JobEventBadge event={entry.job_event} />
+    ) : (
+      <StoredMessage message={entry} {...props} />
+    );
   }
   return (
     <View style={props.isTimeShown ? styles.lastInGroup : styles.inGroup}>

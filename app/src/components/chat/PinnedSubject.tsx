@@ -21,9 +21,8 @@ export function PinnedSubject({ quote, job }: { quote: Quote; job: Job | null })
   if (isKeyboardVisible) return null;
 
   function openSubject(): void {
-    // The chat is often opened from its subject, which `pop` returns to instead of stacking it again.
-    if (job) navigation.navigate('JobDetail', { jobId: job.id }, { pop: true });
-    else navigation.navigate(role === 'pro' ? 'ProQuote' : 'QuoteDetail', { quoteId: quote.id }, { pop: true });
+    if (job) navigation.navigate('JobDetail', { jobId: job.id });
+    else navigation.navigate(role === 'pro' ? 'ProQuote' : 'QuoteDetail', { quoteId: quote.id });
   }
   const { tasks } = quote.request;
   const linkLabel = t(job ? 'chat.pinned.job' : 'chat.pinned.quote');

@@ -31,7 +31,12 @@ export function StoredMessage({
 
   const aside =
     onReport && !isOutgoing && !is_hidden ? (
-      <IconButton icon="flag" shape="round" label={t('chat.message.report')} onPress={() => onReport(message)} />
+      <IconButton
+        icon="flag"
+        shape="round"
+        label={t('chat.message.report')}
+        onPress={() => onReport(message)}
+      />
     ) : (
       isTimeShown && (
         <Text variant="caption" color="textSecondary">

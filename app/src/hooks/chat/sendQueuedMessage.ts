@@ -28,5 +28,10 @@ export async function sendQueuedMessage(
   { id, threadId, body, photoId }: QueuedMessage,
 ): Promise<Message> {
   const imageKey = photoId === null ? null : await waitForPhotoKey(media, photoId);
-  return backend.call(sendMessageContract, { thread_id: threadId, message_id: id, body, image_key: imageKey });
+  return backend.call(sendMessageContract, {
+    thread_id: threadId,
+    message_id: id,
+    body,
+    image_key: imageKey,
+  });
 }

@@ -29,6 +29,9 @@ export function useChatRows(threadId: string): ChatRows {
   const queued = useMessageQueueStore(
     useShallow(({ messages }) => messages.filter((message) => message.threadId === threadId)),
   );
-  const rows = useMemo(() => buildChatRows({ stored: stored ?? [], confirmed, queued }), [stored, confirmed, queued]);
+  const rows = useMemo(
+    () => buildChatRows({ stored: stored ?? [], confirmed, queued }),
+    [stored, confirmed, queued],
+  );
   return { history, rows };
 }

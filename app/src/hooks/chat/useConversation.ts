@@ -28,7 +28,11 @@ export interface Conversation {
   isUnpaid: boolean;
 }
 
-function useRequestState(thread: Thread | null, party: ChatParty | null, quote: Quote | null): ChatRequestState | null {
+function useRequestState(
+  thread: Thread | null,
+  party: ChatParty | null,
+  quote: Quote | null,
+): ChatRequestState | null {
   const request = useLiveDocument(thread && party === 'customer' ? paths.request(thread.request_id) : null);
   // A request closes its live quotes when it closes, so a professional with one needs no call.
   const hasClosedQuote = quote !== null && quote.status !== 'sent' && quote.status !== 'accepted';

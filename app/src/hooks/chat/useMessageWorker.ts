@@ -13,9 +13,9 @@ export function useMessageWorker(): void {
 
   useEffect(() => {
     const worker = startMessageWorker({
- send: (message) => sendQueuedMessage({ backend, media }, message),
- releasePhoto: (photoId) => releasePhotos(media, [photoId]),
-});
+      send: (message) => sendQueuedMessage({ backend, media }, message),
+      releasePhoto: (photoId) => releasePhotos(media, [photoId]),
+    });
     workerRef.current = worker;
     return worker.stop;
   }, [backend, media]);

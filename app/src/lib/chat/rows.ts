@@ -41,7 +41,9 @@ function hasSameFootnote(entry: ChatEntry, next: ChatEntry | undefined): boolean
 /** Returns the rows newest first. A message that is in several sources has one row. */
 export function buildChatRows({ stored, confirmed, queued }: ChatSources): ChatRow[] {
   const newestSequence = stored[0]?.sequence ?? 0;
-  const delivered = [...stored].reverse().concat(confirmed.filter(({ sequence }) => sequence > newestSequence));
+  const delivered = [...stored]
+    .reverse()
+    .concat(confirmed.filter(({ sequence }) => sequence > newestSequence));
   const deliveredIds = new Set(delivered.map(({ id }) => id));
   const entries: ChatEntry[] = [...delivered, ...queued.filter(({ id }) => !deliveredIds.has(id))];
 

@@ -30,7 +30,7 @@ export const chat = {
     read: '읽음',
     sending: '보내는 중',
     resend: '다시 보내기',
-    resendOffline: "인터넷에 연결되면 자동으로 보내요.",
+    resendOffline: '인터넷에 연결되면 자동으로 보내요.',
     masked: '결제 전이라 연락처를 가렸어요',
     viewPhoto: '사진 크게 보기',
     own: '나',

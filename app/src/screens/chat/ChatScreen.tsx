@@ -30,7 +30,11 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const header = (
     <Header
       title={thread && otherParty ? formatPartyName(thread, otherParty) : t('chat.title')}
-      action={hasMenu && <ChatMenu thread={thread} party={party} onReportMessage={() => setIsChoosingMessage(true)} />}
+      action={
+        hasMenu && (
+          <ChatMenu thread={thread} party={party} onReportMessage={() => setIsChoosingMessage(true)} />
+        )
+      }
     />
   );
 

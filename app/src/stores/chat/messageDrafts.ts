@@ -13,6 +13,7 @@ export const useMessageDraftStore = createUserStore({
 
 export function setMessageDraft(threadId: string, text: string): void {
   useMessageDraftStore.setState(({ draftsByThreadId }) => ({
-    draftsByThreadId: text === '' ? omit(draftsByThreadId, [threadId]) : { ...draftsByThreadId, [threadId]: text },
+    draftsByThreadId:
+      text === '' ? omit(draftsByThreadId, [threadId]) : { ...draftsByThreadId, [threadId]: text },
   }));
 }

@@ -23,7 +23,9 @@ export function addQueuedMessage(message: Omit<QueuedMessage, 'status' | 'refusa
 }
 
 export function removeQueuedMessage(id: string): void {
-  useMessageQueueStore.setState(({ messages }) => ({ messages: messages.filter((message) => message.id !== id) }));
+  useMessageQueueStore.setState(({ messages }) => ({
+    messages: messages.filter((message) => message.id !== id),
+  }));
 }
 
 export function updateQueuedMessages(
