@@ -10,3 +10,8 @@ textarea,
 [role='heading'] {
   outline: none;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
