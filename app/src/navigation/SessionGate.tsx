@@ -4,7 +4,10 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { ResourceView, Screen } from '../components/ui';
+import { useProfileLanguageSync } from '../hooks/account/useProfileLanguageSync';
+import { useSessionCleanup } from '../hooks/auth/useSessionCleanup';
 import { useMessageWorker } from '../hooks/chat/useMessageWorker';
+import { getData } from '../hooks/core/resource';
 import { useProfile, useSessionUserId } from '../hooks/core/useSession';
 import { UserContext } from '../hooks/core/useUser';
 import { useUploadWorker } from '../hooks/media/useUploadWorker';
@@ -30,6 +33,7 @@ function BackgroundWorkers(): null {
   useUploadWorker();
   useMessageWorker();
   usePushListener();
+  useProfileLanguageSync();
   return null;
 }
 
@@ -37,6 +41,7 @@ function Session({ userId }: { userId: string | null }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const profile = useProfile(userId);
   usePendingPushRevocation(userId === null);
+  useSessionCleanup(userId, getData(profile));
   useEffect(() => {
     hideSplashScreen();
     return () => queryClient.clear();

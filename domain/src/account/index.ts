@@ -1,3 +1,4 @@
 export * from './reasonCodes';
 export * from './types';
 export * from './policy';
+export * from './deletion';

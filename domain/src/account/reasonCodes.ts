@@ -1,1 +1,1 @@
-export type AccountReasonCode = never;
+export type AccountReasonCode = 'deletion_blocked' | 'deletion_started';

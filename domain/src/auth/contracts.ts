@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defineContract, LANGUAGES, nameSchema } from '../core';
+import { defineContract, LANGUAGES, nameSchema, SECOND_MS } from '../core';
 import { contactSchema } from './contact';
 import { parseOneTimeCode } from './oneTimeCode';
 
@@ -41,5 +41,6 @@ export const signUpContract = defineContract()({
 export const cancelSignUpContract = defineContract()({
   name: 'cancelSignUp',
   access: 'signed_in',
+  timeoutMs: 5 * SECOND_MS,
   input: z.object({}),
 });

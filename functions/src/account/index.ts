@@ -1,3 +1,7 @@
 import type { Area } from '../core/area';
+import { cancelDeletion, eraseDeletedAccounts, requestDeletion } from './deletion';
 
-export const accountArea: Area = {};
+export const accountArea: Area = {
+  callables: [requestDeletion, cancelDeletion],
+  sweeps: [eraseDeletedAccounts],
+};

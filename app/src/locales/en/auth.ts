@@ -43,13 +43,13 @@ export const auth: typeof korean = {
     title: 'How will you use Bulbit?',
     description: "You can't change this after signing up.",
     customer: { title: 'Customer', description: 'I need electrical work at my home or business' },
-    pro: { title: 'Professional', description: 'I want to quote on nearby jobs. We check your licence' },
+    pro: { title: 'Professional', description: 'I want to quote on nearby jobs. We check your license' },
   },
   name: {
     title: 'What should we call you?',
     description: {
       customer: 'Electricians see this name. You can change it later.',
-      pro: "This is your name in the app. We'll ask for your business name when we check your licence.",
+      pro: "This is your name in the app. We'll ask for your business name when we check your license.",
     },
     label: 'Name',
     required: 'Enter your name.',
@@ -73,8 +73,10 @@ export const auth: typeof korean = {
     label: 'Sign out',
     title: 'Sign out?',
     description: 'Notifications to this device will stop. What you have sent stays in your account.',
-    draftWarning:
-      'Draft requests and quotes, your cart, and unsent messages and photos are erased from this device.',
+    draftWarning: {
+      customer: 'Any draft request, your cart, and unsent messages and photos are erased from this device.',
+      pro: 'Any draft quotes or application, and unsent messages and photos, are erased from this device.',
+    },
   },
   errors: {
     code_resend_too_soon: 'We just sent a code. You can get a new one in {{retry_after_seconds}} s.',

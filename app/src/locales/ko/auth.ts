@@ -70,8 +70,11 @@ export const auth = {
   signOut: {
     label: '로그아웃',
     title: '로그아웃할까요?',
-    description: '이 기기로 오는 알림이 멈춰요. 보낸 요청과 채팅은 다시 로그인하면 볼 수 있어요.',
-    draftWarning: '작성 중인 요청과 견적, 장바구니, 보내지 못한 메시지와 사진은 이 기기에서 지워져요.',
+    description: '이 기기로 오는 알림이 멈춰요. 이미 보낸 내용은 계정에 그대로 남아요.',
+    draftWarning: {
+      customer: '작성 중인 요청, 장바구니, 보내지 못한 메시지와 사진은 이 기기에서 지워져요.',
+      pro: '작성 중인 견적과 인증 신청서, 보내지 못한 메시지와 사진은 이 기기에서 지워져요.',
+    },
   },
   errors: {
     code_resend_too_soon: '인증번호를 방금 보냈어요. {{retry_after_seconds}}초 뒤에 다시 받을 수 있어요.',

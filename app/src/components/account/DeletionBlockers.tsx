@@ -1,0 +1,44 @@
+import type { Job } from '@bulbit/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUser } from '../../hooks/core/useUser';
+import { formatDateTime, joinParts } from '../../lib/format';
+import { localize } from '../../lib/i18n';
+import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
+import { Card, Icon, IllustrationTile, ItemRow, Notice } from '../ui';
+import { SupportRows } from './SupportRows';
+
+export function DeletionBlockers({ jobs }: { jobs: Job[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // A suspended account cannot open a job, so support closes it.
+  const canOpenJob = useUser().suspended_at === null;
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={t('account.deletion.blockedTitle')}
+        text={t('account.deletion.blockedBody')}
+      />
+      {jobs.map(({ id, request, visit_at }) => (
+        <Card
+          key={id}
+          onPress={canOpenJob ? () => navigation.navigate('JobDetail', { jobId: id }) : undefined}
+        >
+          <ItemRow
+            leading={<IllustrationTile name={getTasksIllustration(request.tasks)} />}
+            title={formatTasks(request.tasks)}
+            description={joinParts([
+              localize(request.district.short_name),
+              visit_at !== null && formatDateTime(visit_at),
+            ])}
+            trailing={canOpenJob && <Icon name="chevron-right" color="textSecondary" />}
+          />
+        </Card>
+      ))}
+      {!canOpenJob && <SupportRows />}
+    </>
+  );
+}

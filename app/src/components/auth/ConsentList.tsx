@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { xor } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BUTTON_HEIGHT, SPACE } from '../../constants/layout';
+import { CheckMark, ChoiceRow, IconButton, ListGroup, Row, Text, Touchable } from '../ui';
+
+export const CONSENTS = ['agrees_to_terms', 'agrees_to_privacy', 'is_14_or_older'] as const;
+export type Consent = (typeof CONSENTS)[number];
+
+const DOCUMENTS = { agrees_to_terms: 'terms', agrees_to_privacy: 'privacy', is_14_or_older: null } as const;
+
+interface ConsentListProps {
+  given: Consent[];
+  onChange: (given: Consent[]) => void;
+}
+
+export function ConsentList({ given, onChange }: ConsentListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasAll = given.length === CONSENTS.length;
+  return (
+    <>
+      <ChoiceRow
+        role="checkbox"
+        title={t('auth.consent.all')}
+        isSelected={hasAll}
+        onPress={() => onChange(hasAll ? [] : [...CONSENTS])}
+      />
+      <ListGroup>
+        {CONSENTS.map((consent) => {
+          const document = DOCUMENTS[consent];
+          const isChecked = given.includes(consent);
+          return (
+            <Row key={consent}>
+              <Touchable
+                role="checkbox"
+                aria-checked={isChecked}
+                haptic="selection"
+                onPress={() => onChange(xor(given, [consent]))}
+                style={styles.option}
+              >
+                <CheckMark isChecked={isChecked} />
+                <Text grow>{t(`auth.consent.${consent}`)}</Text>
+              </Touchable>
+              {document && (
+                <IconButton
+                  icon="chevron-right"
+                  variant="plain"
+                  label={t('auth.consent.read', { title: t(`legal.${document}.title`) })}
+                  onPress={() => navigation.navigate('Policy', { document })}
+                />
+              )}
+            </Row>
+          );
+        })}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: BUTTON_HEIGHT,
+    paddingVertical: SPACE.md,
+  },
+});

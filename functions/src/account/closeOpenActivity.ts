@@ -1,0 +1,34 @@
+import { collections, LIMITS, type User } from '@bulbit/domain';
+
+import type { Dependencies } from '../core/dependencies';
+import { runTransaction } from '../core/transaction';
+import { closeCustomerOrders } from '../order/closeCustomerOrders';
+import { revertUserAcceptances } from '../payment/closeUnpaid';
+import { withdrawProQuotes } from '../quote/closeQuotes';
+import { closeRequest } from '../request/closeRequest';
+
+function cancelOpenRequests(dependencies: Dependencies, customerId: string): Promise<void> {
+  return runTransaction(dependencies, async (transaction) => {
+    const requests = await transaction.list({
+      collection: collections.requests,
+      where: [
+        ['customer_id', '==', customerId],
+        ['status', 'in', ['open', 'quoted']],
+      ],
+      limit: LIMITS.pageSize,
+    });
+    for (const request of requests) await closeRequest(transaction, request, 'cancel');
+  });
+}
+
+/** Closes the user's unpaid acceptances, requests, quotes and unpaid orders. It can be repeated. */
+export async function closeOpenActivity(dependencies: Dependencies, user: User): Promise<void> {
+  // A reverted acceptance reopens its request and its quote, so the reversion goes first.
+  await revertUserAcceptances(dependencies, user);
+  if (user.role === 'pro') {
+    await withdrawProQuotes(dependencies, user.id);
+  } else {
+    await cancelOpenRequests(dependencies, user.id);
+    await closeCustomerOrders(dependencies, user.id);
+  }
+}
