@@ -40,6 +40,13 @@ export const cancelOrderContract = defineContract()({
   input: orderIdSchema,
 });
 
+/** Cancels an order only if it is unpaid, so that a payment which has just succeeded stands. */
+export const abandonOrderContract = defineContract()({
+  name: 'abandonOrder',
+  access: ['customer'],
+  input: orderIdSchema,
+});
+
 export const cancelOrderAsOperatorContract = defineContract()({
   name: 'cancelOrderAsOperator',
   access: ['operator'],

@@ -1,6 +1,8 @@
-import { collections, paths } from '@bulbit/domain';
+import { abandonOrderContract, collections, paths } from '@bulbit/domain';
 
+import { defineCallable } from '../core/callable';
 import type { Dependencies } from '../core/dependencies';
+import { getOwnedDocument } from '../core/ownership';
 import { defineSweep } from '../core/sweep';
 import { runTransaction } from '../core/transaction';
 import { settleOrderPayment } from '../payment/closeUnpaid';
@@ -18,6 +20,12 @@ export async function closeUnpaidOrder(
     if (order.status === 'pending_payment') await closeOrder(transaction, order, cause);
   });
 }
+
+export const abandonOrder = defineCallable(abandonOrderContract, async ({ order_id }, context) => {
+  await getOwnedDocument(context.database, paths.order(order_id), 'customer_id', context.user);
+  await closeUnpaidOrder(context, order_id, 'customer');
+  return null;
+});
 
 export const expireUnpaidOrders = defineSweep({
   name: 'expireUnpaidOrders',

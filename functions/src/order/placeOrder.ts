@@ -10,10 +10,11 @@ import { listUnpaidOrders } from './listUnpaidOrders';
 
 export const placeOrder = defineCallable(placeOrderContract, (input, context) =>
   runTransaction(context, async (transaction) => {
-    const { user } = context;
+    const { user, paymentGateway } = context;
     const existing = await findOwnedDocument(transaction, paths.order(input.id), 'customer_id', user);
     if (existing) return existing;
 
+    if (!paymentGateway) throw new Refusal('payment_unavailable');
     if ((await listUnpaidOrders(transaction, user.id)).length >= MAX_UNPAID_ORDER_COUNT) {
       throw new Refusal('too_many_unpaid_orders');
     }

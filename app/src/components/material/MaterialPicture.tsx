@@ -1,41 +1,36 @@
 import type { Material } from '@bulbit/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { RADIUS } from '../../constants/layout';
-import { usePalette } from '../../hooks/ui/theme';
-import { localize } from '../../lib/i18n';
+import { useMediaSource } from '../../hooks/media/useMediaSource';
 import { MediaImage } from '../media/MediaImage';
+import { IllustrationTile } from '../ui';
 
 interface MaterialPictureProps {
-  material: Pick<Material, 'name' | 'image_key'>;
+  material: Pick<Material, 'image_key' | 'category'>;
   height: number;
   /** Defaults to `height`. */
   width?: number | '100%';
   isFullSize?: boolean;
 }
 
-/** The name always stands beside the picture, so the screen reader skips it. */
+/** Has no label, because the name stands beside it. Offline, an uncached picture gives way to its category's. */
 export function MaterialPicture({
   material,
   height,
   width = height,
   isFullSize,
 }: MaterialPictureProps): ReactElement {
-  const backgroundColor = usePalette().tile;
+  const { hasFailed } = useMediaSource(material.image_key, isFullSize ? 'full' : 'thumbnail');
+  if (hasFailed)
+    return <IllustrationTile name={`task_${material.category}`} size={height} style={{ width }} />;
   return (
-    <View
-      aria-hidden
-      style={{ width, height, backgroundColor, borderRadius: RADIUS.tile, overflow: 'hidden' }}
-    >
-      <MediaImage
-        mediaKey={material.image_key}
-        label={localize(material.name)}
-        width={width}
-        height={height}
-        fit="contain"
-        isFullSize={isFullSize}
-      />
-    </View>
+    <MediaImage
+      mediaKey={material.image_key}
+      label=""
+      width={width}
+      height={height}
+      fit="contain"
+      isFullSize={isFullSize}
+    />
   );
 }

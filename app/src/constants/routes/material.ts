@@ -1,1 +1,5 @@
-export type MaterialParams = {};
+export type MaterialParams = {
+  MaterialDetail: { materialId: string };
+  /** Without `materialId` it creates a material. */
+  MaterialEditor: { materialId?: string } | undefined;
+};

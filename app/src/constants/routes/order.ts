@@ -1,4 +1,6 @@
 export type OrderParams = {
+  Cart: undefined;
+  Checkout: undefined;
   Orders: undefined;
   OrderDetail: { orderId: string };
 };

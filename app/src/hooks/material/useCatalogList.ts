@@ -15,13 +15,14 @@ const SEARCH_DELAY_MS = 250;
 /** The most that a search reads when the device has to narrow the result down. */
 const SEARCH_SCAN_LIMIT = 100;
 
+/** An emptied field applies at once. */
 function useDebouncedText(text: string): string {
   const [debouncedText, setDebouncedText] = useState(text);
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedText(text), SEARCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [text]);
-  return debouncedText;
+  return text === '' ? text : debouncedText;
 }
 
 function selectMatches(candidates: PagedResource<Material>, search: MaterialSearch): PagedResource<Material> {

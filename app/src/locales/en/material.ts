@@ -78,7 +78,6 @@ export const material: typeof korean = {
   editor: {
     title: 'Edit material',
     picture: 'Picture',
-    currentPicture: 'This is the current picture. Add a new one to replace it.',
     pictureRequired: 'Add a picture of the material.',
     pictureUploading: 'The picture is uploading.',
     pictureFailed: "The picture didn't upload. Retry it or remove it.",

@@ -75,7 +75,6 @@ export const material = {
   editor: {
     title: '자재 수정',
     picture: '사진',
-    currentPicture: '지금 사진이에요. 새 사진을 올리면 바뀌어요.',
     pictureRequired: '자재 사진을 한 장 올려 주세요.',
     pictureUploading: '사진을 올리는 중이에요.',
     pictureFailed: '사진을 올리지 못했어요. 다시 올리거나 빼 주세요.',

@@ -1,0 +1,11 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { i18n } from '../i18n';
+import { showErrorToast, showToast } from '../toast';
+
+export function copyText(text: string): void {
+  setStringAsync(text).then(
+    () => showToast({ kind: 'success', text: i18n.t('order.detail.copied') }),
+    showErrorToast,
+  );
+}

@@ -1,0 +1,119 @@
+import { getMaxMaterialQuantity, paths, type CatalogItem } from '@bulbit/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MaterialDetails } from '../../components/material/MaterialDetails';
+import { MaterialPicture } from '../../components/material/MaterialPicture';
+import { StockBadge } from '../../components/material/StockBadge';
+import { CartButton, CartIconButton } from '../../components/order/CartButton';
+import {
+  Amount,
+  Button,
+  Card,
+  Column,
+  Footer,
+  Header,
+  HeroCard,
+  ResourceView,
+  Row,
+  Screen,
+  Stepper,
+  Text,
+} from '../../components/ui';
+import { SPACE } from '../../constants/layout';
+import type { ScreenProps } from '../../constants/routes';
+import { getData } from '../../hooks/core/resource';
+import { useLiveDocument } from '../../hooks/core/useLiveData';
+import { useCartItem } from '../../hooks/order/useCartItem';
+import { localize } from '../../lib/i18n';
+import { cacheHandedItem } from '../../stores/material/catalogCache';
+
+function PurchaseFooter({ item }: { item: CatalogItem }): ReactElement {
+  const { t } = useTranslation();
+  const [quantity, setQuantity] = useCartItem(item);
+  if (quantity === 0 || !item.is_available) {
+    return (
+      <Footer hint={item.is_available ? null : t('material.detail.unavailable')}>
+        <Button
+          label={t('material.detail.addToCart')}
+          endIcon="shopping-cart"
+          haptic="selection"
+          isDisabled={!item.is_available}
+          onPress={() => setQuantity(1)}
+        />
+      </Footer>
+    );
+  }
+  return (
+    <Footer>
+      <Row>
+        <Text grow variant="secondaryStrong">
+          {t('material.detail.inCart')}
+        </Text>
+        <Stepper
+          label={localize(item.name)}
+          value={quantity}
+          min={0}
+          max={getMaxMaterialQuantity(item)}
+          onChange={setQuantity}
+        />
+      </Row>
+      <CartButton />
+    </Footer>
+  );
+}
+
+export function MaterialDetailScreen({ route, navigation }: ScreenProps<'MaterialDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const resource = useLiveDocument(paths.material(route.params.materialId));
+  const loadedItem = getData(resource);
+
+  function requestInstallation(item: CatalogItem): void {
+    cacheHandedItem(item);
+    navigation.navigate('RequestWizard', { category: item.category, materialId: item.id });
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('material.detail.title')} action={<CartIconButton />} />}
+      footer={loadedItem && <PurchaseFooter item={loadedItem} />}
+    >
+      <ResourceView resource={resource}>
+        {(item) => (
+          <>
+            <Card style={{ padding: SPACE.sm }}>
+              <MaterialPicture material={item} width="100%" height={200} isFullSize />
+            </Card>
+            <Column gap="xs">
+              <Text role="heading" variant="heading">
+                {localize(item.name)}
+              </Text>
+              <Row wrap justify="space-between">
+                <Amount krw={item.price_krw} />
+                <StockBadge item={item} />
+              </Row>
+            </Column>
+            <MaterialDetails item={item} />
+            {item.is_available && (
+              <HeroCard>
+                <Text variant="bodyStrong">{t('material.detail.installBody')}</Text>
+                <Text variant="secondary" color="textSecondary">
+                  {t('material.detail.safety')}
+                </Text>
+                <Row>
+                  <Button
+                    size="small"
+                    variant="brand"
+                    icon="tool"
+                    label={t('material.detail.install')}
+                    onPress={() => requestInstallation(item)}
+                  />
+                </Row>
+              </HeroCard>
+            )}
+          </>
+        )}
+      </ResourceView>
+    </Screen>
+  );
+}
