@@ -1,6 +1,9 @@
 import type { MediaServices } from '../../app/src/services/media/types';
+import { createDocumentMediaStore } from '../fakes/documentMediaStore';
+import type { Controls } from '../functions/controls';
 
-// PENDING: with EXPO_PUBLIC_MEDIA_STORE=device, hand in the document-directory store.
-export function createPhoneMedia(deviceMedia: MediaServices): MediaServices {
-  return deviceMedia;
+/** `npm run dev -- --device-media` selects the document-directory store. */
+export function createPhoneMedia(deviceMedia: MediaServices, controls?: Controls): MediaServices {
+  if (process.env.EXPO_PUBLIC_MEDIA_STORE !== 'device' || !controls) return deviceMedia;
+  return { ...deviceMedia, store: createDocumentMediaStore(deviceMedia.store, controls) };
 }

@@ -1,4 +1,5 @@
 import {
+  assertPhotoFile,
   canUploadMedia,
   DAY_MS,
   DURATIONS_MS,
@@ -14,7 +15,7 @@ import { consumeRateLimit } from '../core/rateLimit';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { createBlobStorage } from './blobStorage';
 import { getBlobName, getMediaPath, type MediaRecord } from './mediaRecord';
-import { decodeUpload, renderVariants } from './processImage';
+import { renderVariants } from './renderVariants';
 import { signValues } from './signature';
 
 type MediaIdentity = Pick<MediaRecord, 'id' | 'owner_id' | 'kind'>;
@@ -43,7 +44,9 @@ async function reserveRecord(transaction: Transaction, identity: MediaIdentity):
 export const uploadMedia = defineCallable(uploadMediaContract, async ({ id, kind, base64 }, context) => {
   const { user, settings, database } = context;
   if (!canUploadMedia(user.role, kind)) throw new Refusal('forbidden');
-  const bytes = decodeUpload(base64);
+  const bytes = Buffer.from(base64, 'base64');
+  // The decoder reads many more formats, and none of them may reach it.
+  assertPhotoFile(bytes);
 
   // The key derives from the client id and the caller, so a repeat finds its own record and nobody else's.
   const key = formatMediaKey(user.id, kind, signValues(settings, 'key', [user.id, kind, id]));

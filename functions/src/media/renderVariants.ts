@@ -2,29 +2,14 @@ import { LIMITS, Refusal, type MediaKind, type MediaVariant } from '@bulbit/doma
 
 import type { StoredBlob } from './blobStorage';
 
-const JPEG_SIGNATURE = Buffer.from('ffd8ff', 'hex');
-const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
-
 /** The longest side in pixels. Both limits keep a blob below the 10 MB of one Firestore commit. */
 const MAX_JPEG_SIDE = 2048;
 const MAX_PNG_SIDE = 1024;
 const THUMBNAIL_SIDE = 480;
 const JPEG_QUALITY = 82;
 
-function hasSignature(bytes: Buffer, signature: Buffer): boolean {
-  return bytes.subarray(0, signature.length).equals(signature);
-}
-
 function refuseUndecodable(): never {
   throw new Refusal('photo_format_unsupported');
-}
-
-/** Checks the size and the file signature, so that no other format reaches the decoder. */
-export function decodeUpload(base64: string): Buffer {
-  if (Buffer.byteLength(base64, 'base64') > LIMITS.photoBytes) throw new Refusal('photo_too_large');
-  const bytes = Buffer.from(base64, 'base64');
-  if (!hasSignature(bytes, JPEG_SIGNATURE) && !hasSignature(bytes, PNG_SIGNATURE)) refuseUndecodable();
-  return bytes;
 }
 
 /** Re-encodes `bytes` upright. sharp writes no metadata unless it is told to. */
