@@ -1,9 +1,9 @@
 import { getMaterialsQuantity, type MaterialLine } from '@bulbit/domain';
 
 import { joinParts } from '../format';
-import { getLanguage, i18n } from '../i18n';
+import { i18n, localize } from '../i18n';
 import { formatPreferredDates } from './details';
-import { getPhotoCount, getRequestTasks, type QuestionId, type RequestDraft } from './draft';
+import { getRequestTasks, type QuestionId, type RequestDraft } from './draft';
 import { getStepNumber, isAnswered } from './draftNavigation';
 import { formatTask } from './summary';
 
@@ -26,12 +26,12 @@ export function formatDraftTasks(draft: RequestDraft): string {
 }
 
 function formatShortAddress({ address }: RequestDraft): string | undefined {
-  return address?.kind === 'resolved' ? address.address.district.short_name[getLanguage()] : address?.text;
+  return address?.kind === 'resolved' ? localize(address.address.district.short_name) : address?.text;
 }
 
 /** Lists the answers before the current question, in order. A skipped question has none. */
 export function listEarlierAnswers(draft: RequestDraft): AnswerSummary[] {
-  const photoCount = getPhotoCount(draft);
+  const photoCount = draft.photoIds.length;
   const answers: [QuestionId, string | null | undefined | false][] = [
     ['space', draft.spaceType && i18n.t(`common.space.${draft.spaceType}`)],
     ['tasks', formatDraftTasks(draft)],

@@ -18,7 +18,7 @@ export function formatSymptoms(symptomCodes: SymptomCode[]): string {
 
 export function formatPreferredDates(
   dates: CalendarDate[],
-  style: 'weekday' | 'dayWeekday' | 'short' = 'weekday',
+  style: 'weekday' | 'dayWeekday' | 'day' | 'short' = 'weekday',
 ): string {
   if (dates.length === 0) return i18n.t('request.facts.anyDay');
   return dates.map((date) => formatDate(date, style)).join(', ');

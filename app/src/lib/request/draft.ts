@@ -55,10 +55,8 @@ export const draftSchema = z.object({
   spaceType: z.enum(SPACE_TYPES).nullable(),
   tasks: z.array(draftTaskSchema),
   symptomCodes: z.array(z.enum(SYMPTOM_CODES)),
-  /** Entries of the upload queue. */
+  /** Ids in the upload queue, or keys of the photos of a repeated request. */
   photoIds: z.array(z.string()),
-  /** Stored photos of the request that this draft repeats. */
-  reusedPhotoKeys: z.array(z.string()),
   address: addressAnswerSchema.nullable(),
   /** Empty means any day, and null means unanswered. */
   preferredDates: z.array(calendarDateSchema).nullable(),
@@ -82,7 +80,6 @@ export function createDraft(id: string): RequestDraft {
     tasks: [],
     symptomCodes: [],
     photoIds: [],
-    reusedPhotoKeys: [],
     address: null,
     preferredDates: null,
     materials: [],
@@ -101,10 +98,6 @@ export function hasAnswers(draft: RequestDraft): boolean {
 
 export function findTask(draft: RequestDraft, category: Category): DraftTask | undefined {
   return draft.tasks.find((task) => task.category === category);
-}
-
-export function getPhotoCount(draft: RequestDraft): number {
-  return draft.reusedPhotoKeys.length + draft.photoIds.length;
 }
 
 /** Accepts full-width digits and a counter word, as in `３개`. Returns null outside 1 to 99. */

@@ -18,7 +18,7 @@ import { normalizeQuestion } from './draftNavigation';
 
 /** The answers that no rule ties to another answer. */
 export type PlainAnswers = Partial<
-  Pick<RequestDraft, 'spaceType' | 'photoIds' | 'reusedPhotoKeys' | 'address' | 'preferredDates' | 'note'>
+  Pick<RequestDraft, 'spaceType' | 'photoIds' | 'address' | 'preferredDates' | 'note'>
 >;
 
 function applyChanges(draft: RequestDraft, changes: Partial<RequestDraft>): RequestDraft {

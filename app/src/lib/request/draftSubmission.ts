@@ -13,7 +13,7 @@ import { findCurrentProblem, listQuestions } from './draftNavigation';
 
 interface SubmissionParts {
   /** The keys of the draft's `photoIds`. */
-  uploadedKeys: MediaKey[];
+  photoKeys: MediaKey[];
   /** The draft's materials at the prices that the customer sees now. */
   materials: MaterialLine[];
 }
@@ -21,7 +21,7 @@ interface SubmissionParts {
 /** Returns null unless the draft is at a valid review step and its address is resolved. */
 export function buildSubmitInput(
   draft: RequestDraft,
-  { uploadedKeys, materials }: SubmissionParts,
+  { photoKeys, materials }: SubmissionParts,
 ): SubmitRequestInput | null {
   const { question, spaceType, address, preferredDates } = draft;
   if (question !== 'review' || findCurrentProblem(draft, true)) return null;
@@ -31,7 +31,7 @@ export function buildSubmitInput(
     space_type: spaceType,
     tasks: getRequestTasks(draft),
     symptom_codes: draft.symptomCodes,
-    photo_keys: [...draft.reusedPhotoKeys, ...uploadedKeys],
+    photo_keys: photoKeys,
     address: address.address,
     preferred_dates: preferredDates,
     materials: materials.map(getMaterialPick),
@@ -51,7 +51,7 @@ export function createRepeatDraft(id: string, request: WorkRequest, contact: Req
       detail: contact.task_details[task.id] ?? '',
     })),
     symptomCodes: request.symptom_codes,
-    reusedPhotoKeys: request.photo_keys,
+    photoIds: request.photo_keys,
     address: { kind: 'resolved', address: contact.address },
     preferredDates: [],
     materials: request.materials,

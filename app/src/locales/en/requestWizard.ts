@@ -87,8 +87,6 @@ export const requestWizard: typeof korean = {
     skip: 'Continue without photos',
     count_one: '{{count}} photo',
     count_other: '{{count}} photos',
-    reused: 'Photos from your earlier request',
-    removeReused: 'Remove',
     slot: {
       light: 'The light',
       ceiling: 'The whole ceiling',

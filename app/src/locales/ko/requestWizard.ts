@@ -85,8 +85,6 @@ export const requestWizard = {
     skip: '사진 없이 다음',
     count_one: '사진 {{count}}장',
     count_other: '사진 {{count}}장',
-    reused: '지난 요청의 사진',
-    removeReused: '빼기',
     slot: {
       light: '바꿀 등',
       ceiling: '천장 전체',

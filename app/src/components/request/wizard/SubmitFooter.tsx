@@ -1,0 +1,31 @@
+import type { MaterialLine } from '@bulbit/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSubmitDraft } from '../../../hooks/request/useSubmitDraft';
+import { describeError } from '../../../lib/describeError';
+import type { RequestDraft } from '../../../lib/request/draft';
+import { Button, FieldError, Footer } from '../../ui';
+
+interface SubmitFooterProps {
+  draft: RequestDraft;
+  lines: MaterialLine[];
+  onSubmitted: () => void;
+}
+
+export function SubmitFooter({ draft, lines, onSubmitted }: SubmitFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { submit, blockedReason, isPending, error } = useSubmitDraft(draft, lines, onSubmitted);
+  return (
+    <Footer hint={blockedReason}>
+      {Boolean(error) && !blockedReason && <FieldError message={describeError(error)} />}
+      <Button
+        label={t('request.wizard.review.submit')}
+        endIcon="send"
+        isDisabled={blockedReason !== null}
+        isLoading={isPending}
+        onPress={submit}
+      />
+    </Footer>
+  );
+}

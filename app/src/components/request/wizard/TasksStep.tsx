@@ -1,0 +1,74 @@
+import { CATEGORIES, SYMPTOMS, type Category } from '@bulbit/domain';
+import { uniq } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findTask, type RequestDraft } from '../../../lib/request/draft';
+import { addTask, removeTask, restoreTask } from '../../../lib/request/draftChanges';
+import { showToast } from '../../../lib/toast';
+import { updateDraft } from '../../../stores/request/draft';
+import { Button, ChoiceRow, Column } from '../../ui';
+import { SafetyAdviceNotice } from './SafetyAdviceNotice';
+import { SymptomSheet } from './SymptomSheet';
+
+export function TasksStep({ draft }: { draft: RequestDraft }): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const advices = uniq(draft.symptomCodes.flatMap((code) => SYMPTOMS[code].advice ?? []));
+
+  function deselectTask(category: Category): void {
+    updateDraft((latest) => removeTask(latest, category));
+    const count = draft.materials.filter((line) => line.category === category).length;
+    if (count === 0) return;
+    showToast({
+      text: t('request.wizard.tasks.materialsRemoved', { count }),
+      action: {
+        label: t('common.undo'),
+        onPress: () => updateDraft((latest) => restoreTask(latest, draft, category)),
+      },
+    });
+  }
+
+  /** A task that a symptom selected says why, in place of its explanation. */
+  function describeTask(category: Category): string {
+    const symptomCode = draft.symptomCodes.find((code) =>
+      SYMPTOMS[code].tasks.some((task) => task.category === category),
+    );
+    return symptomCode && findTask(draft, category)
+      ? t('request.wizard.tasks.reason', { symptom: t(`request.symptom.${symptomCode}`) })
+      : t(`request.wizard.tasks.${category}`);
+  }
+
+  return (
+    <Column gap="sm">
+      {advices.map((advice) => (
+        <SafetyAdviceNotice key={advice} advice={advice} />
+      ))}
+      {CATEGORIES.map((category) => {
+        const isSelected = findTask(draft, category) !== undefined;
+        return (
+          <ChoiceRow
+            key={category}
+            role="checkbox"
+            illustration={`task_${category}`}
+            title={t(`common.category.${category}`)}
+            description={describeTask(category)}
+            isSelected={isSelected}
+            onPress={() =>
+              isSelected ? deselectTask(category) : updateDraft((latest) => addTask(latest, category))
+            }
+          />
+        );
+      })}
+      <Button
+        variant="link"
+        icon="help-circle"
+        label={t('request.wizard.tasks.notSure')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <SymptomSheet symptomCodes={draft.symptomCodes} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Column>
+  );
+}
