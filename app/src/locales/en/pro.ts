@@ -1,6 +1,10 @@
 import type { pro as korean } from '../ko/pro';
+import { proQuoting } from './proQuoting';
+import { proVerification } from './proVerification';
 
 export const pro: typeof korean = {
+  ...proVerification,
+  ...proQuoting,
   errors: {
     pro_not_verified: 'You can see requests and send quotes once you are verified.',
     request_not_matching: 'This request is outside your service area or categories.',

@@ -1,4 +1,9 @@
+import { proQuoting } from './proQuoting';
+import { proVerification } from './proVerification';
+
 export const pro = {
+  ...proVerification,
+  ...proQuoting,
   errors: {
     pro_not_verified: '기사님 인증이 끝나야 요청을 보고 견적을 보낼 수 있어요.',
     request_not_matching: '활동 지역이나 작업 분야에 맞지 않는 요청이에요.',

@@ -1,12 +1,115 @@
+import { proMachine } from '@bulbit/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../components/ui';
+import { ApplicationAnswer } from '../../components/pro/ApplicationAnswer';
+import { ApplicationReview } from '../../components/pro/ApplicationReview';
+import { VerificationProgress } from '../../components/pro/VerificationProgress';
+import { Button, Footer, Header, Question, QuestionHeader, ResourceView, Screen } from '../../components/ui';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
+import { useUser } from '../../hooks/core/useUser';
+import { useApplication, type Application } from '../../hooks/pro/useApplication';
+import { useProRecord } from '../../hooks/pro/useProRecord';
+import { APPLICATION_STEPS, type ApplicationQuestion, type ProRecord } from '../../lib/pro/applicationDraft';
 
-// PENDING: its owner replaces this body.
-export function ProOnboardingScreen(): ReactElement {
+function QuestionFooter({
+  application,
+  question,
+}: {
+  application: Application;
+  question: ApplicationQuestion;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isUnanswered = application.unansweredQuestions.includes(question);
   return (
-    <Screen>
-      <Text>ProOnboarding</Text>
+    <Footer hint={isUnanswered ? t(`pro.question.${question}.missing`) : null}>
+      <Button
+        label={t(application.draft.hasReachedReview ? 'common.done' : 'common.next')}
+        haptic="step"
+        isDisabled={isUnanswered}
+        onPress={application.goForward}
+      />
+    </Footer>
+  );
+}
+
+function SubmitFooter({ application }: { application: Application }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { unansweredQuestions, uploadStatus } = application;
+
+  function getHint(): string | null {
+    if (unansweredQuestions[0]) return t(`pro.question.${unansweredQuestions[0]}.missing`);
+    if (!isOnline) return t('common.offline.action');
+    return uploadStatus === 'done' ? null : t(`pro.onboarding.upload.${uploadStatus}`);
+  }
+  const hint = getHint();
+
+  return (
+    <Footer hint={hint}>
+      <Button
+        label={t('pro.onboarding.submit')}
+        isDisabled={hint !== null}
+        isLoading={application.isSubmitting}
+        onPress={application.submit}
+      />
+    </Footer>
+  );
+}
+
+function ApplicationFlow({ record }: { record: ProRecord | null }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const application = useApplication(record);
+  const { draft, direction } = application;
+  const { step } = draft;
+  return (
+    <Screen
+      scrollKey={step}
+      header={
+        <QuestionHeader
+          step={APPLICATION_STEPS.indexOf(step) + 1}
+          stepCount={APPLICATION_STEPS.length}
+          onBack={application.goBack}
+          onClose={navigation.goBack}
+        />
+      }
+      footer={
+        step === 'review' ? (
+          <SubmitFooter application={application} />
+        ) : (
+          <QuestionFooter application={application} question={step} />
+        )
+      }
+    >
+      <Question
+        title={t(`pro.question.${step}.title`)}
+        description={t(`pro.question.${step}.description`)}
+        direction={direction}
+      >
+        {step === 'review' ? (
+          <ApplicationReview application={application} record={record} />
+        ) : (
+          <ApplicationAnswer question={step} draft={draft} onChange={application.updateDraft} />
+        )}
+      </Question>
+    </Screen>
+  );
+}
+
+export function ProOnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const resource = useProRecord(useUser().id);
+  if (
+    resource.status === 'ready' &&
+    (!resource.data || proMachine.canApply(resource.data.profile.status, 'resubmit', 'pro'))
+  ) {
+    return <ApplicationFlow record={resource.data} />;
+  }
+  return (
+    <Screen header={<Header title={t('pro.verification.title')} />}>
+      <ResourceView resource={resource}>{(record) => <VerificationProgress record={record} />}</ResourceView>
     </Screen>
   );
 }

@@ -1,0 +1,56 @@
+import { HOUR_MS, LIMITS, type EpochMs, type NearbyRequest } from '@bulbit/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHasQuoteDraft } from '../../hooks/pro/useHasQuoteDraft';
+import { formatAge, joinParts } from '../../lib/format';
+import { localize } from '../../lib/i18n';
+import { formatFirstPreferredDate } from '../../lib/pro/labels';
+import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
+import { AdaptiveCell, AdaptiveRow, Badge, Card, IllustrationTile, ItemRow, Row, Text } from '../ui';
+import { Kilometres } from './Kilometres';
+
+const NEW_REQUEST_AGE_MS = HOUR_MS;
+
+function ProgressBadge({ request, now }: { request: NearbyRequest; now: EpochMs }): ReactElement | null {
+  const { t } = useTranslation();
+  const hasDraft = useHasQuoteDraft(request.id);
+  if (request.has_quoted) return <Badge tone="success" icon="check" label={t('pro.feed.quoted')} />;
+  if (hasDraft) return <Badge tone="warning" icon="edit-3" label={t('pro.feed.draft')} />;
+  return now - request.created_at < NEW_REQUEST_AGE_MS ? (
+    <Badge tone="warning" label={t('pro.feed.new')} />
+  ) : null;
+}
+
+export function FeedCard({ request, now }: { request: NearbyRequest; now: EpochMs }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const photoCount = request.photo_keys.length;
+  return (
+    <Card onPress={() => navigation.navigate('ProRequest', { requestId: request.id })}>
+      <ItemRow
+        leading={<IllustrationTile name={getTasksIllustration(request.tasks)} />}
+        title={formatTasks(request.tasks)}
+        description={joinParts([
+          t(`common.space.${request.space_type}`),
+          localize(request.district.short_name),
+          formatAge(request.created_at, now),
+        ])}
+        trailing={<Kilometres value={request.distance_km} />}
+      />
+      <AdaptiveRow>
+        <AdaptiveCell>
+          <Row wrap gap="xs">
+            <ProgressBadge request={request} now={now} />
+            <Badge label={formatFirstPreferredDate(request.preferred_dates)} />
+            {photoCount > 0 && <Badge label={t('pro.feed.photos', { count: photoCount })} />}
+          </Row>
+        </AdaptiveCell>
+        <Text variant="caption" color="textSecondary">
+          {t('pro.feed.quoteSlots', { taken: request.quoted_pro_count, max: LIMITS.quoteCount })}
+        </Text>
+      </AdaptiveRow>
+    </Card>
+  );
+}

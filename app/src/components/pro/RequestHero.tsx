@@ -1,0 +1,39 @@
+import { LIMITS, type NearbyRequest } from '@bulbit/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '../../hooks/core/useNow';
+import { formatAge, formatDuration, joinParts } from '../../lib/format';
+import { localize } from '../../lib/i18n';
+import { formatTasks } from '../../lib/request/summary';
+import { AdaptiveCell, AdaptiveRow, Divider, HeroCard, Row, Text } from '../ui';
+import { Kilometres } from './Kilometres';
+
+export function RequestHero({ request, isOpen }: { request: NearbyRequest; isOpen: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  return (
+    <HeroCard>
+      <Text variant="secondary" color="textSecondary">
+        {joinParts([localize(request.district.name), formatAge(request.created_at, now)])}
+      </Text>
+      <AdaptiveRow gap="md">
+        <AdaptiveCell>
+          <Text variant={request.tasks.length > 2 ? 'section' : 'heading'}>{formatTasks(request.tasks)}</Text>
+        </AdaptiveCell>
+        <Kilometres value={request.distance_km} isLarge />
+      </AdaptiveRow>
+      <Divider />
+      <Row wrap justify="space-between">
+        <Text variant="secondary" color="textSecondary">
+          {t('pro.feed.quoteSlots', { taken: request.quoted_pro_count, max: LIMITS.quoteCount })}
+        </Text>
+        {isOpen && (
+          <Text variant="secondaryStrong" color="brand">
+            {t('pro.request.closesIn', { duration: formatDuration(request.expires_at - now) })}
+          </Text>
+        )}
+      </Row>
+    </HeroCard>
+  );
+}
