@@ -15,6 +15,7 @@ import {
 } from '@bulbit/domain';
 
 import type { Controls } from '../functions/controls';
+import { createPaidJob } from './payment';
 
 interface JobParties {
   customer: Pick<User, 'id'>;
@@ -59,4 +60,14 @@ export async function advanceJob(
   };
   for (const runStep of steps[status]) await runStep();
   return controls.get(paths.job(job.id));
+}
+
+/** Creates a paid job and takes it to `status`. A `scheduled` one has no visit time yet. */
+export async function createJobInStatus(
+  controls: Controls,
+  status: JobStatus,
+  options?: Parameters<typeof createPaidJob>[1],
+): ReturnType<typeof createPaidJob> {
+  const parties = await createPaidJob(controls, options);
+  return status === 'scheduled' ? parties : { ...parties, job: await advanceJob(controls, parties, status) };
 }

@@ -1,0 +1,184 @@
+import { addDays, DAY_MS, getSeoulDate, getSeoulInstant, paths } from '@bulbit/domain';
+import { screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+
+import { formatDate } from '../../app/src/lib/format';
+import { advanceJob, createJobInStatus } from '../../dev/scenarios/job';
+import { saveSampleAccount } from '../../dev/scenarios/payout';
+import { submitSampleReview } from '../../dev/scenarios/review';
+import {
+  advanceClock,
+  controls,
+  getRouteName,
+  launchApp,
+  navigate,
+  press,
+  pressAndroidBack,
+  setNetworkMode,
+  typeText,
+} from '../support/phone';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(async () => true),
+}));
+
+async function openJob(user, job, route = 'JobDetail') {
+  await launchApp({ user });
+  await navigate(route, { jobId: job.id });
+}
+
+test('the professional copies the address, calls the customer and opens the map without the unit', async () => {
+  const { pro, job } = await createJobInStatus(controls, 'scheduled');
+  const { address, phone } = await controls.get(paths.requestContact(job.id));
+  await openJob(pro, job);
+  await press('Call');
+  await press('Map');
+  await press('Copy');
+
+  await screen.findByText('Address copied');
+  expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining(address.unit));
+  const [callUrl, mapUrl] = openURL.mock.calls.map(([url]) => decodeURIComponent(url));
+  expect(callUrl).toBe(`tel:${phone}`);
+  expect(mapUrl).toContain(address.street);
+  expect(mapUrl).not.toContain(address.unit);
+});
+
+test('the address is hidden once chat has closed', async () => {
+  const { pro, job } = await createJobInStatus(controls, 'completed');
+  await advanceClock(14 * DAY_MS);
+  await openJob(pro, job);
+  await screen.findByText(/address and phone number are hidden/);
+  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
+});
+
+test('a visit time replaces "To be confirmed" and leads My work', async () => {
+  const { pro, job } = await createJobInStatus(controls, 'scheduled');
+  const date = addDays(getSeoulDate(await controls.getTime()), 2);
+  await openJob(pro, job);
+  await screen.findByText('To be confirmed');
+  await press('Set the visit time');
+  await press(formatDate(date), 'radio');
+  await press('14:00', 'radio');
+  await press('Confirm this time');
+  await screen.findByText('Start the job when you arrive');
+
+  await navigate('Tabs', { screen: 'Work' });
+  await screen.findByText(`Next visit · ${formatDate(date)}`);
+  expect((await controls.get(paths.job(job.id))).visit_at).toBe(getSeoulInstant(date, '14:00'));
+});
+
+test('a cancellation shows its reason and the refund', async () => {
+  const { customer, job } = await createJobInStatus(controls, 'scheduled');
+  await openJob(customer, job);
+  await press('More');
+  await press('Cancel the job');
+  await typeText('Reason (the other person sees it)', 'We are moving');
+  await press('Cancel and refund');
+
+  await screen.findByText('Cancelled by the customer');
+  expect(screen.getByText('We are moving')).toBeOnTheScreen();
+  expect(screen.getByText('₩137,000 refund')).toBeOnTheScreen();
+});
+
+test('approval is disabled offline, with the reason', async () => {
+  const { customer, job } = await createJobInStatus(controls, 'finished');
+  await openJob(customer, job);
+  await screen.findByRole('button', { name: 'Approve completion' });
+  await setNetworkMode('offline');
+  await screen.findByText('Connect to the internet to continue.');
+  expect(screen.getByRole('button', { name: 'Approve completion' })).toBeDisabled();
+});
+
+test('a problem report survives a restart and is then sent', async () => {
+  const { customer, job } = await createJobInStatus(controls, 'finished');
+  await openJob(customer, job, 'ReportProblem');
+  await press('The work is faulty', 'radio');
+  await typeText('What happened?', 'The light flickers');
+
+  await openJob(customer, job);
+  await press('Report a problem');
+  await press('Send the report');
+
+  await screen.findByText("We're looking into the problem");
+  expect((await controls.get(paths.job(job.id))).dispute).toEqual({
+    category: 'defect',
+    text: 'The light flickers',
+    photo_keys: [],
+  });
+});
+
+test("the operator refunds a dispute, and the professional sees the decision's reason", async () => {
+  const { pro, job } = await createJobInStatus(controls, 'disputed');
+  await launchApp({ user: await controls.createUser('operator') });
+  await navigate('Tabs', { screen: 'Disputes' });
+  await press(/The work is faulty/);
+  await press('Resolve as refunded');
+  await typeText('Reason (both parties see it)', 'The wiring is loose');
+  await press('Refund the customer');
+  await screen.findByText('No open disputes');
+
+  await openJob(pro, job);
+  await screen.findByText("Bulbit's decision: refunded");
+  expect(screen.getByText('The wiring is loose')).toBeOnTheScreen();
+});
+
+test('the operator records a transfer, and Earnings shows it with total, fee and net', async () => {
+  const { pro } = await createJobInStatus(controls, 'completed');
+  await saveSampleAccount(controls, pro);
+  await launchApp({ user: await controls.createUser('operator') });
+  await navigate('OperatorPayouts');
+  await press('Record the transfer');
+  await press("Yes, it's sent");
+  await screen.findByText('Nothing to transfer');
+
+  await launchApp({ user: pro });
+  await navigate('Tabs', { screen: 'Earnings' });
+  await screen.findByText('₩123,300 received');
+  await press(/Paid out/);
+  await screen.findByText('₩137,000');
+  expect(screen.getByText('−₩13,700')).toBeOnTheScreen();
+});
+
+test('a short account number is explained, and a pasted one is saved', async () => {
+  const pro = await controls.createUser('pro');
+  await launchApp({ user: pro });
+  await navigate('BankAccount');
+  await press(/Choose a bank/);
+  await press('Shinhan Bank', 'radio');
+  await typeText('Account holder', '박정호');
+  await typeText('Account number', '110-123');
+  await press('Save');
+  await screen.findByText(/has 10 to 16 digits/);
+
+  await typeText('Account number', '신한 110-123-456789');
+  await press('Save');
+  await screen.findByText('Bank account saved');
+  await waitFor(() => expect(getRouteName()).not.toBe('BankAccount'));
+  expect((await controls.get(paths.bankAccount(pro.id))).account_no).toBe('110123456789');
+});
+
+test('leaving an edited bank account asks first', async () => {
+  await launchApp({ user: await controls.createUser('pro') });
+  await navigate('BankAccount');
+  await typeText('Account number', '110');
+  await pressAndroidBack();
+  await screen.findByText('Leave without saving?');
+  await press('Leave');
+  await waitFor(() => expect(getRouteName()).not.toBe('BankAccount'));
+});
+
+test('a profile is new until its first review, whose deleted author is "Former user"', async () => {
+  const parties = await createJobInStatus(controls, 'scheduled');
+  await launchApp({ user: await controls.createUser('customer') });
+  await navigate('ProProfile', { proId: parties.pro.id });
+  await screen.findByText('New electrician');
+  await screen.findByText('No reviews yet');
+
+  await submitSampleReview(controls, await advanceJob(controls, parties, 'completed'));
+  await controls.write({ [paths.review(parties.job.id)]: { author_name: null } });
+  await screen.findByText('5.0 · 1 review');
+  expect(await screen.findByText(/^Former user/)).toBeOnTheScreen();
+});

@@ -1,0 +1,246 @@
+import {
+  addDays,
+  DAY_MS,
+  finishJobContract,
+  getSeoulDate,
+  paths,
+  recordPayoutContract,
+  resolveDisputeContract,
+} from '@bulbit/domain';
+
+import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
+import { advanceJob, createJobInStatus } from '../../dev/scenarios/job';
+import { createMaterial } from '../../dev/scenarios/material';
+import { uploadSamplePhoto } from '../../dev/scenarios/media';
+import { acceptSampleQuote, payForTarget } from '../../dev/scenarios/payment';
+import { saveSampleAccount } from '../../dev/scenarios/payout';
+import { createVerifiedPro } from '../../dev/scenarios/pro';
+import { createSampleLines, sendSampleQuote } from '../../dev/scenarios/quote';
+import { submitSampleRequest } from '../../dev/scenarios/request';
+import { submitSampleReview } from '../../dev/scenarios/review';
+import { controls, navigate, openApp, test } from '../support/browser';
+import { capture, captureStates } from '../support/screenshots';
+
+const LONG_TEXT = '거실 등을 새로 단 뒤로 저녁마다 깜빡이고, 스위치에서 지직거리는 소리가 나요. '.repeat(6);
+
+async function sendQuoteAs(pro, { extraLaborKrw = 0, name = '김서연', ...overrides } = {}) {
+  const customer = await controls.createUser('customer', { display_name: name });
+  const photo_keys = [await uploadSamplePhoto(controls, customer, 'request', SAMPLE_PHOTOS.outlet)];
+  const request = await submitSampleRequest(controls, customer, { photo_keys, ...overrides });
+  const quote = await sendSampleQuote(controls, pro, request, {
+    lines: createSampleLines(request, extraLaborKrw),
+  });
+  return { customer, request, quote };
+}
+
+async function createJobFor(pro, status, options) {
+  const { customer, request, quote } = await sendQuoteAs(pro, options);
+  await acceptSampleQuote(controls, customer, quote);
+  await payForTarget(controls, customer, { kind: 'request', id: request.id });
+  const parties = { customer, pro, job: await controls.get(paths.job(request.id)) };
+  if (status) await advanceJob(controls, parties, status);
+  return parties;
+}
+
+async function finishWithPhoto(parties) {
+  const { pro, job } = parties;
+  await advanceJob(controls, parties, 'in_progress');
+  await controls.call(pro, finishJobContract, {
+    job_id: job.id,
+    photo_keys: [await uploadSamplePhoto(controls, pro, 'job')],
+  });
+}
+
+const click = (page, name, role = 'button') => page.getByRole(role, { name }).last().click();
+
+async function captureAt(page, text, name) {
+  await page.getByText(text).filter({ visible: true }).last().waitFor();
+  await capture(page, name);
+}
+
+test('the customer follows a job, approves it and writes a review', async ({ page }) => {
+  const material = await createMaterial(controls);
+  const materials = [{ material_id: material.id, quantity: 3, price_krw: material.price_krw }];
+  const parties = await createJobFor(await createVerifiedPro(controls), null, { materials });
+  await openApp(page, parties.customer);
+  await navigate(page, 'JobDetail', { jobId: parties.job.id });
+  await captureAt(page, '영수증', 'job-detail-customer-unscheduled');
+  await advanceJob(controls, parties, 'scheduled');
+  await finishWithPhoto(parties);
+  await captureAt(page, '작업 후', 'job-detail-customer-finished');
+  await click(page, '완료 승인하기');
+  await captureAt(page, '작업이 잘 끝났나요?', 'job-approve-sheet');
+  await click(page, '네, 승인할게요');
+  await click(page, '별 4개', 'radio');
+  await captureAt(page, '좋아요', 'review-form');
+  await click(page, '후기 올리기');
+  await page.getByText('김**').waitFor();
+  await navigate(page, 'Review', { jobId: parties.job.id });
+  await captureAt(page, '이미 후기를 남겼어요', 'review-posted');
+});
+
+test('the customer cancels a job', async ({ page }) => {
+  const { customer, job } = await createJobInStatus(controls, 'scheduled');
+  await openApp(page, customer);
+  await navigate(page, 'JobDetail', { jobId: job.id });
+  await click(page, '더 보기');
+  await captureAt(page, '작업 취소하기', 'job-menu');
+  await click(page, '작업 취소하기');
+  await page.getByLabel('취소 이유').fill('이사 날짜가 바뀌었어요.');
+  await capture(page, 'job-cancel-sheet');
+  await click(page, '취소하고 환불하기');
+  await captureAt(page, '고객님이 취소했어요', 'job-detail-customer-refunded');
+});
+
+test('the customer reports a problem', async ({ page }) => {
+  const { customer, job } = await createJobInStatus(controls, 'finished');
+  await openApp(page, customer);
+  await navigate(page, 'JobDetail', { jobId: job.id });
+  await click(page, '문제가 있어요');
+  await click(page, '작업한 곳에 이상이 있어요', 'radio');
+  await page.getByLabel('무슨 일이 있었나요?').fill(LONG_TEXT);
+  await capture(page, 'job-problem-form');
+  await click(page, '접수하기');
+  await captureAt(page, '살펴보고 있어요', 'job-detail-customer-disputed');
+});
+
+test('the professional sets a visit, starts and finishes', async ({ page }) => {
+  const preferred_dates = [addDays(getSeoulDate(await controls.getTime()), 6)];
+  const { pro, job } = await createJobFor(await createVerifiedPro(controls), null, {
+    preferred_dates,
+    note: '도착하면 010-1234-5678로 전화 주세요',
+  });
+  await openApp(page, pro);
+  await navigate(page, 'JobDetail', { jobId: job.id });
+  await captureAt(page, '견적과 정산', 'job-detail-pro-unscheduled');
+  await click(page, '방문 시간 정하기');
+  await page.getByText('고객님 희망일').waitFor();
+  await click(page, /월/, 'radio');
+  await click(page, '10:00', 'radio');
+  await capture(page, 'job-visit-form');
+  await click(page, '이 시간으로 정하기');
+  await page.getByText('고객님께 방문 시간을 알렸어요').waitFor();
+  await click(page, '작업 시작하기');
+  await click(page, '지금 시작하기');
+  await click(page, '작업 마치기');
+  await captureAt(page, '마친 모습을 남겨 주세요', 'job-finish-form');
+});
+
+test('my work', async ({ page }) => {
+  const pro = await createVerifiedPro(controls);
+  await openApp(page, pro);
+  await navigate(page, 'Tabs', { screen: 'Work' });
+  await captureAt(page, '진행 중인 작업이 없어요', 'job-work-empty');
+  for (const status of ['finished', null, 'scheduled', 'completed', 'refunded'])
+    await createJobFor(pro, status);
+  await sendQuoteAs(pro);
+  await captureAt(page, '다음 방문', 'job-work-active');
+  await click(page, '내 견적', 'tab');
+  await captureAt(page, '137,000', 'job-work-quotes');
+  await click(page, '지난 작업', 'tab');
+  await captureAt(page, '취소·환불', 'job-work-past');
+});
+
+test('earnings and the profile', async ({ page }) => {
+  const pro = await createVerifiedPro(controls);
+  const operator = await controls.createUser('operator');
+  await saveSampleAccount(controls, pro);
+  await controls.advanceClock(-210 * DAY_MS);
+  const history = [
+    { dayCount: 120, extraLaborKrw: 40_000, name: '이도윤', stars: 4, text: LONG_TEXT },
+    { dayCount: 30, extraLaborKrw: 180_000, name: '최지우', stars: 5, text: '' },
+    {
+      dayCount: 60,
+      extraLaborKrw: 420_000,
+      name: '정하준',
+      stars: 5,
+      text: '누전 원인을 금방 찾아 주셨어요.',
+    },
+  ];
+  for (const { dayCount, stars, text, ...options } of history) {
+    const { job } = await createJobFor(pro, 'completed', options);
+    await submitSampleReview(controls, job, { stars, text });
+    await controls.call(operator, recordPayoutContract, { payout_id: job.id });
+    await controls.advanceClock(dayCount * DAY_MS);
+  }
+  await createJobFor(pro, 'completed', { extraLaborKrw: 150_000 });
+  await createJobFor(pro, 'in_progress');
+
+  await openApp(page, pro);
+  await navigate(page, 'Tabs', { screen: 'Earnings' });
+  await captureAt(page, '보관 중', 'payout-earnings');
+  await click(page, /입금 예정/);
+  await captureAt(page, '수수료', 'payout-breakdown-sheet');
+  await openApp(page, await controls.createUser('customer'));
+  await navigate(page, 'ProProfile', { proId: pro.id });
+  await captureAt(page, '정**', 'review-profile');
+});
+
+test('a new professional adds a bank account', async ({ page }) => {
+  const pro = await createVerifiedPro(controls);
+  await openApp(page, pro);
+  await navigate(page, 'ProProfile', { proId: pro.id });
+  await captureAt(page, '아직 후기가 없어요', 'review-profile-empty');
+  await navigate(page, 'Tabs', { screen: 'Earnings' });
+  await captureAt(page, '아직 정산 내역이 없어요', 'payout-earnings-empty');
+  await click(page, '계좌 등록하기');
+  await click(page, '저장');
+  await captureAt(page, '은행을 골라 주세요.', 'payout-account-invalid');
+  await click(page, /은행 고르기/);
+  await captureAt(page, '카카오뱅크', 'payout-bank-sheet');
+});
+
+test('the operator resolves a dispute', async ({ page }) => {
+  const operator = await controls.createUser('operator');
+  await openApp(page, operator);
+  await navigate(page, 'Tabs', { screen: 'Disputes' });
+  await captureAt(page, '처리할 분쟁이 없어요', 'job-disputes-empty');
+  const { job } = await createJobFor(await createVerifiedPro(controls), 'disputed');
+  await captureAt(page, '1건 대기', 'job-disputes');
+  await click(page, /작업한 곳에 이상이 있어요/);
+  await captureAt(page, '영수증', 'job-dispute-detail');
+  const reason = '사진과 채팅을 확인했고, 배선 연결이 불량해 환불해요.';
+  await controls.call(operator, resolveDisputeContract, { job_id: job.id, outcome: 'refunded', reason });
+  await captureAt(page, reason, 'job-dispute-resolved');
+  await navigate(page, 'Tabs', { screen: 'Disputes' });
+  await click(page, '처리 완료', 'radio');
+  await captureAt(page, '취소·환불', 'job-disputes-resolved');
+});
+
+test('the operator records a transfer', async ({ page }) => {
+  await openApp(page, await controls.createUser('operator'));
+  await navigate(page, 'OperatorPayouts');
+  await captureAt(page, '보낼 정산이 없어요', 'payout-transfers-empty');
+  await saveSampleAccount(controls, (await createJobInStatus(controls, 'completed')).pro);
+  await createJobFor(await createVerifiedPro(controls, { business_name: '한빛전기공사' }), 'completed', {
+    extraLaborKrw: 9_000_000,
+  });
+  await captureAt(page, '2건 대기', 'payout-transfers');
+  await click(page, '이체 기록하기');
+  await captureAt(page, '이체를 마쳤나요?', 'payout-transfer-sheet');
+  await click(page, '네, 보냈어요');
+  await click(page, '보낸 정산', 'radio');
+  await captureAt(page, '밝은전기', 'payout-transfers-paid');
+});
+
+const READING_SCREENS = [
+  { name: 'job-detail', role: 'customer', route: 'JobDetail' },
+  { name: 'job-problem', role: 'customer', route: 'ReportProblem' },
+  { name: 'job-visit', role: 'pro', route: 'VisitTime' },
+  { name: 'job-finish', role: 'pro', route: 'FinishJob' },
+  { name: 'job-work', role: 'pro', route: 'Tabs', tab: 'Work' },
+  { name: 'job-disputes', role: 'operator', route: 'Tabs', tab: 'Disputes' },
+  { name: 'job-dispute-detail', role: 'operator', route: 'DisputeDetail' },
+  { name: 'review-form', role: 'customer', route: 'Review' },
+  { name: 'review-profile', role: 'customer', route: 'ProProfile' },
+  { name: 'payout-earnings', role: 'pro', route: 'Tabs', tab: 'Earnings' },
+  { name: 'payout-account', role: 'pro', route: 'BankAccount' },
+  { name: 'payout-transfers', role: 'operator', route: 'OperatorPayouts' },
+];
+
+for (const { name, role, route, tab } of READING_SCREENS) {
+  test(`states of ${name}`, async ({ page }) => {
+    const params = tab ? { screen: tab } : { jobId: 'job', proId: 'pro' };
+    await captureStates(page, name, { user: await controls.createUser(role), route, params });
+  });
+}
