@@ -1,7 +1,30 @@
-import type { Controls } from '../functions/controls';
-import { TEST_LOGINS } from './testLogins';
+import { DAY_MS, HOUR_MS } from '@bulbit/domain';
 
+import type { Controls } from '../functions/controls';
+import { seedApplicants } from './applicants';
+import { createSeedContext } from './context';
+import { seedActiveJobs, seedPastJobs } from './jobs';
+import { seedOrders } from './orders';
+import { seedAcceptedRequest, seedClosedRequests, seedOpenRequests } from './requests';
+
+/** Builds a working marketplace through the real handlers, by moving the clock from the past to the present. */
 export async function seedMarketplace(controls: Controls): Promise<void> {
-  for (const { role, name, phone } of Object.values(TEST_LOGINS))
-    await controls.createUser(role, { display_name: name, phone });
+  const now = Date.now();
+
+  await controls.setTime(now - 100 * DAY_MS);
+  const context = await createSeedContext(controls);
+  await controls.setTime(now - 45 * DAY_MS);
+  await seedClosedRequests(context);
+  await seedPastJobs(context, now);
+
+  await controls.setTime(now - 7 * HOUR_MS);
+  await seedApplicants(context);
+  await seedActiveJobs(context);
+  await controls.setTime(now - 2 * HOUR_MS);
+  await seedOpenRequests(context);
+
+  await controls.setTime(Date.now());
+  await controls.runSweeps();
+  await seedAcceptedRequest(context);
+  await seedOrders(context);
 }

@@ -1,0 +1,113 @@
+import { getReasonCode, paths, ROLES } from '@bulbit/domain';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { createLocalBackend } from '../../dev/emulators/createLocalBackend';
+import { createVerifiedPro } from '../../dev/scenarios/pro';
+import { CALLABLES } from '../../functions/src/areas';
+import { dumpDatabase } from '../support/dumpDatabase';
+import { createSampleCalls } from './sampleCalls';
+
+const { controls, dependencies, close } = createLocalBackend();
+const CONTRACTS = CALLABLES.map(({ contract }) => contract);
+const ROLE_CONTRACTS = CONTRACTS.filter(({ access }) => Array.isArray(access));
+const OVERSIZED_TEXT = '1'.repeat(15_000_000);
+const OVERSIZED_LENGTH = 1000;
+
+let samples, strangers, suspendedUsers, initialDocuments;
+
+beforeAll(async () => {
+  samples = await createSampleCalls(controls);
+  strangers = { customer: await controls.createUser('customer'), pro: await createVerifiedPro(controls), operator: await controls.createUser('operator') };
+  suspendedUsers = {};
+  for (const role of ROLES) {
+    suspendedUsers[role] = await controls.createUser(role);
+    await controls.write({ [paths.user(suspendedUsers[role].id)]: { suspended_at: 1 } });
+  }
+  initialDocuments = await dumpDatabase(dependencies);
+});
+afterAll(close);
+
+function getRefusalReason(user, contract, input = samples.inputs[contract.name]) {
+  return controls.call(user, contract, input).then(() => 'not refused', getReasonCode);
+}
+
+function getAllowedCaller({ access }) {
+  return strangers[Array.isArray(access) ? access[0] : 'customer'];
+}
+
+/** Returns `[path, copy]` pairs, each with one nested value of `input` replaced by `replaceValue(value)`. */
+function listMutations(input, replaceValue) {
+  return Object.entries(input).flatMap(([key, value]) => {
+    const replaceField = (field) => (Array.isArray(input) ? input.with(Number(key), field) : { ...input, [key]: field });
+    const replacement = replaceValue(value);
+    const nested = typeof value === 'object' ? listMutations(value, replaceValue) : [];
+    return [
+      ...(replacement === undefined ? [] : [[key, replaceField(replacement)]]),
+      ...nested.map(([path, field]) => [`${key}.${path}`, replaceField(field)]),
+    ];
+  });
+}
+
+async function listAcceptedPaths(contract, replaceValue) {
+  const acceptedPaths = [];
+  for (const [path, input] of listMutations(samples.inputs[contract.name], replaceValue)) {
+    if ((await getRefusalReason(getAllowedCaller(contract), contract, input)) !== 'invalid_input') acceptedPaths.push(path);
+  }
+  return acceptedPaths;
+}
+
+describe.each(CONTRACTS)('$name', (contract) => {
+  test('has a well-formed sample input', () => {
+    expect(contract.input.safeParse(samples.inputs[contract.name]).error).toBeUndefined();
+  });
+
+  test('refuses an input that is no object', async () => {
+    expect(await getRefusalReason(getAllowedCaller(contract), contract, 'text')).toBe('invalid_input');
+  });
+
+  test('refuses each field with a wrong type', async () => {
+    expect(await listAcceptedPaths(contract, (value) => (typeof value === 'object' ? 1 : [{}]))).toEqual([]);
+  });
+
+  test('refuses each oversized text and list', async () => {
+    const enlargeValue = (value) => {
+      if (typeof value === 'string') return OVERSIZED_TEXT;
+      return Array.isArray(value) ? Array(OVERSIZED_LENGTH).fill(value[0] ?? 'a') : undefined;
+    };
+    expect(await listAcceptedPaths(contract, enlargeValue)).toEqual([]);
+  });
+});
+
+test.each(CONTRACTS.filter(({ access }) => access !== 'public'))('$name refuses a signed-out caller', async (contract) => {
+  expect(await getRefusalReason(null, contract)).toBe('unauthenticated');
+});
+
+test.each(ROLE_CONTRACTS)('$name refuses a deleted user', async (contract) => {
+  expect(await getRefusalReason({ id: 'deleted' }, contract)).toBe('unauthenticated');
+});
+
+test.each(ROLE_CONTRACTS.filter((contract) => !contract.allowsRestrictedAccount))('$name refuses a suspended user', async (contract) => {
+  expect(await getRefusalReason(suspendedUsers[contract.access[0]], contract)).toBe('account_suspended');
+});
+
+test.each(
+  ROLE_CONTRACTS.flatMap((contract) => ROLES.filter((role) => !contract.access.includes(role)).map((role) => [contract.name, role, contract])),
+)('%s refuses the role %s', async (_name, role, contract) => {
+  expect(await getRefusalReason(strangers[role], contract)).toBe('forbidden');
+});
+
+test("every callable refuses another user's documents", async () => {
+  const unexpectedResults = [];
+  for (const contract of ROLE_CONTRACTS.filter(({ name }) => name in samples.owned)) {
+    for (const role of contract.access.filter((name) => name !== 'operator')) {
+      const reason = await getRefusalReason(strangers[role], contract);
+      if (reason !== 'forbidden') unexpectedResults.push([contract.name, role, reason]);
+    }
+  }
+  expect(unexpectedResults).toEqual([]);
+});
+
+// This compares the database with its state before the tests above, so it stays last.
+test('the refused calls changed nothing', async () => {
+  expect(await dumpDatabase(dependencies)).toEqual(initialDocuments);
+});
