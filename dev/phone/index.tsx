@@ -16,7 +16,7 @@ const deviceServices = createDeviceServices(client.services.backend, client.serv
 const services = {
   ...deviceServices,
   ...client.services,
-  media: createPhoneMedia(deviceServices.media),
+  media: createPhoneMedia(deviceServices.media, client.controls),
   push: createPhonePush(deviceServices.push, client.controls),
 };
 void client.syncClock();

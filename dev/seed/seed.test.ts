@@ -7,7 +7,17 @@ import { seedMarketplace } from '.';
 const { controls } = setUpBackend();
 
 const EXPECTED_STATUSES = {
-  requests: ['accepted', 'cancelled', 'completed', 'expired', 'finished', 'in_progress', 'open', 'paid', 'quoted'],
+  requests: [
+    'accepted',
+    'cancelled',
+    'completed',
+    'expired',
+    'finished',
+    'in_progress',
+    'open',
+    'paid',
+    'quoted',
+  ],
   quotes: ['accepted', 'declined', 'expired', 'sent', 'withdrawn'],
   jobs: ['completed', 'disputed', 'finished', 'in_progress', 'refunded', 'scheduled'],
   orders: ['cancelled', 'delivered', 'paid', 'pending_payment', 'shipped'],

@@ -10,6 +10,7 @@ import { createSampleCalls } from './sampleCalls';
 const { controls, dependencies, close } = createLocalBackend();
 const CONTRACTS = CALLABLES.map(({ contract }) => contract);
 const ROLE_CONTRACTS = CONTRACTS.filter(({ access }) => Array.isArray(access));
+const INPUT_REASONS = ['invalid_input', 'photo_too_large'];
 const OVERSIZED_TEXT = '1'.repeat(15_000_000);
 const OVERSIZED_LENGTH = 1000;
 
@@ -17,7 +18,11 @@ let samples, strangers, suspendedUsers, initialDocuments;
 
 beforeAll(async () => {
   samples = await createSampleCalls(controls);
-  strangers = { customer: await controls.createUser('customer'), pro: await createVerifiedPro(controls), operator: await controls.createUser('operator') };
+  strangers = {
+    customer: await controls.createUser('customer'),
+    pro: await createVerifiedPro(controls),
+    operator: await controls.createUser('operator'),
+  };
   suspendedUsers = {};
   for (const role of ROLES) {
     suspendedUsers[role] = await controls.createUser(role);
@@ -38,7 +43,8 @@ function getAllowedCaller({ access }) {
 /** Returns `[path, copy]` pairs, each with one nested value of `input` replaced by `replaceValue(value)`. */
 function listMutations(input, replaceValue) {
   return Object.entries(input).flatMap(([key, value]) => {
-    const replaceField = (field) => (Array.isArray(input) ? input.with(Number(key), field) : { ...input, [key]: field });
+    const replaceField = (field) =>
+      Array.isArray(input) ? input.with(Number(key), field) : { ...input, [key]: field };
     const replacement = replaceValue(value);
     const nested = typeof value === 'object' ? listMutations(value, replaceValue) : [];
     return [
@@ -51,7 +57,8 @@ function listMutations(input, replaceValue) {
 async function listAcceptedPaths(contract, replaceValue) {
   const acceptedPaths = [];
   for (const [path, input] of listMutations(samples.inputs[contract.name], replaceValue)) {
-    if ((await getRefusalReason(getAllowedCaller(contract), contract, input)) !== 'invalid_input') acceptedPaths.push(path);
+    const reason = await getRefusalReason(getAllowedCaller(contract), contract, input);
+    if (!INPUT_REASONS.includes(reason)) acceptedPaths.push(path);
   }
   return acceptedPaths;
 }
@@ -78,20 +85,28 @@ describe.each(CONTRACTS)('$name', (contract) => {
   });
 });
 
-test.each(CONTRACTS.filter(({ access }) => access !== 'public'))('$name refuses a signed-out caller', async (contract) => {
-  expect(await getRefusalReason(null, contract)).toBe('unauthenticated');
-});
+test.each(CONTRACTS.filter(({ access }) => access !== 'public'))(
+  '$name refuses a signed-out caller',
+  async (contract) => {
+    expect(await getRefusalReason(null, contract)).toBe('unauthenticated');
+  },
+);
 
 test.each(ROLE_CONTRACTS)('$name refuses a deleted user', async (contract) => {
   expect(await getRefusalReason({ id: 'deleted' }, contract)).toBe('unauthenticated');
 });
 
-test.each(ROLE_CONTRACTS.filter((contract) => !contract.allowsRestrictedAccount))('$name refuses a suspended user', async (contract) => {
-  expect(await getRefusalReason(suspendedUsers[contract.access[0]], contract)).toBe('account_suspended');
-});
+test.each(ROLE_CONTRACTS.filter((contract) => !contract.allowsRestrictedAccount))(
+  '$name refuses a suspended user',
+  async (contract) => {
+    expect(await getRefusalReason(suspendedUsers[contract.access[0]], contract)).toBe('account_suspended');
+  },
+);
 
 test.each(
-  ROLE_CONTRACTS.flatMap((contract) => ROLES.filter((role) => !contract.access.includes(role)).map((role) => [contract.name, role, contract])),
+  ROLE_CONTRACTS.flatMap((contract) =>
+    ROLES.filter((role) => !contract.access.includes(role)).map((role) => [contract.name, role, contract]),
+  ),
 )('%s refuses the role %s', async (_name, role, contract) => {
   expect(await getRefusalReason(strangers[role], contract)).toBe('forbidden');
 });

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, collections, DAY_MS, getSeoulDate, getThreadId, paths, POLICY_VERSION } from '@bulbit/domain';
+import {
+  addDays,
+  collections,
+  DAY_MS,
+  getSeoulDate,
+  getThreadId,
+  paths,
+  POLICY_VERSION,
+} from '@bulbit/domain';
 
 import { pick } from 'es-toolkit';
 
@@ -38,13 +46,34 @@ export async function createSampleCalls(controls) {
 
   const owned = {
     submitRequest: {
-      request_id: request.id, space_type: 'house', tasks: [{ category: 'other', quantity: 1, detail: '환풍기' }], symptom_codes: [],
-      photo_keys: [await uploadSamplePhoto(controls, customer, 'request')], address: SAMPLE_ADDRESS, preferred_dates: [tomorrow], materials: [], note: '메모',
+      request_id: request.id,
+      space_type: 'house',
+      tasks: [{ category: 'other', quantity: 1, detail: '환풍기' }],
+      symptom_codes: [],
+      photo_keys: [await uploadSamplePhoto(controls, customer, 'request')],
+      address: SAMPLE_ADDRESS,
+      preferred_dates: [tomorrow],
+      materials: [],
+      note: '메모',
     },
     cancelRequest: { request_id: request.id },
-    sendQuote: { id: quote.id, request_id: request.id, lines: createSampleLines(request), note: '메모', earliest_visit: tomorrow, valid_until: tomorrow },
+    sendQuote: {
+      id: quote.id,
+      request_id: request.id,
+      lines: createSampleLines(request),
+      note: '메모',
+      earliest_visit: tomorrow,
+      valid_until: tomorrow,
+    },
     withdrawQuote: { quote_id },
-    acceptQuote: { quote_id, amount_krw: quote.total_krw, dropped_material_ids: [], street: '망원로 1', unit: '1호', phone: '010-2345-6789' },
+    acceptQuote: {
+      quote_id,
+      amount_krw: quote.total_krw,
+      dropped_material_ids: [],
+      street: '망원로 1',
+      unit: '1호',
+      phone: '010-2345-6789',
+    },
     undoAcceptance: { quote_id },
     startPayment: { target, amount_krw: order.total_krw },
     reconcilePayment: { target },
@@ -55,19 +84,39 @@ export async function createSampleCalls(controls) {
     reportProblem: { job_id, category: 'defect', text: '문제', photo_keys: [] },
     cancelJob: { job_id, reason },
     submitReview: { job_id, submission_id: randomUUID(), stars: 5, text: '좋아요' },
-    placeOrder: { id: order.id, items, recipient_name: '김서연', recipient_phone: '010-2345-6789', address: SAMPLE_ADDRESS },
+    placeOrder: {
+      id: order.id,
+      items,
+      recipient_name: '김서연',
+      recipient_phone: '010-2345-6789',
+      address: SAMPLE_ADDRESS,
+    },
     cancelOrder: { order_id },
     deliverOrder: { order_id },
     sendMessage: { thread_id, message_id: randomUUID(), body: '네' },
     markThreadRead: { thread_id, sequence: 1 },
     getChatRequestState: { thread_id },
-    reportContent: { report_id: randomUUID(), target: { kind: 'message', thread_id, message_id: message.id }, category: 'spam', note: '메모', should_block: false },
+    reportContent: {
+      report_id: randomUUID(),
+      target: { kind: 'message', thread_id, message_id: message.id },
+      category: 'spam',
+      note: '메모',
+      should_block: false,
+    },
   };
 
   const general = {
     requestCode: { contact: '010-2345-6789', language: 'ko' },
     verifyCode: { contact: '010-2345-6789', code: '012345' },
-    signUp: { role: 'customer', display_name: '김서연', language: 'ko', policy_version: POLICY_VERSION, agrees_to_terms: true, agrees_to_privacy: true, is_14_or_older: true },
+    signUp: {
+      role: 'customer',
+      display_name: '김서연',
+      language: 'ko',
+      policy_version: POLICY_VERSION,
+      agrees_to_terms: true,
+      agrees_to_privacy: true,
+      is_14_or_older: true,
+    },
     cancelSignUp: {},
     geocodeAddress: { text: '마포구 망원동' },
     suggestDistricts: { text: '망원' },
@@ -81,8 +130,15 @@ export async function createSampleCalls(controls) {
     setUserBlock: { user_id: pro.id, is_blocked: true },
     saveBankAccount: { bank_code: '004', account_no: '123456789012', holder_name: '박정호' },
     submitProApplication: {
-      legal_name: '박정호', business_name: '밝은전기', license_type: 'contractor', license_no: '서울-04821', introduction: '소개',
-      area: SAMPLE_AREA, categories: ['lighting'], license_doc_key, id_doc_key: license_doc_key,
+      legal_name: '박정호',
+      business_name: '밝은전기',
+      license_type: 'contractor',
+      license_no: '서울-04821',
+      introduction: '소개',
+      area: SAMPLE_AREA,
+      categories: ['lighting'],
+      license_doc_key,
+      id_doc_key: license_doc_key,
     },
     updateProSettings: { area: SAMPLE_AREA, categories: ['lighting'], introduction: '소개' },
     listFeed: { category: 'lighting' },
@@ -99,7 +155,10 @@ export async function createSampleCalls(controls) {
     shipOrder: { order_id, carrier: 'cj', tracking_number: '123456789012' },
     cancelOrderAsOperator: { order_id, reason },
     adjustStock: { id: randomUUID(), material_id: material.id, delta: 1 },
-    saveMaterial: { ...pick(material, ['id', 'name', 'spec', 'hint', 'category', 'price_krw', 'image_key', 'active']), initial_stock: 1 },
+    saveMaterial: {
+      ...pick(material, ['id', 'name', 'spec', 'hint', 'category', 'price_krw', 'image_key', 'active']),
+      initial_stock: 1,
+    },
   };
 
   return { customer, pro, owned, inputs: { ...owned, ...general } };
