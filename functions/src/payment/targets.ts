@@ -9,19 +9,22 @@ import {
 } from '@bulbit/domain';
 
 import type { Reader } from '../core/database';
+import { findOwnedDocument } from '../core/ownership';
 
-/** Returns `closed` for a target that is missing or belongs to another customer. */
+/** Returns `closed` for a missing target, and refuses another customer's. */
 export async function getPayableState(
   reader: Reader,
   customerId: string,
   target: PaymentTarget,
 ): Promise<PayableState> {
   if (target.kind === 'request') {
-    const request = await reader.find(paths.request(target.id));
-    return request?.customer_id === customerId ? getRequestPayableState(request) : { status: 'closed' };
+    const request = await findOwnedDocument(reader, paths.request(target.id), 'customer_id', {
+      id: customerId,
+    });
+    return request ? getRequestPayableState(request) : { status: 'closed' };
   }
-  const order = await reader.find(paths.order(target.id));
-  return order?.customer_id === customerId ? getOrderPayableState(order) : { status: 'closed' };
+  const order = await findOwnedDocument(reader, paths.order(target.id), 'customer_id', { id: customerId });
+  return order ? getOrderPayableState(order) : { status: 'closed' };
 }
 
 export async function findLatestPayment(
