@@ -2,7 +2,7 @@ import { SAMPLE_PHOTOS } from '../../../dev/photos/samples';
 
 const CACHE_DIRECTORY = 'file:///cache';
 const FIRST_DOCUMENT_DIRECTORY = 'file:///container-1/documents';
-const JPEG_BASE64 = SAMPLE_PHOTOS.ceiling;
+const mockJpegBase64 = SAMPLE_PHOTOS.ceiling;
 
 /** The state behind the mocked file system, picker, manipulator and image cache. It outlives `launchApp`. */
 const mockDevice = {};
@@ -31,7 +31,7 @@ async function mockLaunchPicker() {
   const { photos = [{}], isInterrupted = false } = mockDevice.nextPick ?? {};
   mockDevice.nextPick = null;
   const assets = photos.map(({ extension, ...photo }) => ({
-    uri: mockCreateCacheFile({ base64: JPEG_BASE64, width: 4032, height: 3024, ...photo }, extension),
+    uri: mockCreateCacheFile({ base64: mockJpegBase64, width: 4032, height: 3024, ...photo }, extension),
   }));
   const result = assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
   if (!isInterrupted) return result;
@@ -67,7 +67,7 @@ jest.mock('expo-image-manipulator', () => ({
         async renderAsync() {
           if (isCorrupt) throw new Error(`Cannot decode uri=${uri}`);
           const saveAsync = async ({ format }) => ({
-            uri: mockCreateCacheFile({ base64: JPEG_BASE64, width, height, format }, format),
+            uri: mockCreateCacheFile({ base64: mockJpegBase64, width, height, format }, format),
           });
           return { width, height, saveAsync, release() {} };
         },
@@ -196,4 +196,8 @@ export function moveDocumentDirectory() {
       content,
     ]),
   );
+}
+
+export function hasPendingPick() {
+  return mockDevice.pendingPick !== null;
 }
