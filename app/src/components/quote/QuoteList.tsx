@@ -1,18 +1,15 @@
 import type { Quote, WorkRequest } from '@bulbit/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SPACE } from '../../constants/layout';
 import { useRequestQuotes } from '../../hooks/quote/useRequestQuotes';
 import { flagLowest, sortQuotes, type QuoteSortOrder } from '../../lib/quote/comparison';
-import { Button, CardsSkeleton, Column, Entrance, ResourceView } from '../ui';
+import { CardsSkeleton, Column, Entrance, ResourceView } from '../ui';
+import { CompareQuotesButton } from './CompareQuotesButton';
 import { QuoteCard } from './QuoteCard';
 import { QuoteSortChips } from './QuoteSortChips';
 
 function SortedQuotes({ quotes, requestId }: { quotes: Quote[]; requestId: string }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const [order, setOrder] = useState<QuoteSortOrder>('price');
   const sortedQuotes = sortQuotes(quotes, order);
   const lowestFlags = flagLowest(sortedQuotes.map((quote) => quote.total_krw));
@@ -33,14 +30,7 @@ function SortedQuotes({ quotes, requestId }: { quotes: Quote[]; requestId: strin
           />
         </Entrance>
       ))}
-      {hasChoice && (
-        <Button
-          variant="outline"
-          icon="columns"
-          label={t('quote.comparison.open')}
-          onPress={() => navigation.navigate('QuoteComparison', { requestId })}
-        />
-      )}
+      {hasChoice && <CompareQuotesButton requestId={requestId} />}
     </Column>
   );
 }
