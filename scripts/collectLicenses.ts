@@ -11,7 +11,7 @@ const FONTS = { Pretendard: 'Pretendard', 'Bebas Neue': 'BebasNeue', 'DM Mono': 
 
 interface License {
   name: string;
-  license: string;
+  license: string | null;
   text: string | null;
 }
 
@@ -29,7 +29,7 @@ async function readPackageLicense(name: string): Promise<License> {
   const { license } = JSON.parse(await readFile(`${directory}/package.json`, 'utf8')) as { license?: string };
   const fileName = (await readdir(directory)).sort().find((entry) => /^licen[sc]e/i.test(entry));
   const text = fileName ? await readLicenseText(`${directory}/${fileName}`) : null;
-  return { name, license: license ?? '', text };
+  return { name, license: license ?? null, text };
 }
 
 const packageNames = Object.keys({ ...appManifest.dependencies, ...domainManifest.dependencies })

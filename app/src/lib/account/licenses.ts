@@ -2,8 +2,8 @@ import collected from './licenses.json';
 
 export interface License {
   name: string;
-  /** An SPDX identifier. */
-  license: string;
+  /** An SPDX identifier, or null when the package states none. */
+  license: string | null;
   /** Null for a package that ships no licence file. */
   text: string | null;
 }

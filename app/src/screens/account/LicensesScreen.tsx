@@ -28,14 +28,14 @@ export function LicensesScreen(): ReactElement {
             <ListRow
               key={entry.name}
               title={entry.name}
-              description={entry.license}
+              description={entry.license ?? undefined}
               onPress={entry.text ? () => setOpened(entry) : undefined}
             />
           ))}
         </ListGroup>
       ))}
       {opened && (
-        <Sheet title={opened.name} description={opened.license} onClose={() => setOpened(null)}>
+        <Sheet title={opened.name} description={opened.license ?? undefined} onClose={() => setOpened(null)}>
           <Text variant="secondary" color="textSecondary">
             {opened.text}
           </Text>
