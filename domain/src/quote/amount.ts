@@ -10,7 +10,14 @@ const DIGITS = /^(\d+|\d{1,3}(,\d{3})+)$/;
 /** One group below 만, such as `3천5백`, `천` or `2천500`. */
 const UNIT_GROUP = /^(?:(\d?)천)?(?:(\d?)백)?(?:(\d?)십)?(\d*)$/;
 const GROUP_UNITS = [1000, 100, 10];
-const MAN = 10_000;
+const TEN_THOUSAND = 10_000;
+
+/** Up to four decimals before 만 give whole won: `3.5만`. */
+const DECIMAL_TEN_THOUSANDS = /^\d+\.\d{1,4}만$/;
+
+/** In the order of their values, from 1. Two in a row, as in 이삼만, are a range and not a number. */
+const HANGUL_DIGITS = '일이삼사오육칠팔구';
+const HANGUL_DIGIT_BEFORE_UNIT = /[일이삼사오육칠팔구](?=[만천백십])/g;
 
 function parseGroup(text: string): number | null {
   if (DIGITS.test(text)) return Number(text.replaceAll(',', ''));
@@ -28,13 +35,14 @@ function parseGroup(text: string): number | null {
 }
 
 function parseNumeral(text: string): number | null {
+  if (DECIMAL_TEN_THOUSANDS.test(text)) return Math.round(Number.parseFloat(text) * TEN_THOUSAND);
   const [highText = '', lowText, ...extraParts] = text.split('만');
   if (lowText === undefined) return parseGroup(highText);
   // In speech 3만5 can mean 35,000, so a single digit after 만 is ambiguous.
   if (extraParts.length > 0 || /^\d$/.test(lowText)) return null;
   const high = highText === '' ? 1 : parseGroup(highText);
   const low = parseGroup(lowText);
-  return high === null || low === null || low >= MAN ? null : high * MAN + low;
+  return high === null || low === null || low >= TEN_THOUSAND ? null : high * TEN_THOUSAND + low;
 }
 
 /** Reads an amount as people type it (`35,000원`, `₩35000`, `3만5천`), or names why it is not one. */
@@ -47,9 +55,10 @@ export function readKrwAmount(text: string): KrwAmountReading {
     .replace(/^(₩|\\|krw)\s*/i, '')
     .replace(/\s*(원|won|krw)$/i, '')
     .replace(/(\d)\s(?=\d{3}(?!\d))/g, '$1,')
-    .replace(/\s*([만천백십])\s*/g, '$1');
+    .replace(/\s*([만천백십])\s*/g, '$1')
+    .replace(HANGUL_DIGIT_BEFORE_UNIT, (digit) => String(HANGUL_DIGITS.indexOf(digit) + 1));
   if (/^[-−–]/.test(numeral)) return refuse('negative');
-  if (/\d\.|\.\d/.test(numeral)) return refuse('fraction');
+  if (/\d\.|\.\d/.test(numeral) && !DECIMAL_TEN_THOUSANDS.test(numeral)) return refuse('fraction');
   if (/^\d*억/.test(numeral)) return refuse('too_large');
 
   const amountKrw = numeral === '' ? null : parseNumeral(numeral);
