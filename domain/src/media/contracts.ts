@@ -7,6 +7,8 @@ import { MEDIA_KINDS, type MediaKey, type MediaUrls } from './types';
 export const MEDIA_URL_LIFETIME_MS = 15 * MINUTE_MS;
 export const MEDIA_URL_BATCH_SIZE = 100;
 
+const MAX_KEY_LENGTH = 200;
+
 export const uploadMediaContract = defineContract<{ key: MediaKey }>()({
   name: 'uploadMedia',
   access: ROLES,
@@ -18,5 +20,5 @@ export const uploadMediaContract = defineContract<{ key: MediaKey }>()({
 export const getMediaUrlsContract = defineContract<Partial<Record<MediaKey, MediaUrls>>>()({
   name: 'getMediaUrls',
   access: ROLES,
-  input: z.object({ keys: z.array(z.string()).min(1).max(MEDIA_URL_BATCH_SIZE) }),
+  input: z.object({ keys: z.array(z.string().max(MAX_KEY_LENGTH)).min(1).max(MEDIA_URL_BATCH_SIZE) }),
 });
