@@ -118,6 +118,8 @@ export async function createSampleCalls(controls) {
       is_14_or_older: true,
     },
     cancelSignUp: {},
+    requestDeletion: {},
+    cancelDeletion: {},
     geocodeAddress: { text: '마포구 망원동' },
     suggestDistricts: { text: '망원' },
     listDistricts: { parent_code: '1100000000' },
