@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/core/useUser';
 import { useVisitLabel } from '../../hooks/order/useVisitLabel';
 import { joinParts } from '../../lib/format';
-import { copyText } from '../../lib/order/copyText';
+import { copyText } from '../../lib/job/deviceActions';
 import { IconButton, ListGroup, ListRow } from '../ui';
 
 /** The recipient, the address and the job that the order is for. */
@@ -30,7 +30,7 @@ export function OrderDestination({ order }: { order: MaterialOrder }): ReactElem
               icon="copy"
               variant="plain"
               label={t('order.detail.copyAddress')}
-              onPress={() => copyText(`${recipient}\n${order.ship_address}`)}
+              onPress={() => copyText(`${recipient}\n${order.ship_address}`, t('order.detail.copied'))}
             />
           )
         }

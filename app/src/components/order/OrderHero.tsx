@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/core/useNow';
 import { formatCountdown } from '../../lib/format';
-import { copyText } from '../../lib/order/copyText';
+import { copyText } from '../../lib/job/deviceActions';
 import { formatOrderNumber } from '../../lib/order/presentation';
 import { Amount, Column, Divider, HeroCard, IconButton, Row, Text } from '../ui';
 
@@ -45,7 +45,7 @@ export function OrderHero({ order }: { order: MaterialOrder }): ReactElement {
           <IconButton
             icon="copy"
             label={t('order.detail.copyTracking')}
-            onPress={() => copyText(shipment.tracking_number)}
+            onPress={() => copyText(shipment.tracking_number, t('order.detail.copied'))}
           />
         </Row>
       ) : (

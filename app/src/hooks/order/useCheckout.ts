@@ -1,4 +1,5 @@
 import {
+  addressSchema,
   formatPhoneNumber,
   getMaterialPick,
   placeOrderContract,
@@ -25,7 +26,7 @@ export interface Checkout {
   addressAnswer: AddressAnswer | null;
   setAddressAnswer: (answer: AddressAnswer | null) => void;
   /** What keeps the address from being used, or null when it is complete. */
-  addressProblem: 'addressRequired' | 'streetRequired' | null;
+  addressProblem: 'addressRequired' | 'streetRequired' | 'addressTooLong' | null;
   submit: () => void;
   isSubmitting: boolean;
   placedOrderId: string | null;
@@ -37,7 +38,8 @@ function getAddress(answer: AddressAnswer | null): Address | null {
 
 function findAddressProblem(address: Address | null): Checkout['addressProblem'] {
   if (!address) return 'addressRequired';
-  return address.street.trim() === '' ? 'streetRequired' : null;
+  if (address.street.trim() === '') return 'streetRequired';
+  return addressSchema.safeParse(address).success ? null : 'addressTooLong';
 }
 
 export function useCheckout(lines: MaterialLine[]): Checkout {

@@ -48,6 +48,7 @@ export const order: typeof korean = {
     address: 'Deliver to',
     addressRequired: 'Choose a delivery address.',
     streetRequired: 'Enter the street and building number.',
+    addressTooLong: 'The address is too long. Please shorten it.',
     policy: 'You can cancel for a full refund until the order ships.',
     submit: 'Go to payment',
   },

@@ -46,6 +46,7 @@ export const order = {
     address: '받을 곳',
     addressRequired: '받을 곳을 골라 주세요.',
     streetRequired: '도로명과 건물 번호를 입력해 주세요.',
+    addressTooLong: '주소가 너무 길어요. 조금 줄여 주세요.',
     policy: '발송 전에는 언제든 취소하고 전액 환불받을 수 있어요.',
     submit: '결제하러 가기',
   },
