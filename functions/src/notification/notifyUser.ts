@@ -3,12 +3,17 @@ import {
   isPushEnabled,
   NOTIFICATION_EVENTS,
   paths,
+  SECOND_MS,
   type NotificationEvent,
   type UserNotification,
 } from '@bulbit/domain';
+import { withTimeout } from 'es-toolkit';
 
 import type { Dependencies } from '../core/dependencies';
 import type { Transaction } from '../core/transaction';
+
+/** The action's reply waits for its pushes, and must come well before the app's own timeout. */
+const PUSH_TIMEOUT_MS = 3 * SECOND_MS;
 
 interface NotificationInput {
   userId: string;
@@ -26,7 +31,8 @@ async function sendPush(
   const user = await database.find(paths.user(user_id));
   if (!user?.push_token || !isPushEnabled(user.notification_preferences, kind)) return;
   const title = NOTIFICATION_EVENTS[event].title[user.language];
-  await pushSender.send(user.push_token, title, { id, user_id, event, ref_id });
+  const token = user.push_token;
+  await withTimeout(() => pushSender.send(token, title, { id, user_id, event, ref_id }), PUSH_TIMEOUT_MS);
 }
 
 /** Writes a notification and pushes it after the commit. A repeated event replaces its earlier entry. */
