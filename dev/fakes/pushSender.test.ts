@@ -6,7 +6,9 @@ describePushSenderContract('the fake', () => {
   return {
     sender,
     listDeliveries: (token) =>
-      sender.pushes.filter((push) => push.token === token).map(({ title, reference }) => ({ title, data: reference })),
+      sender.pushes
+        .filter((push) => push.token === token)
+        .map(({ title, reference }) => ({ title, data: reference })),
     setFailing(isFailing) {
       sender.isFailing = isFailing;
     },

@@ -63,7 +63,9 @@ export async function writeMessageHistory(
     read_at: now,
   }));
   for (const batch of chunk(messages, WRITE_BATCH_SIZE)) {
-    await controls.write(Object.fromEntries(batch.map((message) => [paths.message(threadId, message.id), message])));
+    await controls.write(
+      Object.fromEntries(batch.map((message) => [paths.message(threadId, message.id), message])),
+    );
   }
   await controls.write({ [paths.thread(threadId)]: { last_sequence: messageCount } });
 }

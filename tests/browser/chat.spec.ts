@@ -10,7 +10,9 @@ async function openLongThread(page) {
 }
 
 // A browser shows no keyboard, so the viewport has the height that the keyboard leaves.
-test('failure case 12: the composer and Send stay visible above a 300-high keyboard on 360 × 640', async ({ page }) => {
+test('failure case 12: the composer and Send stay visible above a 300-high keyboard on 360 × 640', async ({
+  page,
+}) => {
   await openLongThread(page);
   await page.setViewportSize({ width: 360, height: 640 - 300 });
   const composer = page.getByRole('textbox', { name: '메시지' });

@@ -22,7 +22,9 @@ export function describePushSenderContract(name, createHarness) {
       const { sender, listDeliveries } = await createHarness();
       await sender.send('token', TITLE, REFERENCE);
       const deliveries = await listDeliveries('token');
-      expect(deliveries.map(({ title, data }) => [title, parsePushReference(data)])).toEqual([[TITLE, REFERENCE]]);
+      expect(deliveries.map(({ title, data }) => [title, parsePushReference(data)])).toEqual([
+        [TITLE, REFERENCE],
+      ]);
     });
 
     test("delivers concurrent pushes to each token's own device", async () => {

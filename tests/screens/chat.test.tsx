@@ -75,8 +75,6 @@ function createMessagePush(user, threadId) {
   return { id: getNotificationId(user.id, event, threadId), user_id: user.id, event, ref_id: threadId };
 }
 
-
-
 describe('sending', () => {
   test('failure case 8: a lost reply, a restart and both kinds of retry give each message once', async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
@@ -130,7 +128,10 @@ describe('sending', () => {
 
     await setNetworkMode('online');
     await waitUntilGone(/^(Resend|Sending)$/);
-    expect(await listMessages(threadId)).toMatchObject([{ image_key: expect.any(String) }, { body: 'This one' }]);
+    expect(await listMessages(threadId)).toMatchObject([
+      { image_key: expect.any(String) },
+      { body: 'This one' },
+    ]);
     expect(listDocumentFiles()).toEqual([]);
   });
 
@@ -163,7 +164,9 @@ describe('sending', () => {
     await controls.call(customer, cancelRequestContract, { request_id: request.id });
     await setNetworkMode('online');
 
-    await waitFor(() => expect(screen.getAllByText('The request was cancelled, so this chat is closed.')).toHaveLength(2));
+    await waitFor(() =>
+      expect(screen.getAllByText('The request was cancelled, so this chat is closed.')).toHaveLength(2),
+    );
     expect(screen.queryByLabelText('Message')).toBeNull();
     expect(screen.queryByText('Resend')).toBeNull();
   });
@@ -206,7 +209,8 @@ describe('reading', () => {
     expect(renderSpy).toHaveBeenCalled();
 
     renderSpy.mockClear();
-    for (const text of ['ㅊ', '차', '찯', '차다', '차단']) fireEvent.changeText(screen.getByLabelText('Message'), text);
+    for (const text of ['ㅊ', '차', '찯', '차다', '차단'])
+      fireEvent.changeText(screen.getByLabelText('Message'), text);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('차단');
     expect(renderSpy).not.toHaveBeenCalled();
     renderSpy.mockRestore();
@@ -232,7 +236,9 @@ describe('reading', () => {
     await launchApp({ user: customer });
     await press(/^Chat, 2$/, 'tab');
     await press(/2 unread messages/);
-    await waitFor(async () => expect((await controls.get(paths.thread(threadId))).customer_unread_count).toBe(0));
+    await waitFor(async () =>
+      expect((await controls.get(paths.thread(threadId))).customer_unread_count).toBe(0),
+    );
 
     await openChat(pro, threadId);
     expect((await screen.findAllByText(/^Read \d\d:\d\d$/))[0]).toBeVisible();
@@ -299,6 +305,7 @@ describe('notifications', () => {
 
   test("a tap in the background opens the user's own push and ignores another user's", async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
+    await sendSampleMessage(controls, pro, threadId, 'Hello');
     await launchApp({ user: customer });
     await setAppState('background');
     await devicePush.tap(createMessagePush(pro, threadId));

@@ -39,7 +39,13 @@ async function openScreen(page, user, route, params, text) {
 
 async function report(user, target, category, note = '') {
   const reportId = randomUUID();
-  await controls.call(user, reportContentContract, { report_id: reportId, target, category, note, should_block: false });
+  await controls.call(user, reportContentContract, {
+    report_id: reportId,
+    target,
+    category,
+    note,
+    should_block: false,
+  });
   return reportId;
 }
 
@@ -121,7 +127,10 @@ test('threads and notifications', async ({ page }) => {
   await controls.advanceClock(DAY_MS);
   await sendMessages(getThreadId(request.id, pros[0].id), [
     [pros[0], '안녕하세요'],
-    [pros[0], '베란다 콘센트부터 보겠습니다. 수요일 오전 괜찮으세요? 어려우시면 목요일 오후에도 갈 수 있어요.'],
+    [
+      pros[0],
+      '베란다 콘센트부터 보겠습니다. 수요일 오전 괜찮으세요? 어려우시면 목요일 오후에도 갈 수 있어요.',
+    ],
   ]);
   await openScreen(page, customer, 'Tabs', { screen: 'Threads' }, '베란다');
   await capture(page, 'chat-threads');
@@ -137,7 +146,12 @@ test('the report queue', async ({ page }) => {
   const target = { kind: 'message', thread_id: threadId, message_id: message.id };
   await report(customer, target, 'outside_payment', '계속 현금으로 달라고 해요.');
   await controls.advanceClock(90 * MINUTE_MS);
-  const profileReportId = await report(pro, { kind: 'profile', user_id: customer.id }, 'abuse', '전화로 욕설을 했어요.');
+  const profileReportId = await report(
+    pro,
+    { kind: 'profile', user_id: customer.id },
+    'abuse',
+    '전화로 욕설을 했어요.',
+  );
   await openScreen(page, operator, 'Reports', undefined, '욕설·괴롭힘');
   await capture(page, 'operator-reports');
 
@@ -145,7 +159,11 @@ test('the report queue', async ({ page }) => {
   await page.getByText('신고 당시 내용').waitFor();
   await capture(page, 'operator-report-detail');
 
-  await controls.call(operator, resolveReportContract, { report_id: profileReportId, decision: 'suspend', reason: '반복된 욕설' });
+  await controls.call(operator, resolveReportContract, {
+    report_id: profileReportId,
+    decision: 'suspend',
+    reason: '반복된 욕설',
+  });
   await click(page, '뒤로');
   await page.getByRole('radio', { name: '처리됨' }).click();
   await page.getByText('계정 정지', { exact: true }).waitFor();
@@ -156,7 +174,13 @@ test('the report queue', async ({ page }) => {
 });
 
 test('empty lists', async ({ page }) => {
-  await openScreen(page, await controls.createUser('customer'), 'Tabs', { screen: 'Threads' }, '아직 대화가 없어요');
+  await openScreen(
+    page,
+    await controls.createUser('customer'),
+    'Tabs',
+    { screen: 'Threads' },
+    '아직 대화가 없어요',
+  );
   await capture(page, 'chat-threads-empty');
   await navigate(page, 'Notifications');
   await page.getByText('아직 알림이 없어요').waitFor();
@@ -164,7 +188,13 @@ test('empty lists', async ({ page }) => {
   await navigate(page, 'BlockedUsers');
   await page.getByText('차단한 사용자가 없어요').waitFor();
   await capture(page, 'operator-blocked-users-empty');
-  await openScreen(page, await controls.createUser('operator'), 'Reports', undefined, '기다리는 신고가 없어요');
+  await openScreen(
+    page,
+    await controls.createUser('operator'),
+    'Reports',
+    undefined,
+    '기다리는 신고가 없어요',
+  );
   await capture(page, 'operator-reports-empty');
 });
 

@@ -29,7 +29,10 @@ test.each([
   ['an active job', withJob('paid', null)],
   ['the last millisecond after completion', withJob('completed', NOW + 1)],
   ['a refunded job, whose request is cancelled', withJob('cancelled', NOW + 1)],
-  ['the disputed job of a suspended professional', { ...withJob('paid', null), pro: { status: 'suspended' } }],
+  [
+    'the disputed job of a suspended professional',
+    { ...withJob('paid', null), pro: { status: 'suspended' } },
+  ],
   ['documents that have not loaded', { request: null, quote: null, pro: null }],
 ])('a thread is writable with %s', (_name, changes) => {
   expect(getChatClosure({ ...OPEN_FACTS, ...changes }, NOW)).toBeNull();
@@ -43,7 +46,11 @@ test.each([
   ['chat_quote_declined', 'a declined quote', { request: null, quote: { status: 'declined' } }],
   ['chat_quote_declined', "a withdrawn quote beside another's job", withRequest('paid', 'withdrawn')],
   ['chat_pro_suspended', 'a suspended professional', { pro: { status: 'suspended' } }],
-  ['chat_blocked', 'a block during a job', { ...withJob('paid', null), thread: { ...THREAD, blocker_ids: ['a'] } }],
+  [
+    'chat_blocked',
+    'a block during a job',
+    { ...withJob('paid', null), thread: { ...THREAD, blocker_ids: ['a'] } },
+  ],
   ['chat_party_deleted', 'a deleted account', { thread: { ...THREAD, customer_name: null } }],
 ])('a thread is read-only with %s after %s', (closure, _name, changes) => {
   expect(getChatClosure({ ...OPEN_FACTS, ...changes }, NOW)).toBe(closure);

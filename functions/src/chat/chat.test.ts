@@ -29,7 +29,12 @@ const CONTACT_TEXT = '010-1234-5678로 전화 주세요, 101동 502호, 등 12�
 const send = (user, threadId, body = '안녕하세요') => sendSampleMessage(controls, user, threadId, body);
 const listMessages = (threadId) =>
   controls.list({ collection: collections.messages(threadId), orderBy: [['sequence', 'asc']] });
-const createInput = (threadId, changes) => ({ thread_id: threadId, message_id: randomUUID(), body: '네', ...changes });
+const createInput = (threadId, changes) => ({
+  thread_id: threadId,
+  message_id: randomUUID(),
+  body: '네',
+  ...changes,
+});
 const expectRefusal = (promise, reason) => expect(promise).rejects.toMatchObject({ reason });
 
 async function createJobThread(options) {
@@ -64,23 +69,39 @@ describe('sendMessage', () => {
     await Promise.all([send(customer, threadId), send(pro, threadId)]);
 
     expect(await listMessages(threadId)).toMatchObject([{ sequence: 1 }, { sequence: 2 }]);
-    expect(await controls.get(paths.thread(threadId))).toMatchObject({ customer_unread_count: 1, pro_unread_count: 1 });
+    expect(await controls.get(paths.thread(threadId))).toMatchObject({
+      customer_unread_count: 1,
+      pro_unread_count: 1,
+    });
   });
 
   test('a third user, another professional on the request and an operator cannot use the thread', async () => {
     const { pros, request } = await createQuotedRequest(controls, { quoteCount: 2 });
     const threadId = getThreadId(request.id, pros[0].id);
-    for (const user of [await controls.createUser('customer'), pros[1], await controls.createUser('operator')]) {
+    for (const user of [
+      await controls.createUser('customer'),
+      pros[1],
+      await controls.createUser('operator'),
+    ]) {
       await expectRefusal(send(user, threadId), 'forbidden');
-      await expectRefusal(controls.call(user, markThreadReadContract, { thread_id: threadId, sequence: 1 }), 'forbidden');
-      await expectRefusal(controls.call(user, getChatRequestStateContract, { thread_id: threadId }), 'forbidden');
+      await expectRefusal(
+        controls.call(user, markThreadReadContract, { thread_id: threadId, sequence: 1 }),
+        'forbidden',
+      );
+      await expectRefusal(
+        controls.call(user, getChatRequestStateContract, { thread_id: threadId }),
+        'forbidden',
+      );
     }
   });
 
   test("the id of the other party's message is refused", async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
     const { id } = await send(customer, threadId);
-    await expectRefusal(controls.call(pro, sendMessageContract, createInput(threadId, { message_id: id })), 'forbidden');
+    await expectRefusal(
+      controls.call(pro, sendMessageContract, createInput(threadId, { message_id: id })),
+      'forbidden',
+    );
   });
 
   test('a body has 1 to 2,000 characters', async () => {
@@ -92,9 +113,14 @@ describe('sendMessage', () => {
 
   test("a photo must be the sender's own", async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
-    const input = createInput(threadId, { body: '', image_key: await uploadSamplePhoto(controls, customer, 'chat') });
+    const input = createInput(threadId, {
+      body: '',
+      image_key: await uploadSamplePhoto(controls, customer, 'chat'),
+    });
     await expect(controls.call(pro, sendMessageContract, input)).rejects.toHaveProperty('reason');
-    expect(await controls.call(customer, sendMessageContract, input)).toMatchObject({ image_key: input.image_key });
+    expect(await controls.call(customer, sendMessageContract, input)).toMatchObject({
+      image_key: input.image_key,
+    });
   });
 });
 
@@ -110,7 +136,10 @@ describe('contact details', () => {
 
   test('after payment a message is stored as typed and the name is whole', async () => {
     const { customer, threadId } = await createJobThread();
-    expect(await send(customer, threadId, CONTACT_TEXT)).toMatchObject({ body: CONTACT_TEXT, is_masked: false });
+    expect(await send(customer, threadId, CONTACT_TEXT)).toMatchObject({
+      body: CONTACT_TEXT,
+      is_masked: false,
+    });
     expect(await controls.get(paths.thread(threadId))).toMatchObject({ customer_name: '김서연' });
   });
 });
@@ -149,7 +178,10 @@ test('a replacement quote keeps the thread and its messages', async () => {
   await send(customer, threadId);
   await controls.call(pro, withdrawQuoteContract, { quote_id: quote.id });
   const replacement = await sendSampleQuote(controls, pro, request);
-  expect(await controls.get(paths.thread(threadId))).toMatchObject({ quote_id: replacement.id, last_sequence: 1 });
+  expect(await controls.get(paths.thread(threadId))).toMatchObject({
+    quote_id: replacement.id,
+    last_sequence: 1,
+  });
 });
 
 test('job events appear in order and do not count as unread', async () => {
@@ -168,8 +200,15 @@ describe('markThreadRead', () => {
     for (const sender of [customer, pro, pro]) await send(sender, threadId);
     await controls.call(customer, markThreadReadContract, { thread_id: threadId, sequence: 2 });
 
-    expect((await listMessages(threadId)).map(({ read_at }) => read_at !== null)).toEqual([false, true, false]);
-    expect(await controls.get(paths.thread(threadId))).toMatchObject({ customer_unread_count: 1, pro_unread_count: 1 });
+    expect((await listMessages(threadId)).map(({ read_at }) => read_at !== null)).toEqual([
+      false,
+      true,
+      false,
+    ]);
+    expect(await controls.get(paths.thread(threadId))).toMatchObject({
+      customer_unread_count: 1,
+      pro_unread_count: 1,
+    });
   });
 
   test("marks the thread's notification with the last unread message", async () => {
@@ -188,6 +227,9 @@ test("erasing a user leaves only the other party's messages, in a closed thread"
   await eraseUserChat(dependencies, customer);
 
   expect(await listMessages(threadId)).toMatchObject([{ sender_id: pro.id }]);
-  expect(await controls.get(paths.thread(threadId))).toMatchObject({ customer_name: null, last_message: null });
+  expect(await controls.get(paths.thread(threadId))).toMatchObject({
+    customer_name: null,
+    last_message: null,
+  });
   await expectRefusal(send(pro, threadId), 'chat_party_deleted');
 });

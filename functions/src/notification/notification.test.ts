@@ -43,7 +43,9 @@ test("a message's push has a title in the recipient's language, and no message t
   await sendSampleMessage(controls, customer, threadId, '현관 비밀번호 알려 드릴게요');
 
   const reference = { id: expect.any(String), user_id: pro.id, event: 'message_received', ref_id: threadId };
-  expect(await controls.listPushes()).toEqual([{ token: 'token', title: 'You have a new message', reference }]);
+  expect(await controls.listPushes()).toEqual([
+    { token: 'token', title: 'You have a new message', reference },
+  ]);
 });
 
 test.each([
@@ -66,7 +68,9 @@ test('a failed push does not fail the message', async () => {
   await controls.call(customer, registerPushTokenContract, { token: 'token' });
   await controls.setPushFailing(true);
 
-  await expect(sendSampleMessage(controls, pro, threadId, '안녕하세요')).resolves.toMatchObject({ sequence: 1 });
+  await expect(sendSampleMessage(controls, pro, threadId, '안녕하세요')).resolves.toMatchObject({
+    sequence: 1,
+  });
   expect(await listUnread(customer)).toContainEqual(expect.objectContaining({ kind: 'new_message' }));
 });
 
@@ -96,7 +100,8 @@ test('a signed-out device can revoke its own token and no other', async () => {
 test("marking all as read covers several pages and no other user's entries", async () => {
   const [user, other] = [await controls.createUser('customer'), await controls.createUser('customer')];
   await runTransaction({ ...dependencies, pushSender: null }, (transaction) => {
-    for (const index of range(105)) notifyUser(transaction, { userId: user.id, event: 'job_started', refId: `${index}` });
+    for (const index of range(105))
+      notifyUser(transaction, { userId: user.id, event: 'job_started', refId: `${index}` });
   });
   await notify(other, 'job_started');
   await controls.call(user, markAllNotificationsReadContract, {});

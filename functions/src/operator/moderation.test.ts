@@ -32,7 +32,14 @@ const setBlock = (user, other, isBlocked) =>
 const getProfileTarget = (user) => ({ kind: 'profile', user_id: user.id });
 
 async function report(user, target, changes) {
-  const input = { report_id: randomUUID(), target, category: 'abuse', note: '', should_block: false, ...changes };
+  const input = {
+    report_id: randomUUID(),
+    target,
+    category: 'abuse',
+    note: '',
+    should_block: false,
+    ...changes,
+  };
   await controls.call(user, reportContentContract, input);
   return input.report_id;
 }
@@ -43,7 +50,10 @@ async function resolve(reportId, decision) {
 }
 
 async function listLoggedKinds() {
-  const actions = await controls.list({ collection: collections.operatorActions, where: [['reason', '==', REASON]] });
+  const actions = await controls.list({
+    collection: collections.operatorActions,
+    where: [['reason', '==', REASON]],
+  });
   return actions.map(({ kind }) => kind).sort();
 }
 
@@ -76,7 +86,8 @@ describe('reportContent', () => {
 
   test('a user has a daily limit of reports', async () => {
     const [reporter, other] = [await controls.createUser('pro'), await controls.createUser('customer')];
-    for (let count = 0; count < MAX_REPORTS_PER_DAY; count += 1) await report(reporter, getProfileTarget(other));
+    for (let count = 0; count < MAX_REPORTS_PER_DAY; count += 1)
+      await report(reporter, getProfileTarget(other));
     await expectRefusal(report(reporter, getProfileTarget(other)), 'report_limit_reached');
   });
 });
@@ -129,7 +140,12 @@ describe('resolveReport', () => {
     const parties = await createPaidJob(controls);
     const { customer, pro, job } = parties;
     await advanceJob(controls, parties, 'completed');
-    await controls.call(customer, submitReviewContract, { submission_id: randomUUID(), job_id: job.id, stars: 1, text: '광고' });
+    await controls.call(customer, submitReviewContract, {
+      submission_id: randomUUID(),
+      job_id: job.id,
+      stars: 1,
+      text: '광고',
+    });
     await resolve(await report(pro, { kind: 'review', review_id: job.id }), 'hide');
     expect(await controls.get(paths.pro(pro.id))).toMatchObject({ rating_count: 0 });
   });
@@ -164,7 +180,10 @@ describe('resolveReport', () => {
     const user = await controls.createUser('customer');
     const decision = { report_id: 'report', decision: 'dismiss', reason: REASON };
     await expectRefusal(controls.call(user, resolveReportContract, decision), 'forbidden');
-    await expectRefusal(controls.call(user, restoreCustomerContract, { user_id: user.id, reason: REASON }), 'forbidden');
+    await expectRefusal(
+      controls.call(user, restoreCustomerContract, { user_id: user.id, reason: REASON }),
+      'forbidden',
+    );
   });
 });
 
@@ -172,7 +191,11 @@ test('erasing a user deletes the reports about them and the blocks in both direc
   const { customer, pro } = await createReportedMessage({ should_block: true });
   await setBlock(pro, customer, true);
   await eraseUserModeration(dependencies, pro.id);
-  for (const collection of [collections.reports, collections.blocks(customer.id), collections.blocks(pro.id)]) {
+  for (const collection of [
+    collections.reports,
+    collections.blocks(customer.id),
+    collections.blocks(pro.id),
+  ]) {
     expect(await controls.list({ collection })).toEqual([]);
   }
 });

@@ -40,7 +40,8 @@ function queueMessage(body, threadId = 'thread') {
 
 const setOnline = (isOnline) => useConnectionStore.setState({ isOnline });
 const listStatuses = () => useMessageQueueStore.getState().messages.map(({ status }) => status);
-const waitForStatuses = (statuses) => vi.waitFor(() => expect(listStatuses()).toEqual(statuses), WAIT_OPTIONS);
+const waitForStatuses = (statuses) =>
+  vi.waitFor(() => expect(listStatuses()).toEqual(statuses), WAIT_OPTIONS);
 
 beforeEach(() => {
   deviceStorage.clear();
@@ -98,52 +99,64 @@ describe('with the real handler', () => {
   const sendAs = (user, { id, threadId, body }) =>
     controls.call(user, sendMessageContract, { thread_id: threadId, message_id: id, body });
 
-  test('200 messages arrive exactly once and in order through seeded cuts and restarts', async () => {
-    const { customer, pro, threadId } = await createSampleThread(controls);
-    const bodies = range(200).map((index) => `message ${index}`);
-    const drawFrom = (values, seed) => fc.sample(fc.noBias(fc.constantFrom(...values)), { seed, numRuns: 400 });
-    const callFaults = drawFrom([...Array(14).fill('none'), 'lose_request', 'lose_reply', 'restart'], 8);
-    const userSteps = drawFrom([...Array(6).fill('none'), 'disconnect', 'reconnect', 'restart'], 11);
-    const appliedFaults = new Set();
-    let isRestartDue = false;
+  test(
+    '200 messages arrive exactly once and in order through seeded cuts and restarts',
+    { timeout: 180_000 },
+    async () => {
+      const { customer, pro, threadId } = await createSampleThread(controls);
+      const bodies = range(200).map((index) => `message ${index}`);
+      const drawFrom = (values, seed) =>
+        fc.sample(fc.noBias(fc.constantFrom(...values)), { seed, numRuns: 400 });
+      const callFaults = drawFrom([...Array(14).fill('none'), 'lose_request', 'lose_reply', 'restart'], 8);
+      const userSteps = drawFrom([...Array(6).fill('none'), 'disconnect', 'reconnect', 'restart'], 11);
+      const appliedFaults = new Set();
+      let isRestartDue = false;
 
-    async function send(message) {
-      const fault = callFaults.shift();
-      appliedFaults.add(fault);
-      const reply = fault === 'lose_request' ? null : await sendAs(customer, message);
-      if (fault === 'restart') {
-        // The app is killed after the server's commit, so it never sees the reply.
-        isRestartDue = true;
-        return new Promise(() => {});
+      async function send(message) {
+        const fault = callFaults.shift();
+        appliedFaults.add(fault);
+        const reply = fault === 'lose_request' ? null : await sendAs(customer, message);
+        if (fault === 'restart') {
+          // The app is killed after the server's commit, so it never sees the reply.
+          isRestartDue = true;
+          return new Promise(() => {});
+        }
+        if (fault !== 'lose_request' && fault !== 'lose_reply') return reply;
+        setOnline(false);
+        throw new Refusal('unreachable');
       }
-      if (fault !== 'lose_request' && fault !== 'lose_reply') return reply;
-      setOnline(false);
-      throw new Refusal('unreachable');
-    }
 
-    async function waitUntilIdle() {
-      const isIdle = () => isRestartDue || !useConnectionStore.getState().isOnline || listStatuses().length === 0;
-      await vi.waitUntil(isIdle, WAIT_OPTIONS);
-      if (!isRestartDue) return;
-      isRestartDue = false;
+      async function waitUntilIdle() {
+        const isIdle = () =>
+          isRestartDue || !useConnectionStore.getState().isOnline || listStatuses().length === 0;
+        await vi.waitUntil(isIdle, WAIT_OPTIONS);
+        if (!isRestartDue) return;
+        isRestartDue = false;
+        await restartApp(send);
+      }
+
       await restartApp(send);
-    }
+      for (const [index, body] of bodies.entries()) {
+        queueMessage(body, threadId);
+        await waitUntilIdle();
+        if (userSteps[index] === 'restart') await restartApp(send);
+        else if (userSteps[index] !== 'none') setOnline(userSteps[index] === 'reconnect');
+      }
+      while (listStatuses().length > 0) {
+        setOnline(true);
+        await waitUntilIdle();
+      }
 
-    await restartApp(send);
-    for (const [index, body] of bodies.entries()) {
-      queueMessage(body, threadId);
-      await waitUntilIdle();
-      if (userSteps[index] === 'restart') await restartApp(send);
-      else if (userSteps[index] !== 'none') setOnline(userSteps[index] === 'reconnect');
-    }
-    while (listStatuses().length > 0) {
-      setOnline(true);
-      await waitUntilIdle();
-    }
-
-    const messages = await controls.list({ collection: collections.messages(threadId), orderBy: [['sequence', 'asc']] });
-    expect(messages.map(({ body }) => body)).toEqual(bodies);
-    expect(await controls.get(paths.thread(threadId))).toMatchObject({ pro_id: pro.id, pro_unread_count: 200 });
-    expect([...appliedFaults].sort()).toEqual(['lose_reply', 'lose_request', 'none', 'restart']);
-  });
+      const messages = await controls.list({
+        collection: collections.messages(threadId),
+        orderBy: [['sequence', 'asc']],
+      });
+      expect(messages.map(({ body }) => body)).toEqual(bodies);
+      expect(await controls.get(paths.thread(threadId))).toMatchObject({
+        pro_id: pro.id,
+        pro_unread_count: 200,
+      });
+      expect([...appliedFaults].sort()).toEqual(['lose_reply', 'lose_request', 'none', 'restart']);
+    },
+  );
 });

@@ -36,7 +36,10 @@ test('a day starts at midnight in Seoul', () => {
 });
 
 test('an unsent message from an earlier day adds no separator', () => {
-  const rows = buildRows({ stored: [createMessage(1)], queued: [createQueued('old', getSeoulInstant('2027-01-09'))] });
+  const rows = buildRows({
+    stored: [createMessage(1)],
+    queued: [createQueued('old', getSeoulInstant('2027-01-09'))],
+  });
   expect(rows[0].separatorDate).toBeNull();
 });
 

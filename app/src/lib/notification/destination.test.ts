@@ -20,6 +20,10 @@ test.each([
   ['message_received', 'pro', {}, 'Chat', { threadId: 'ref' }],
   ['pro_rejected', 'pro', {}, 'VerificationStatus', undefined],
 ])('%s for a %s with %j opens %s', async (event, role, documents, name, params) => {
-  const destination = await findDestination({ event, ref_id: 'ref' }, role, async (path) => documents[path] ?? null);
+  const destination = await findDestination(
+    { event, ref_id: 'ref' },
+    role,
+    async (path) => documents[path] ?? null,
+  );
   expect(destination).toEqual({ name, params });
 });
