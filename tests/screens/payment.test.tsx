@@ -47,11 +47,13 @@ describe('quotes', () => {
     await launchApp({ user: customer });
     await navigate('RequestDetail', { requestId: request.id });
     const listRatings = async () =>
-      (await screen.findAllByText(/^(New on Bulbit|4\.8 \(64\))$/)).map((element) => element.props.children);
+      (await screen.findAllByText(/^(New electrician|4\.8 \(64\))$/)).map(
+        (element) => element.props.children,
+      );
 
-    expect(await listRatings()).toEqual(['New on Bulbit', '4.8 (64)']);
+    expect(await listRatings()).toEqual(['New electrician', '4.8 (64)']);
     await press('Top rated', 'radio');
-    expect(await listRatings()).toEqual(['4.8 (64)', 'New on Bulbit']);
+    expect(await listRatings()).toEqual(['4.8 (64)', 'New electrician']);
 
     await press('Compare side by side');
     expect(await screen.findByLabelText('밝은전기 · Lights Labor · 40,000 · Lowest')).toBeOnTheScreen();

@@ -96,16 +96,17 @@ test('payment of a request', async ({ page }) => {
   await openApp(page, customer);
   await navigate(page, 'Payment', { target });
   await captureWithText(page, 'payment-ready', '남은 결제 시간');
-  await setNetworkMode(page, 'offline');
-  await captureWithText(page, 'payment-disabled', '인터넷에 연결되어야');
-  await setNetworkMode(page, 'online');
 
   await payForTarget(controls, customer, target, 'decline');
   await captureWithText(page, 'payment-declined', '결제되지 않았어요');
   await payForTarget(controls, customer, target, 'late_capture');
   await captureWithText(page, 'payment-checking', '결제를 확인하고 있어요');
+  await setNetworkMode(page, 'offline');
+  await captureWithText(page, 'payment-disabled', '인터넷에 연결되어야');
+
   await controls.advanceClock(40 * MINUTE_MS);
   await controls.runSweeps();
+  await setNetworkMode(page, 'online');
   await captureWithText(page, 'payment-closed', '환불 완료');
 });
 

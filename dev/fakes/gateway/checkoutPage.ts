@@ -3,6 +3,7 @@ import { escape } from 'es-toolkit';
 import type { Charge, CheckoutOutcome } from './charges';
 
 const STYLES = `
+  @font-face { font-family: Pretendard; src: url('?font'); font-weight: 400 800; font-display: swap; }
   * { box-sizing: border-box; }
   body { margin: 0; background: #f2f4f7; color: #17202e; font: 16px/1.5 Pretendard, system-ui, sans-serif;
     word-break: keep-all; overflow-wrap: anywhere; }

@@ -4,6 +4,7 @@ import type { Endpoint } from '../../../functions/src/core/area';
 import type { Clock } from '../../../functions/src/core/dependencies';
 import type { PaymentGateway } from '../../../functions/src/payment/gateway';
 import { CHECKOUT_OUTCOMES, getChargeState, type Charge, type CheckoutOutcome } from './charges';
+import { readCheckoutFont } from './checkoutFont';
 import { renderCheckoutPage, renderMissingPage, renderReturnPage } from './checkoutPage';
 
 export type GatewayFault = 'none' | 'unreachable' | 'refund_failure';
@@ -111,6 +112,13 @@ export function createFakeGateway(checkoutUrl: string, clock: Clock): FakeGatewa
       },
     },
     async handleCheckout({ query, body, method }, response) {
+      if ('font' in query) {
+        response
+          .set('Cache-Control', 'max-age=86400')
+          .type('otf')
+          .send(await readCheckoutFont());
+        return;
+      }
       const charge = typeof query.reference === 'string' ? charges.get(query.reference) : undefined;
       response.set('Cache-Control', 'no-store').type('html');
       if (!charge) {

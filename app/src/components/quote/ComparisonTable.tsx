@@ -15,13 +15,15 @@ import {
   type ComparisonCell,
   type ComparisonRow,
 } from '../../lib/quote/comparisonRows';
-import { Avatar, Button, Card, Column, Icon, Row, Text, Touchable, ValueRow } from '../ui';
+import { Avatar, Button, Card, Column, Footnote, Icon, Row, Text, Touchable, ValueRow } from '../ui';
 
 /** Heights and widths as multiples of the font size. Fixed heights keep the labels level with the columns. */
 const ROW_HEIGHT = 2.7;
 const NAME_HEIGHT = 3;
 const NAME_WIDTH = 5.4;
+
 const AVATAR_SIZE = 40;
+const VISIBLE_COLUMN_COUNT = 3;
 
 interface CellProps {
   row: ComparisonRow;
@@ -159,14 +161,21 @@ function StackedLayout({ quotes, rows, onOpen }: LayoutProps): ReactElement {
 }
 
 export function ComparisonTable({ quotes }: { quotes: Quote[] }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const Layout = useIsStacked() ? StackedLayout : ColumnsLayout;
+  const isStacked = useIsStacked();
+  const Layout = isStacked ? StackedLayout : ColumnsLayout;
   return (
-    <Layout
-      quotes={quotes}
-      rows={getComparisonRows(quotes)}
-      onOpen={(quote) => navigation.navigate('QuoteDetail', { quoteId: quote.id })}
-    />
+    <>
+      {!isStacked && quotes.length > VISIBLE_COLUMN_COUNT && (
+        <Footnote icon="chevrons-right" text={t('quote.comparison.scrollHint')} />
+      )}
+      <Layout
+        quotes={quotes}
+        rows={getComparisonRows(quotes)}
+        onOpen={(quote) => navigation.navigate('QuoteDetail', { quoteId: quote.id })}
+      />
+    </>
   );
 }
 

@@ -3,12 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { RootParams } from '../../constants/routes';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import type { QuoteAcceptance } from '../../hooks/quote/useAcceptQuote';
 import type { QuoteStanding } from '../../lib/quote/standing';
 import { AdaptiveCell, AdaptiveRow, Button, CountingAmount, Footer } from '../ui';
+
+/** On a narrower screen the full label leaves no room for the amount beside the Chat button. */
+const FULL_LABEL_MIN_WIDTH = 375;
 
 interface QuoteActionsProps {
   quote: Quote;
@@ -20,13 +24,14 @@ function MainAction({ quote, standing, acceptance }: QuoteActionsProps): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigationProp<RootParams>>();
   const isOnline = useIsOnline();
+  const isNarrow = useWindowDimensions().width < FULL_LABEL_MIN_WIDTH;
   const requestId = quote.request_id;
 
   switch (standing) {
     case 'acceptable':
       return (
         <Button
-          label={t('quote.detail.accept')}
+          label={t(isNarrow ? 'quote.detail.acceptShort' : 'quote.detail.accept')}
           detail={<CountingAmount krw={acceptance.totalKrw} size="small" />}
           isDisabled={!isOnline}
           isLoading={acceptance.isPending}

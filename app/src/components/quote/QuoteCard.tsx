@@ -27,11 +27,13 @@ export function QuoteCard({ quote, maxTotalKrw, isLowest, isEarliest }: QuoteCar
       <AdaptiveRow gap={isStacked ? 'xs' : 'md'}>
         {!isStacked && <Avatar name={name} size={44} isVerified />}
         <AdaptiveCell gap="xxs">
-          <Text variant="title">{name}</Text>
+          <Text variant="title" numberOfLines={isStacked ? undefined : 2}>
+            {name}
+          </Text>
           <Row gap="xs">
             {isRated && <Star />}
             <Text grow variant="secondary" color="textSecondary">
-              {isRated ? formatRating(quote) : t('quote.newPro')}
+              {isRated ? formatRating(quote) : t('review.rating.new')}
             </Text>
           </Row>
         </AdaptiveCell>

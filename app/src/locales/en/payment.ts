@@ -6,7 +6,7 @@ export const payment: typeof korean = {
   timeLeft: 'Time left to pay',
   breakdown: {
     quote: 'Quote from {{name}}',
-    materials: 'Materials · shipping included',
+    materials: 'Materials with shipping',
     total: 'Total',
   },
   escrow: 'The electrician is paid only after the work is approved. You can cancel until the work starts.',
