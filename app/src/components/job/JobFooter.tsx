@@ -1,6 +1,6 @@
 import type { Job, JobAction } from '@bulbit/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/core/useIsOnline';
@@ -8,7 +8,7 @@ import type { JobCommands } from '../../hooks/job/useJobCommands';
 import { Button, Footer, type IconName } from '../ui';
 
 interface FooterButton {
-  action: JobAction;
+  action: JobAction | 'chat';
   label: string;
   icon: IconName;
   onPress: () => void;
@@ -23,7 +23,7 @@ interface JobFooterProps {
 }
 
 /** The next step as the main button, and the other available step under it. Cancelling is in the menu. */
-export function JobFooter({ job, actions, commands }: JobFooterProps): ReactNode {
+export function JobFooter({ job, actions, commands }: JobFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -70,14 +70,22 @@ export function JobFooter({ job, actions, commands }: JobFooterProps): ReactNode
       onPress: () => navigation.navigate('ReportProblem', params),
     },
   ];
-  const buttons = buttonsByPriority.filter(({ action }) => actions.includes(action));
-  if (buttons.length === 0) return null;
+  const buttons = buttonsByPriority.filter(({ action }) => actions.some((allowed) => allowed === action));
+  // A customer who waits for the professional has no step to take, and a report is never the main button.
+  if (buttons[0]?.action === 'report') {
+    buttons.unshift({
+      action: 'chat',
+      label: t('job.action.message'),
+      icon: 'message-circle',
+      onPress: commands.openChat,
+    });
+  }
 
   const isBlocked = ({ needsNetwork = false }: FooterButton): boolean => needsNetwork && !isOnline;
   return (
     <Footer hint={buttons.some(isBlocked) ? t('common.offline.action') : null}>
       {buttons.map((button, index) => {
-        const isMain = index === 0 && button.action !== 'report';
+        const isMain = index === 0;
         return (
           <Button
             key={button.action}

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoGallery } from '../media/PhotoGallery';
-import { Card, Column, Text } from '../ui';
+import { Card, Column, Row, Text } from '../ui';
 
 function PhotoGroup({ label, mediaKeys }: { label: string; mediaKeys: MediaKey[] }): ReactElement {
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={{ flexGrow: 1, maxWidth: '100%' }}>
       <Text variant="secondaryStrong">{label}</Text>
       <PhotoGallery mediaKeys={mediaKeys} label={label} />
     </Column>
@@ -25,9 +25,11 @@ export function JobPhotos({
   const { t } = useTranslation();
   if (beforeKeys.length + afterKeys.length === 0) return null;
   return (
-    <Card gap="lg">
-      {beforeKeys.length > 0 && <PhotoGroup label={t('job.photos.before')} mediaKeys={beforeKeys} />}
-      {afterKeys.length > 0 && <PhotoGroup label={t('job.photos.after')} mediaKeys={afterKeys} />}
+    <Card>
+      <Row wrap gap="lg" align="flex-start">
+        {beforeKeys.length > 0 && <PhotoGroup label={t('job.photos.before')} mediaKeys={beforeKeys} />}
+        {afterKeys.length > 0 && <PhotoGroup label={t('job.photos.after')} mediaKeys={afterKeys} />}
+      </Row>
     </Card>
   );
 }

@@ -37,7 +37,7 @@ export function JobReceipt({ job, order }: { job: Job; order: MaterialOrder | nu
           <ListRow
             icon="package"
             title={t('job.receipt.order')}
-            value={t(`job.receipt.orderStatus.${order.status}`)}
+            value={t(`order.status.${order.status}`)}
             onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
           />
         </ListGroup>

@@ -27,7 +27,7 @@ export function ProDetails({ profile }: { profile: ProProfile }): ReactElement {
         <ValueRow label={t('review.profile.businessName')} value={business_name} />
         <ValueRow
           label={t('review.profile.licenseType')}
-          value={t(`review.profile.license.${license_type}`)}
+          value={t(`pro.licenseType.${license_type}.title`)}
         />
         {registration_no ? (
           <ValueRow label={t('review.profile.registrationNo')} value={registration_no} />

@@ -41,7 +41,7 @@ export function ProIdentity({ profile, size = 'medium', trailing }: ProIdentityP
         {isVerified ? (
           <>
             <Badge tone="success" icon="shield" label={t('review.profile.identityChecked')} />
-            <Badge tone="success" icon="award" label={t(`review.profile.license.${license_type}`)} />
+            <Badge tone="success" icon="award" label={t(`pro.licenseType.${license_type}.title`)} />
           </>
         ) : (
           <Badge tone="warning" icon="pause-circle" label={t('review.profile.notVerified')} />

@@ -7,10 +7,8 @@ import {
 } from '@bulbit/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '../../lib/haptics';
-import { showToast } from '../../lib/toast';
 import { useCallable } from '../core/useCallable';
 
 type JobSheet = 'menu' | 'start' | 'approve' | 'cancel';
@@ -28,28 +26,20 @@ export interface JobCommands {
 
 /** The actions of Job detail that are confirmed in a sheet. A failure leaves the sheet open. */
 export function useJobCommands(job: Job): JobCommands {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<JobSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
 
-  const start = useCallable(startJobContract, {
-    onSuccess: () => {
-      closeSheet();
-      playHaptic('success');
-    },
-  });
+  function confirmSuccess(): void {
+    closeSheet();
+    playHaptic('success');
+  }
+  const start = useCallable(startJobContract, { onSuccess: confirmSuccess });
+  const cancel = useCallable(cancelJobContract, { onSuccess: confirmSuccess });
   const approve = useCallable(approveJobContract, {
     onSuccess: () => {
-      closeSheet();
-      playHaptic('success');
+      confirmSuccess();
       if (navigation.isFocused()) navigation.navigate('Review', { jobId: job.id });
-    },
-  });
-  const cancel = useCallable(cancelJobContract, {
-    onSuccess: () => {
-      closeSheet();
-      showToast({ kind: 'success', text: t('job.cancel.done') });
     },
   });
 

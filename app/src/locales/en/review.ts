@@ -15,7 +15,6 @@ export const review: typeof korean = {
   policy:
     'Only a customer who paid for and completed a job on Bulbit can review it, once. When a review is reported for abuse, advertising or personal details, our team hides it and removes it from the rating.',
   submit: 'Post the review',
-  later: 'Maybe later',
   done: 'Your review is posted. Thank you',
   hidden: "Hidden by Bulbit's team",
   report: 'Report this review',
@@ -25,7 +24,6 @@ export const review: typeof korean = {
     report: 'Report this profile',
     identityChecked: 'ID checked',
     notVerified: 'Not active at the moment',
-    license: { contractor: 'Registered contractor', individual: 'Qualified individual' },
     businessName: 'Business name',
     licenseType: 'License',
     registrationNo: 'Registration number',

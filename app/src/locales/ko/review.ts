@@ -13,7 +13,6 @@ export const review = {
   policy:
     '후기는 불빛에서 결제하고 작업을 완료한 고객님만, 작업마다 한 번 쓸 수 있어요. 욕설, 광고, 개인정보가 담긴 후기는 신고를 받으면 운영팀이 숨기고 별점에서도 빼요.',
   submit: '후기 올리기',
-  later: '나중에 할게요',
   done: '후기를 올렸어요. 고마워요',
   hidden: '운영팀이 숨긴 후기예요',
   report: '후기 신고',
@@ -23,7 +22,6 @@ export const review = {
     report: '프로필 신고',
     identityChecked: '신분 확인',
     notVerified: '지금은 활동하지 않아요',
-    license: { contractor: '전기공사업 등록', individual: '개인 전기 자격' },
     businessName: '상호',
     licenseType: '자격 종류',
     registrationNo: '사업자등록번호',

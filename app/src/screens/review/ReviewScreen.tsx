@@ -1,5 +1,4 @@
 import { LIMITS, type Job } from '@bulbit/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +26,6 @@ import { formatTasks } from '../../lib/request/summary';
 
 function ReviewForm({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useReviewForm(job);
   const footer = (
     <Footer hint={form.blocker}>
@@ -38,7 +36,6 @@ function ReviewForm({ job }: { job: Job }): ReactElement {
         isLoading={form.isPending}
         onPress={form.submit}
       />
-      <Button label={t('review.later')} variant="plain" onPress={navigation.goBack} />
     </Footer>
   );
 
