@@ -130,6 +130,7 @@ test('failure case 7: photos outlive the cache and a new document path, and a lo
   await closeApp();
   deleteDocumentFile(0);
   await restartApp();
+  await screen.findByText(/We removed a photo that is no longer on this phone/);
   await waitForTextCount('Uploads when online', 1);
   expect(listImageUris()).toEqual(listDocumentFiles().map((file) => file.uri));
 });

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { paths } from '@bulbit/domain';
 
-import { createDraft } from '../../app/src/lib/request/draft';
 import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
 import { SAMPLE_ADDRESS } from '../../dev/scenarios/location';
 import { uploadSamplePhoto } from '../../dev/scenarios/media';
@@ -14,7 +13,15 @@ const CONFIRMED_QUESTIONS = ['space', 'tasks', 'lighting', 'leakage_check', 'pho
 
 async function openWizardAt(page, question, customer) {
   const draft = {
-    ...createDraft(randomUUID()),
+    id: randomUUID(),
+    symptomCodes: [],
+    photoIds: [],
+    address: null,
+    preferredDates: null,
+    materials: [],
+    note: '',
+    skipsAnswered: false,
+    notices: [],
     spaceType: 'apartment',
     tasks: [
       { category: 'lighting', quantityText: '3', detailCodes: [], detail: '' },
