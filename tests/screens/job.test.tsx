@@ -182,3 +182,12 @@ test('a profile is new until its first review, whose deleted author is "Former u
   await screen.findByText('5.0 · 1 review');
   expect(await screen.findByText(/^Former user/)).toBeOnTheScreen();
 });
+
+test("the professional sees the job's review until it is hidden", async () => {
+  const { pro, job } = await createJobInStatus(controls, 'completed');
+  await submitSampleReview(controls, job, { text: 'Quick and tidy' });
+  await openJob(pro, job);
+  await screen.findByText('Quick and tidy');
+  await controls.write({ [paths.review(job.id)]: { is_hidden: true } });
+  await waitFor(() => expect(screen.queryByText('Quick and tidy')).toBeNull());
+});

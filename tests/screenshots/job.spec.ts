@@ -219,7 +219,7 @@ test('the operator records a transfer', async ({ page }) => {
   await click(page, '이체 기록하기');
   await captureAt(page, '이체를 마쳤나요?', 'payout-transfer-sheet');
   await click(page, '네, 보냈어요');
-  await click(page, '보낸 정산', 'radio');
+  await click(page, '이체 완료', 'radio');
   await captureAt(page, '밝은전기', 'payout-transfers-paid');
 });
 

@@ -2,8 +2,7 @@ import type { ProProfile } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinParts } from '../../lib/format';
-import { Card, Footnote, HeroCard, Text, ValueRow } from '../ui';
+import { Badge, Card, Column, Footnote, Row, Text, ValueRow } from '../ui';
 import { ProIdentity } from './ProIdentity';
 
 /** What a customer must be able to see of a professional before paying. */
@@ -12,9 +11,9 @@ export function ProDetails({ profile }: { profile: ProProfile }): ReactElement {
   const { introduction, business_name, license_type, registration_no, categories } = profile;
   return (
     <>
-      <HeroCard>
+      <Card>
         <ProIdentity profile={profile} size="large" />
-      </HeroCard>
+      </Card>
       {introduction ? (
         <Card gap="xs">
           <Text variant="secondaryStrong" color="textSecondary">
@@ -32,10 +31,16 @@ export function ProDetails({ profile }: { profile: ProProfile }): ReactElement {
         {registration_no ? (
           <ValueRow label={t('review.profile.registrationNo')} value={registration_no} />
         ) : null}
-        <ValueRow
-          label={t('review.profile.categories')}
-          value={joinParts(categories.map((category) => t(`common.categoryShort.${category}`)))}
-        />
+        <Column gap="sm">
+          <Text variant="secondary" color="textSecondary">
+            {t('review.profile.categories')}
+          </Text>
+          <Row wrap>
+            {categories.map((category) => (
+              <Badge key={category} label={t(`common.categoryShort.${category}`)} />
+            ))}
+          </Row>
+        </Column>
       </Card>
       <Footnote text={t('review.profile.intermediary')} />
     </>

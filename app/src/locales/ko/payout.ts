@@ -43,8 +43,8 @@ export const payout = {
   },
   transfer: {
     title: '기사님 정산',
-    eligible: '보낼 정산',
-    paid: '보낸 정산',
+    eligible: '이체 대기',
+    paid: '이체 완료',
     copy: '계좌번호 복사',
     copied: '계좌번호를 복사했어요',
     record: '이체 기록하기',
