@@ -7,6 +7,7 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
 import { useComposer } from '../../hooks/chat/useComposer';
 import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import { createStylesHook } from '../../hooks/ui/theme';
+import { useIsStacked } from '../../hooks/ui/typography';
 import { formatNumber } from '../../lib/format';
 import { PhotoPickerButton } from '../media/PhotoPickerButton';
 import { Chip, ChipScroller, FieldError, Footer, Footnote, IconButton, Row, TextInput } from '../ui';
@@ -29,11 +30,14 @@ export function Composer({ threadId, party, hasJob, isUnpaid }: ComposerProps): 
   const { draft, setDraft, excessLength, canSend, sendDraft } = useComposer(threadId);
   const { sendText, sendPhoto } = useMessageActions(threadId);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isStacked = useIsStacked();
+  // With the keyboard or with large text, the messages need the room.
+  const hasQuickReplies = draft === '' && !isKeyboardVisible && !isStacked && (hasJob || isUnpaid);
   const willMask = isUnpaid && canSend && maskContactDetails(draft) !== draft;
 
   return (
     <Footer>
-      {draft === '' && !isKeyboardVisible && (hasJob || isUnpaid) && (
+      {hasQuickReplies && (
         <ChipScroller>
           {QUICK_REPLY_KEYS.map((key) => {
             const reply = t(`chat.quickReplies.${party}.${hasJob ? 'job' : 'quote'}.${key}`);
@@ -55,7 +59,7 @@ export function Composer({ threadId, party, hasJob, isUnpaid }: ComposerProps): 
         <TextInput
           multiline
           aria-label={t('chat.composer.label')}
-          placeholder={t('chat.composer.placeholder')}
+          placeholder={t(isStacked ? 'chat.composer.label' : 'chat.composer.placeholder')}
           value={draft}
           onChangeText={setDraft}
           style={styles.input}
@@ -80,8 +84,7 @@ const useStyles = createStylesHook((palette) => ({
     minHeight: TOUCH_TARGET,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: SPACE.lg,
-    paddingTop: 9,
-    paddingBottom: 9,
+    paddingVertical: 9,
     borderRadius: RADIUS.hero,
     borderWidth: 1,
     borderColor: palette.outline,
