@@ -30,6 +30,7 @@ import { acceptSampleQuote, payForTarget } from '../../../dev/scenarios/payment'
 import { createVerifiedPro, SAMPLE_AREA } from '../../../dev/scenarios/pro';
 import { sendSampleQuote } from '../../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../../dev/scenarios/request';
+import { dumpDatabase } from '../../../tests/support/dumpDatabase';
 import { setUpBackend } from '../../../tests/support/functions';
 
 const { controls, dependencies } = setUpBackend();
@@ -37,25 +38,15 @@ const { controls, dependencies } = setUpBackend();
 /** Every text that a user types contains their marker, so that a copy shows wherever it lands. */
 const MARKERS = { customer: 'customer-marker', pro: 'pro-marker' };
 
-async function listAllDocuments(parent = dependencies.database.firestore) {
-  const listTree = async (reference) => {
-    const [snapshot, descendants] = await Promise.all([reference.get(), listAllDocuments(reference)]);
-    return snapshot.exists
-      ? [`${reference.path} ${JSON.stringify(snapshot.data())}`, ...descendants]
-      : descendants;
-  };
-  const references = await Promise.all(
-    (await parent.listCollections()).map((collection) => collection.listDocuments()),
-  );
-  return (await Promise.all(references.flat().map(listTree))).flat();
-}
-
 /** Searches the path and content of every document, photo chunks included, and the Auth users. */
 async function findOccurrences(texts) {
-  const authUsers = (await dependencies.auth.listUsers()).users.map((user) => `auth ${JSON.stringify(user)}`);
-  const entries = [...(await listAllDocuments()), ...authUsers];
+  const stored = { ...(await dumpDatabase(dependencies)), auth: (await dependencies.auth.listUsers()).users };
+  const entries = Object.entries(stored).map(([path, data]) => ({
+    path,
+    content: `${path} ${JSON.stringify(data)}`,
+  }));
   return texts.flatMap((text) =>
-    entries.filter((entry) => entry.includes(text)).map((entry) => ({ text, path: entry.split(' ')[0] })),
+    entries.filter(({ content }) => content.includes(text)).map(({ path }) => ({ text, path })),
   );
 }
 

@@ -7,7 +7,7 @@ import { useUser } from '../../hooks/core/useUser';
 import { formatDateTime, joinParts } from '../../lib/format';
 import { localize } from '../../lib/i18n';
 import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
-import { Card, Icon, IllustrationTile, ItemRow, Notice } from '../ui';
+import { Card, Column, Icon, IllustrationTile, ItemRow, Notice, Row } from '../ui';
 import { SupportRows } from './SupportRows';
 
 export function DeletionBlockers({ jobs }: { jobs: Job[] }): ReactElement {
@@ -27,15 +27,19 @@ export function DeletionBlockers({ jobs }: { jobs: Job[] }): ReactElement {
           key={id}
           onPress={canOpenJob ? () => navigation.navigate('JobDetail', { jobId: id }) : undefined}
         >
-          <ItemRow
-            leading={<IllustrationTile name={getTasksIllustration(request.tasks)} />}
-            title={formatTasks(request.tasks)}
-            description={joinParts([
-              localize(request.district.short_name),
-              visit_at !== null && formatDateTime(visit_at),
-            ])}
-            trailing={canOpenJob && <Icon name="chevron-right" color="textSecondary" />}
-          />
+          <Row>
+            <Column grow>
+              <ItemRow
+                leading={<IllustrationTile name={getTasksIllustration(request.tasks)} />}
+                title={formatTasks(request.tasks)}
+                description={joinParts([
+                  localize(request.district.short_name),
+                  visit_at !== null && formatDateTime(visit_at),
+                ])}
+              />
+            </Column>
+            {canOpenJob && <Icon name="chevron-right" color="textSecondary" />}
+          </Row>
         </Card>
       ))}
       {!canOpenJob && <SupportRows />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/core/useUser';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { formatUserContact } from '../../lib/account/formatUserContact';
-import { AdaptiveCell, AdaptiveRow, Avatar, Button, HeroCard, IconButton, Text } from '../ui';
+import { AdaptiveCell, AdaptiveRow, Avatar, Button, HeroCard, IconButton, InverseSurface, Text } from '../ui';
 import { NameSheet } from './NameSheet';
 
 export function IdentityCard(): ReactElement {
@@ -17,7 +17,11 @@ export function IdentityCard(): ReactElement {
     <>
       <HeroCard>
         <AdaptiveRow gap="md">
-          {!isStacked && <Avatar name={user.display_name} size={60} />}
+          {!isStacked && (
+            <InverseSurface>
+              <Avatar name={user.display_name} size={52} />
+            </InverseSurface>
+          )}
           <AdaptiveCell gap="xxs">
             <Text variant="captionStrong" color="brand">
               {t(`account.roles.${user.role}`)}

@@ -14,10 +14,10 @@ export function LegalLinks(): ReactElement {
     { label: t('legal.terms.title'), open: () => navigation.navigate('Policy', { document: 'terms' }) },
     { label: t('legal.privacy.title'), open: () => navigation.navigate('Policy', { document: 'privacy' }) },
     { label: t('legal.licenses.title'), open: () => navigation.navigate('Licenses') },
-    { label: t('account.business.title'), open: () => navigation.navigate('Business') },
+    { label: t('account.business.link'), open: () => navigation.navigate('Business') },
   ];
   return (
-    <Row wrap justify="center" style={styles.links}>
+    <Row wrap gap="xxs" justify="center" style={styles.links}>
       {links.map(({ label, open }) => (
         <Touchable key={label} role="link" onPress={open} style={styles.link}>
           <Text variant="caption" color="textSecondary" style={styles.label}>
@@ -30,7 +30,7 @@ export function LegalLinks(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  links: { marginTop: 'auto', rowGap: 0 },
+  links: { marginTop: 'auto' },
   link: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center', paddingHorizontal: SPACE.xs },
   label: { textDecorationLine: 'underline' },
 });

@@ -51,6 +51,7 @@ export const account: typeof korean = {
   },
   business: {
     title: 'Support and company',
+    link: 'Company',
     support: 'Support',
     call: 'Call us',
     email: 'E-mail us',

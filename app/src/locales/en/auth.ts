@@ -2,7 +2,7 @@ import type { auth as korean } from '../ko/auth';
 
 export const auth: typeof korean = {
   welcome: {
-    headline: 'No know-how\nneeded. Just tap,\nand get quotes',
+    headline: 'Tap your answers,\nand the quotes\ncome to you',
     body: 'Meet local electricians whose identity and qualifications we have checked.',
     steps: { request: 'Ask for free', compare: 'Compare', pay: 'Pay in app' },
     start: 'Get started',

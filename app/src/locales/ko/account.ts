@@ -45,6 +45,7 @@ export const account = {
   },
   business: {
     title: '고객센터·사업자 정보',
+    link: '사업자 정보',
     support: '고객센터',
     call: '전화하기',
     email: '메일 보내기',

@@ -44,26 +44,25 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   const validForMs = DURATIONS_MS.codeLifetime - elapsedMs;
   const needsNewCode = verification.isCodeInvalidated || validForMs <= 0;
   const errorMessage = verification.errorMessage ?? (needsNewCode ? t('errors.code_expired') : null);
-  const resendHint = resendInMs > 0 ? t('auth.code.resendIn', { time: formatCountdown(resendInMs) }) : null;
+  const { retry } = verification;
+
+  const footer = (retry !== null || resendInMs <= 0) && (
+    <Footer hint={isOnline ? null : t('common.offline.action')}>
+      {retry && <Button label={t('common.retry')} isDisabled={!isOnline} onPress={retry} />}
+      {resendInMs <= 0 && (
+        <Button
+          label={t('auth.code.resend')}
+          variant={needsNewCode ? 'primary' : 'outline'}
+          isDisabled={!isOnline || verification.isPending}
+          isLoading={resend.isPending}
+          onPress={() => resend.run(contact)}
+        />
+      )}
+    </Footer>
+  );
 
   return (
-    <Screen
-      header={<Header />}
-      footer={
-        <Footer hint={isOnline ? resendHint : t('common.offline.action')}>
-          {verification.retry && (
-            <Button label={t('common.retry')} isDisabled={!isOnline} onPress={verification.retry} />
-          )}
-          <Button
-            label={t('auth.code.resend')}
-            variant={needsNewCode ? 'primary' : 'soft'}
-            isDisabled={!isOnline || resendInMs > 0 || verification.isPending}
-            isLoading={resend.isPending}
-            onPress={() => resend.run(contact)}
-          />
-        </Footer>
-      }
-    >
+    <Screen header={<Header />} footer={footer}>
       <Question title={t('auth.code.title')}>
         <CodeBoxes
           digits={verification.digits}
@@ -98,6 +97,9 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
             }
           />
         </Card>
+        {resendInMs > 0 && (
+          <Footnote icon="clock" text={t('auth.code.resendIn', { time: formatCountdown(resendInMs) })} />
+        )}
         <Footnote text={t(`auth.code.help.${contact.kind}`)} />
       </Question>
     </Screen>

@@ -54,7 +54,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           label={t('auth.signIn.label')}
           placeholder={t('auth.signIn.placeholder')}
           hint={t('auth.signIn.hint')}
-          icon={text.includes('@') ? 'mail' : 'smartphone'}
           error={inputError ?? requestError}
           value={text}
           onChangeText={changeText}
