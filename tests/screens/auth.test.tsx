@@ -300,6 +300,7 @@ describe('account deletion', () => {
     await press('Delayed deletions');
     expect(await screen.findByText('Not paid out')).toBeOnTheScreen();
     await navigate('ActionLog');
-    expect(await screen.findByText('Approved a professional')).toBeOnTheScreen();
+    await press('Approved a professional');
+    await waitForRoute('VerificationDetail');
   });
 });

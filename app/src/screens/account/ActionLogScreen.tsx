@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
-  Divider,
+  Column,
   EmptyState,
   Header,
+  Icon,
   IconTile,
   ItemRow,
   PagedList,
+  Row,
   Screen,
   Text,
   type IconName,
 } from '../../components/ui';
 import type { Tone } from '../../constants/colors';
+import { useActionTargetLink } from '../../hooks/account/useActionTargetLink';
 import { useOperatorActions } from '../../hooks/account/useOperatorQueues';
 import { formatDateTime, joinParts } from '../../lib/format';
 
@@ -40,18 +43,25 @@ const TILES: Record<OperatorActionKind, { name: IconName; tone?: Tone }> = {
 
 function ActionCard({ action }: { action: OperatorAction }): ReactElement {
   const { t } = useTranslation();
+  const openTarget = useActionTargetLink(action);
   return (
-    <Card>
-      <ItemRow
-        leading={<IconTile {...TILES[action.kind]} size={44} />}
-        title={t(`account.actionLog.kinds.${action.kind}`)}
-        description={joinParts([action.actor_name, formatDateTime(action.created_at, 'full')])}
-      />
-      <Divider />
+    <Card onPress={openTarget ?? undefined}>
+      <Row>
+        <Column grow>
+          <ItemRow
+            leading={<IconTile {...TILES[action.kind]} size={44} />}
+            title={t(`account.actionLog.kinds.${action.kind}`)}
+            description={joinParts([action.actor_name, formatDateTime(action.created_at, 'full')])}
+          />
+        </Column>
+        {openTarget && <Icon name="chevron-right" color="textSecondary" />}
+      </Row>
       {action.reason && <Text variant="secondary">{action.reason}</Text>}
-      <Text selectable variant="caption" color="textSecondary">
-        {t('account.actionLog.target', { id: action.target_id })}
-      </Text>
+      {!openTarget && (
+        <Text selectable variant="caption" color="textSecondary">
+          {t('account.actionLog.target', { id: action.target_id })}
+        </Text>
+      )}
     </Card>
   );
 }
