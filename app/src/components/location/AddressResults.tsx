@@ -90,6 +90,12 @@ export function AddressResults({
 
   return (
     <>
+      {suggestions.length > 0 && (
+        <DistrictRows
+          options={suggestions}
+          onSelect={(option) => void search.getDetails().then((details) => onSelect(option, details))}
+        />
+      )}
       <Button
         variant="soft"
         icon="search"
@@ -97,12 +103,6 @@ export function AddressResults({
         isLoading={lookup !== null}
         onPress={search.submit}
       />
-      {suggestions.length > 0 && (
-        <DistrictRows
-          options={suggestions}
-          onSelect={(option) => void search.getDetails().then((details) => onSelect(option, details))}
-        />
-      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking } from 'react-native';
 
+import { SPACE } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import type { CurrentAddress } from '../../hooks/location/useCurrentAddress';
 import { usePalette } from '../../hooks/ui/theme';
@@ -19,9 +20,9 @@ export function CurrentLocationButton({ current }: { current: CurrentAddress }):
 
   return (
     <>
-      <Card onPress={isOnline ? current.start : undefined}>
+      <Card onPress={isOnline ? current.start : undefined} style={!isStacked && { padding: SPACE.md }}>
         <Row gap="md">
-          {!isStacked && <IconTile name={isOnline ? 'navigation' : 'wifi-off'} size={44} />}
+          {!isStacked && <IconTile name={isOnline ? 'navigation' : 'wifi-off'} size={52} />}
           <Column grow gap="xxs">
             <Text variant="title" color={isOnline ? 'text' : 'textSecondary'}>
               {t('location.current.title')}

@@ -15,6 +15,9 @@ import { CameraDenialNotice } from './CameraDenialNotice';
 import { PhotoViewer, type ViewerPhoto } from './PhotoViewer';
 import { UploadTile } from './UploadTile';
 
+/** With the library tile they fill two rows. The next slot appears when one is used. */
+const MAX_SHOWN_SLOT_COUNT = 3;
+
 interface PhotoFieldProps {
   kind: MediaKind;
   /** Ids in the upload queue, or keys of photos that are already stored. */
@@ -87,7 +90,7 @@ export function PhotoField({
     )),
     ...range(preparingCount).map((index) => <PreparingTile key={index} />),
     ...openSlots
-      .slice(0, freeCount)
+      .slice(0, Math.min(freeCount, MAX_SHOWN_SLOT_COUNT))
       .map((slot) => (
         <CameraTile key={slot.label} slot={slot} onPress={() => pickPhotos('camera', slot.label)} />
       )),

@@ -38,9 +38,9 @@ export const location: typeof korean = {
     approximate: 'Approximate area',
     change: 'Change the address',
     street: 'Street address',
-    streetPlaceholder: 'e.g. 22 World Cup-ro 13-gil',
+    streetPlaceholder: 'e.g. 54 Mangwon-ro',
     unit: 'Unit number',
-    unitPlaceholder: 'e.g. Building 101, Unit 502',
+    unitPlaceholder: 'e.g. 101-502',
     privacy: {
       request:
         'Until you pay, electricians see only the neighborhood and distance. Only the one you pay sees the full address.',

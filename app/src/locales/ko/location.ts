@@ -35,7 +35,7 @@ export const location = {
     approximate: '대략적인 위치예요',
     change: '주소 바꾸기',
     street: '도로명이나 지번',
-    streetPlaceholder: '예: 월드컵로13길 22',
+    streetPlaceholder: '예: 망원로 54',
     unit: '동·호수',
     unitPlaceholder: '예: 101동 502호',
     privacy: {
