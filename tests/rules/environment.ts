@@ -2,25 +2,38 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setLogLevel,
+  writeBatch,
+} from 'firebase/firestore/lite';
 import { afterAll, beforeAll } from 'vitest';
 
 import { LOOPBACK_HOST, PORTS } from '../../dev/emulators/settings';
 import { DOCUMENTS, ROLES_BY_IDENTITY } from './fixtures';
 
+/** Uses the REST client, because the emulator's gRPC listen stream sometimes sends a corrupt frame. */
+function createClient(projectId, mockUserToken) {
+  const firestore = getFirestore(initializeApp({ projectId }, randomUUID()));
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken });
+  return firestore;
+}
+
 /** Loads `firestore.rules` and the fixtures into a project of the test file's own. */
 export function setUpRules() {
   const projectId = `demo-${randomUUID().slice(0, 8)}`;
   const clients = new Map();
+  // The emulator exempts this token from the rules.
+  const adminClient = createClient(projectId, 'owner');
   let environment;
 
-  function writeDocuments(documentsByPath) {
-    return environment.withSecurityRulesDisabled(async (context) => {
-      const firestore = context.firestore();
-      const batch = firestore.batch();
-      for (const [path, data] of Object.entries(documentsByPath)) batch.set(firestore.doc(path), data);
-      await batch.commit();
-    });
+  async function writeDocuments(documentsByPath) {
+    const batch = writeBatch(adminClient);
+    for (const [path, data] of Object.entries(documentsByPath)) batch.set(doc(adminClient, path), data);
+    await batch.commit();
   }
 
   beforeAll(async () => {
@@ -31,14 +44,14 @@ export function setUpRules() {
       firestore: { host: LOOPBACK_HOST, port: PORTS.firestore, rules },
     });
     for (const [identity, role] of Object.entries(ROLES_BY_IDENTITY)) {
-      const context = role
-        ? environment.authenticatedContext(identity, { role })
-        : environment.unauthenticatedContext();
-      clients.set(identity, context.firestore());
+      clients.set(identity, createClient(projectId, role ? { sub: identity, role } : undefined));
     }
     await writeDocuments(DOCUMENTS);
   });
-  afterAll(() => environment.cleanup());
+  afterAll(async () => {
+    await Promise.all([adminClient, ...clients.values()].map(({ app }) => deleteApp(app)));
+    await environment.cleanup();
+  });
 
   async function isAllowed(identity, operate) {
     try {

@@ -15,6 +15,15 @@ export const MEMBERS = Object.keys(ROLES_BY_IDENTITY).filter(
   (name) => !['signed_out', 'deleted'].includes(name),
 );
 
+export const SERVER_ONLY_COLLECTIONS = [
+  'rate_limits',
+  'sign_in_codes',
+  'payment_windows',
+  'media',
+  'media_blobs/first/chunks',
+  'users/owner/blockers',
+];
+
 const NAME = { ko: '망원동', en: 'Mangwon-dong' };
 
 export const ADDRESS = {
@@ -50,8 +59,8 @@ function createRequest(id, proIds, job) {
       {},
       ...proIds.map((proId) => ({
         [`quotes/${id}-${proId}`]: { ...parties, pro_id: proId },
-        [`threads/${id}:${proId}`]: { ...parties, pro_id: proId },
-        [`threads/${id}:${proId}/messages/first`]: { sender_id: 'owner', body: '네' },
+        [`threads/${id}-${proId}`]: { ...parties, pro_id: proId },
+        [`threads/${id}-${proId}/messages/first`]: { sender_id: 'owner', body: '네' },
       })),
     ),
   };
@@ -82,5 +91,5 @@ export const DOCUMENTS = {
   'notifications/first': { user_id: 'owner', read: false },
   'reports/first': { reporter_id: 'owner' },
   'operator_actions/first': { actor_id: 'operator' },
-  'rate_limits/first': { id: 'first' },
+  ...Object.fromEntries(SERVER_ONLY_COLLECTIONS.map((path) => [`${path}/first`, { id: 'first' }])),
 };

@@ -1,8 +1,19 @@
 import { LIMITS } from '@bulbit/domain';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
 import { describe, expect, test } from 'vitest';
 
 import { setUpRules } from './environment';
-import { ADDRESS, DOCUMENTS, MEMBERS } from './fixtures';
+import { ADDRESS, DOCUMENTS, MEMBERS, SERVER_ONLY_COLLECTIONS } from './fixtures';
 
 const { listAllowed, isAllowed, writeDocuments, getCoverage } = setUpRules();
 
@@ -31,15 +42,15 @@ const READERS_BY_PATH = {
   'reviews/hidden': ['owner', 'operator'],
   'payouts/paid': ['chosen_pro', 'operator'],
   'orders/first': ['owner', 'operator'],
-  'threads/unpaid:quoting_pro': ['owner', 'quoting_pro'],
-  'threads/unpaid:quoting_pro/messages/first': ['owner', 'quoting_pro'],
-  'threads/paid:chosen_pro/messages/first': ['owner', 'chosen_pro'],
-  'threads/disputed:chosen_pro/messages/first': ['owner', 'chosen_pro', 'operator'],
-  'threads/disputed:declined_pro/messages/first': ['owner', 'declined_pro'],
+  'threads/unpaid-quoting_pro': ['owner', 'quoting_pro'],
+  'threads/unpaid-quoting_pro/messages/first': ['owner', 'quoting_pro'],
+  'threads/paid-chosen_pro/messages/first': ['owner', 'chosen_pro'],
+  'threads/disputed-chosen_pro/messages/first': ['owner', 'chosen_pro', 'operator'],
+  'threads/disputed-declined_pro/messages/first': ['owner', 'declined_pro'],
   'notifications/first': ['owner'],
   'reports/first': ['operator'],
   'operator_actions/first': ['operator'],
-  'rate_limits/first': [],
+  ...Object.fromEntries(SERVER_ONLY_COLLECTIONS.map((path) => [`${path}/first`, []])),
 };
 
 /** Who may list a collection without a filter. */
@@ -47,13 +58,13 @@ const LISTERS_BY_COLLECTION = {
   'users/owner/addresses': ['owner'],
   'users/owner/blocks': ['owner'],
   materials: MEMBERS,
-  'threads/unpaid:quoting_pro/messages': ['owner', 'quoting_pro'],
+  'threads/unpaid-quoting_pro/messages': ['owner', 'quoting_pro'],
   'pros/chosen_pro/private': [],
   'requests/paid/private': [],
   service_areas: [],
   threads: [],
   notifications: [],
-  rate_limits: [],
+  ...Object.fromEntries(SERVER_ONLY_COLLECTIONS.map((path) => [path, []])),
   ...Object.fromEntries(
     [
       'users',
@@ -76,11 +87,11 @@ const sortNames = (names) => [...names].sort();
 
 describe('reads', () => {
   test.each(Object.entries(READERS_BY_PATH))('%s is readable by %j alone', async (path, readers) => {
-    expect(await listAllowed((client) => client.doc(path).get())).toEqual(sortNames(readers));
+    expect(await listAllowed((client) => getDoc(doc(client, path)))).toEqual(sortNames(readers));
   });
 
   test.each(Object.entries(LISTERS_BY_COLLECTION))('%s is listable by %j alone', async (path, listers) => {
-    expect(await listAllowed((client) => client.collection(path).get())).toEqual(sortNames(listers));
+    expect(await listAllowed((client) => getDocs(collection(client, path)))).toEqual(sortNames(listers));
   });
 
   test.each([
@@ -98,15 +109,17 @@ describe('reads', () => {
     ['notifications', 'user_id', 'owner', ['owner']],
     ['reviews', 'is_hidden', false, MEMBERS],
   ])('%s with %s == %s are listable by %j alone', async (path, field, value, listers) => {
-    expect(await listAllowed((client) => client.collection(path).where(field, '==', value).get())).toEqual(
-      sortNames(listers),
-    );
+    expect(
+      await listAllowed((client) => getDocs(query(collection(client, path), where(field, '==', value)))),
+    ).toEqual(sortNames(listers));
   });
 
   test.each(['pros', 'requests', 'quotes', 'payments', 'jobs', 'reviews', 'payouts', 'orders', 'threads'])(
     'members can see that a document of %s is missing',
     async (name) => {
-      expect(await listAllowed((client) => client.doc(`${name}/missing`).get())).toEqual(sortNames(MEMBERS));
+      expect(await listAllowed((client) => getDoc(doc(client, `${name}/missing`)))).toEqual(
+        sortNames(MEMBERS),
+      );
     },
   );
 });
@@ -115,26 +128,26 @@ describe('server-written documents', () => {
   const paths = Object.keys(READERS_BY_PATH).filter((path) => !path.includes('/addresses/'));
 
   test.each(paths)('nobody can create a document like %s', async (path) => {
-    expect(await listAllowed((client) => client.doc(`${path}-copy`).set(DOCUMENTS[path]))).toEqual([]);
+    expect(await listAllowed((client) => setDoc(doc(client, `${path}-copy`), DOCUMENTS[path]))).toEqual([]);
   });
 
   test.each(paths)('nobody can write a status to %s', async (path) => {
-    expect(await listAllowed((client) => client.doc(path).update({ status: 'forged' }))).toEqual([]);
+    expect(await listAllowed((client) => updateDoc(doc(client, path), { status: 'forged' }))).toEqual([]);
   });
 
   test.each(paths)('nobody can delete %s', async (path) => {
-    expect(await listAllowed((client) => client.doc(path).delete())).toEqual([]);
+    expect(await listAllowed((client) => deleteDoc(doc(client, path)))).toEqual([]);
   });
 
   test('a user without a profile cannot create one', async () => {
     expect(
-      await isAllowed('deleted', (client) => client.doc('users/deleted').set(DOCUMENTS['users/owner'])),
+      await isAllowed('deleted', (client) => setDoc(doc(client, 'users/deleted'), DOCUMENTS['users/owner'])),
     ).toBe(false);
   });
 });
 
 describe('a profile', () => {
-  const updateProfile = (changes) => (client) => client.doc('users/owner').update(changes);
+  const updateProfile = (changes) => (client) => updateDoc(doc(client, 'users/owner'), changes);
 
   test.each([
     { display_name: '김서연' },
@@ -168,7 +181,7 @@ describe('a profile', () => {
 
 describe('a saved address', () => {
   const saveAddress = (changes) => (client) =>
-    client.doc('users/owner/addresses/shop').set({ ...ADDRESS, id: 'shop', ...changes });
+    setDoc(doc(client, 'users/owner/addresses/shop'), { ...ADDRESS, id: 'shop', ...changes });
 
   test('is created by its owner alone', async () => {
     expect(await listAllowed(saveAddress({}))).toEqual(['owner']);
@@ -176,13 +189,13 @@ describe('a saved address', () => {
 
   test('is updated by its owner alone', async () => {
     expect(
-      await listAllowed((client) => client.doc('users/owner/addresses/home').update({ used_at: 2 })),
+      await listAllowed((client) => updateDoc(doc(client, 'users/owner/addresses/home'), { used_at: 2 })),
     ).toEqual(['owner']);
   });
 
   test('is deleted by its owner alone', async () => {
     await writeDocuments({ 'users/owner/addresses/old': ADDRESS });
-    expect(await listAllowed((client) => client.doc('users/owner/addresses/old').delete())).toEqual([
+    expect(await listAllowed((client) => deleteDoc(doc(client, 'users/owner/addresses/old')))).toEqual([
       'owner',
     ]);
   });
@@ -204,7 +217,7 @@ describe('a saved address', () => {
 });
 
 describe('a notification', () => {
-  const updateNotification = (changes) => (client) => client.doc('notifications/first').update(changes);
+  const updateNotification = (changes) => (client) => updateDoc(doc(client, 'notifications/first'), changes);
 
   test('is marked as read by its owner alone', async () => {
     expect(await listAllowed(updateNotification({ read: true }))).toEqual(['owner']);

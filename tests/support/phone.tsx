@@ -87,6 +87,13 @@ export async function advanceClock(durationMs) {
   await client?.syncClock();
 }
 
+// The Firestore emulator sometimes sends a corrupt gRPC frame, after which the SDK waits a minute to reconnect.
+const logError = console.error;
+console.error = (...values) => {
+  if (/RESOURCE_EXHAUSTED|maximum backoff/.test(values.join(' '))) void client?.services.backend.reconnect();
+  else logError(...values);
+};
+
 beforeEach(async () => {
   networkMode = 'online';
   AppState.currentState = 'active';

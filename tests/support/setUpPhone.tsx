@@ -10,6 +10,10 @@ for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// Loading a test file blocks Node long enough for the server to close a kept-alive socket unnoticed.
+globalThis.fetch = (url, options) =>
+  globalThis.nodeGlobals.fetch(url, { ...options, headers: { ...options?.headers, Connection: 'close' } });
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Snapshots from the emulators arrive at any time, so React cannot expect every update inside `act`.

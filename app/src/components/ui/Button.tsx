@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   startLabel: { flexGrow: 1 },
   link: { textDecorationLine: 'underline' },
   detail: {
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: 40,
     justifyContent: 'center',
     paddingHorizontal: SPACE.lg,
