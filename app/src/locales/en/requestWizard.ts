@@ -106,7 +106,7 @@ export const requestWizard: typeof korean = {
     resolved: 'We found your address: {{address}}',
   },
   dates: {
-    title: 'When suits you?',
+    title: 'Which days suit you?',
     description: 'Pick up to {{max}} dates.',
     anyDay: 'Any day',
     anyDayBody: 'Electricians tell you their earliest date',
@@ -137,7 +137,7 @@ export const requestWizard: typeof korean = {
     note: 'Note for the electrician',
     notePlaceholder: "For example: I'm home on weekday afternoons",
     submit: 'Get free quotes',
-    offline: "You can send this when you're back online. Your answers are saved.",
+    offline: "You can send this when you're back online.",
     resolvingAddress: 'Looking up your address.',
     uploading: 'Uploading your photos.',
     uploadFailed: "A photo didn't upload. Tap Change beside Photos to retry or remove it.",

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PushPermissionCard } from '../../components/notification/PushPermissionCard';
+import { CompareQuotesButton } from '../../components/quote/CompareQuotesButton';
 import { QuoteList } from '../../components/quote/QuoteList';
 import { CancelRequestButton } from '../../components/request/detail/CancelRequestButton';
 import { NextStepsCard } from '../../components/request/detail/NextStepsCard';
@@ -30,18 +31,21 @@ function LoadedRequest({ request }: { request: WorkRequest }): ReactElement {
   const { stage, action, job, openAction } = progress;
   const isTakingQuotes = stage === 'open' || stage === 'quoted';
 
+  function renderFooter(): ReactElement | null {
+    if (!action || (action === 'compare' && request.quote_count < 2)) return null;
+    return (
+      <Footer>
+        {action === 'compare' ? (
+          <CompareQuotesButton requestId={request.id} />
+        ) : (
+          <Button label={t(`request.action.${action}`)} onPress={() => openAction(action)} />
+        )}
+      </Footer>
+    );
+  }
+
   return (
-    <Screen
-      header={<Header title={t('request.detail.title')} />}
-      footer={
-        action &&
-        action !== 'compare' && (
-          <Footer>
-            <Button label={t(`request.action.${action}`)} onPress={() => openAction(action)} />
-          </Footer>
-        )
-      }
-    >
+    <Screen header={<Header title={t('request.detail.title')} />} footer={renderFooter()}>
       <RequestHero request={request} progress={progress} />
       {(stage === 'quoted' || stage === 'accepted') && <QuoteList request={request} />}
       {isTakingQuotes && <PushPermissionCard reason="quotes" />}

@@ -57,6 +57,7 @@ function AnswerRow({ question, name, ...fact }: AnswerRowProps): ReactElement {
 function FreeOfChargeCard(): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
+  const privacyText = t('request.wizard.review.privacy');
   return (
     <HeroCard>
       <AdaptiveRow>
@@ -68,7 +69,7 @@ function FreeOfChargeCard(): ReactElement {
         </Column>
         <AdaptiveCell>
           <Text variant="secondary" color="textSecondary" align={isStacked ? 'left' : 'right'}>
-            {t('request.wizard.review.privacy')}
+            {isStacked ? privacyText.replace('\n', ' ') : privacyText}
           </Text>
         </AdaptiveCell>
       </AdaptiveRow>

@@ -2,7 +2,10 @@ import { CATEGORIES, SYMPTOMS, type Category } from '@bulbit/domain';
 import { uniq } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACE } from '../../../constants/layout';
+import { useIsStacked } from '../../../hooks/ui/typography';
 import { findTask, type RequestDraft } from '../../../lib/request/draft';
 import { addTask, removeTask, restoreTask } from '../../../lib/request/draftChanges';
 import { showToast } from '../../../lib/toast';
@@ -13,6 +16,7 @@ import { SymptomSheet } from './SymptomSheet';
 
 export function TasksStep({ draft }: { draft: RequestDraft }): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const advices = uniq(draft.symptomCodes.flatMap((code) => SYMPTOMS[code].advice ?? []));
 
@@ -54,6 +58,7 @@ export function TasksStep({ draft }: { draft: RequestDraft }): ReactElement {
             title={t(`common.category.${category}`)}
             description={describeTask(category)}
             isSelected={isSelected}
+            style={isStacked && styles.narrowPadding}
             onPress={() =>
               isSelected ? deselectTask(category) : updateDraft((latest) => addTask(latest, category))
             }
@@ -72,3 +77,6 @@ export function TasksStep({ draft }: { draft: RequestDraft }): ReactElement {
     </Column>
   );
 }
+
+// Keeps the longest label, 차단기·두꺼비집, on one line at 200% text on a 320-wide screen.
+const styles = StyleSheet.create({ narrowPadding: { paddingLeft: SPACE.sm, paddingRight: SPACE.xs } });
