@@ -1,7 +1,7 @@
 import { createMaterialLine, getLineQuantity, type CatalogItem } from '@bulbit/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SPACE } from '../../constants/layout';
@@ -13,7 +13,9 @@ import { MaterialPicture } from './MaterialPicture';
 import { QuantityControl } from './QuantityControl';
 import { StockBadge } from './StockBadge';
 
-const PICTURE_SIZE = 92;
+/** A narrow screen gets the small picture, so that the price and the stepper still share a line. */
+const PICTURE_SIZES = { small: 64, regular: 92 };
+const NARROW_SCREEN_WIDTH = 360;
 
 interface PickerItemProps {
   store: PickerStore;
@@ -46,11 +48,13 @@ export const PickerRow = memo(function PickerRow({
 }: PickerItemProps & { onOpen: (item: CatalogItem) => void }): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH && !isStacked;
+  const pictureSize = isNarrow ? PICTURE_SIZES.small : PICTURE_SIZES.regular;
   const name = localize(item.name);
   return (
     <AdaptiveRow gap="md" align="flex-start" style={styles.row}>
       <Touchable aria-label={t('material.openDetail', { name })} onPress={() => onOpen(item)}>
-        <MaterialPicture material={item} height={PICTURE_SIZE} width={isStacked ? '100%' : PICTURE_SIZE} />
+        <MaterialPicture material={item} height={pictureSize} width={isStacked ? '100%' : pictureSize} />
       </Touchable>
       <AdaptiveCell gap="xs">
         <Touchable style={styles.description} onPress={() => onOpen(item)}>

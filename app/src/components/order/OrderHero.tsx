@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/core/useNow';
+import { useIsStacked } from '../../hooks/ui/typography';
 import { formatCountdown } from '../../lib/format';
 import { copyText } from '../../lib/job/deviceActions';
 import { formatOrderNumber } from '../../lib/order/presentation';
@@ -22,6 +23,7 @@ function PaymentCountdown({ dueAt }: { dueAt: EpochMs }): ReactElement {
 
 export function OrderHero({ order }: { order: MaterialOrder }): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const { shipment, status } = order;
   return (
     <HeroCard>
@@ -32,13 +34,13 @@ export function OrderHero({ order }: { order: MaterialOrder }): ReactElement {
         {t(`order.detail.headline.${status}`)}
       </Text>
       <Divider />
-      {shipment ? (
+      {shipment?.tracking_number ? (
         <Row>
           <Column grow>
             <Text variant="secondary" color="textSecondary">
               {t(`order.carrier.${shipment.carrier}`)}
             </Text>
-            <Text selectable variant="numeral" color="brand">
+            <Text selectable variant={isStacked ? 'numeralSmall' : 'numeral'} color="brand">
               {shipment.tracking_number}
             </Text>
           </Column>

@@ -29,9 +29,7 @@ export function usePickerStore(props: PickerProps): PickerStore {
 
 export function setPickedLine(store: PickerStore, line: MaterialLine): void {
   const lines = applyLine(store.getState().lines, line);
-  if (!lines) return;
-  store.setState({ lines });
-  store.getState().onChange(lines);
+  if (lines) store.getState().onChange(lines);
 }
 
 export function addPickedItem(store: PickerStore, item: CatalogItem): void {

@@ -60,7 +60,7 @@ export const material: typeof korean = {
   },
   shop: {
     title: 'Shop',
-    caption: 'Free shipping on everything',
+    caption: 'Free shipping',
     emptyTitle: 'Nothing in stock here right now',
     emptyBody: 'New materials will show up here.',
     showAll: 'Show all materials',

@@ -71,10 +71,10 @@ export const order: typeof korean = {
     dueIn: 'Pay within {{time}}',
     overdue: 'The time to pay has passed',
     steps: {
-      placed: 'Ordered',
-      paid: 'Paid',
-      shipped: 'Shipped',
-      delivered: 'Delivered',
+      placed: 'Order placed',
+      paid: 'Payment',
+      shipped: 'Dispatch',
+      delivered: 'Delivery',
       cancelled: 'Cancelled',
     },
     cause: {

@@ -24,7 +24,7 @@ export const material = {
   },
   picker: {
     title: '고른 작업에 맞는 자재',
-    payLater: '지금은 결제하지 않아요. 견적을 고른 뒤에 함께 내요.',
+    payLater: '지금은 결제하지 않아요. 견적과 함께 내요.',
     done_one: '{{count}}개 담고 다음',
     done_other: '{{count}}개 담고 다음',
     skip: '자재 없이 다음',
@@ -50,14 +50,14 @@ export const material = {
   },
   search: {
     label: '자재 검색',
-    placeholder: '자재 이름이나 초성(ㅋㅅㅌ)',
+    placeholder: '이름·초성 검색',
     clear: '검색어 지우기',
     emptyTitle: '찾는 자재가 없어요',
     emptyBody: '전등, 콘센트, 차단기처럼 짧은 말로 찾아보세요.',
   },
   shop: {
     title: '자재 상점',
-    caption: '모든 자재 무료 배송',
+    caption: '무료 배송',
     emptyTitle: '지금 살 수 있는 자재가 없어요',
     emptyBody: '새 자재가 들어오면 여기에 보여 드려요.',
     showAll: '전체 자재 보기',
