@@ -57,6 +57,13 @@ export function AreaMap({
             </Text>
           </View>
         )}
+        {!MapView && (
+          <View style={styles.diagramNote}>
+            <Text variant="tabLabel" color="textSecondary">
+              {t('location.map.diagramNote')}
+            </Text>
+          </View>
+        )}
       </View>
       {MapView && onMoveCenter && <Footnote icon="crosshair" text={t('location.map.moveHint')} />}
     </Column>
@@ -73,6 +80,15 @@ const useStyles = createStylesHook((palette) => ({
     borderWidth: 1,
     borderColor: palette.divider,
     backgroundColor: palette.control,
+  },
+  diagramNote: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderTopLeftRadius: RADIUS.badge,
+    backgroundColor: palette.card,
   },
   inert: { pointerEvents: 'none' },
   caption: {

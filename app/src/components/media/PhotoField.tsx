@@ -83,6 +83,7 @@ export function PhotoField({
       <UploadTile
         key={photo.id}
         photo={photo}
+        fit={kind === 'material' ? 'contain' : 'cover'}
         label={photo.slotLabel ?? t('media.photoName', { number: index + 1 })}
         onView={() => setViewedIndex(photos.slice(0, index).flatMap(getViewerPhotos).length)}
         onRemove={() => removePhoto(photo.id)}

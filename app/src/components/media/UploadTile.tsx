@@ -26,6 +26,8 @@ const STATUS_MARKS: Record<UploadStatus, { icon: IconName; color: ColorName }> =
 interface UploadTileProps {
   photo: PhotoUpload;
   label: string;
+  /** `contain` shows a catalog picture whole, on a light ground. */
+  fit: 'cover' | 'contain';
   onView: () => void;
   onRemove: () => void;
 }
@@ -51,7 +53,7 @@ function StatusLine({ status }: { status: UploadStatus }): ReactElement {
 }
 
 /** A photo of a `PhotoField`, with its upload status. */
-export function UploadTile({ photo, label, onView, onRemove }: UploadTileProps): ReactElement {
+export function UploadTile({ photo, label, fit, onView, onRemove }: UploadTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -63,9 +65,15 @@ export function UploadTile({ photo, label, onView, onRemove }: UploadTileProps):
       ) : (
         <Touchable aria-label={t('media.view', { label })} onPress={onView}>
           {photo.localUri || !photo.key ? (
-            <Image accessibilityLabel="" source={photo.localUri} cachePolicy="memory" style={styles.image} />
+            <Image
+              accessibilityLabel=""
+              source={photo.localUri}
+              cachePolicy="memory"
+              contentFit={fit}
+              style={[styles.image, fit === 'contain' && styles.lightGround]}
+            />
           ) : (
-            <MediaImage mediaKey={photo.key} label="" width="100%" height={IMAGE_HEIGHT} />
+            <MediaImage mediaKey={photo.key} label="" width="100%" height={IMAGE_HEIGHT} fit={fit} />
           )}
         </Touchable>
       )}
@@ -96,6 +104,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.card,
   },
   image: { height: IMAGE_HEIGHT, borderRadius: RADIUS.tile, backgroundColor: palette.control },
+  lightGround: { backgroundColor: palette.tile },
   status: { minHeight: TOUCH_TARGET, padding: SPACE.xs },
   statusText: { flexShrink: 1 },
   remove: {

@@ -50,6 +50,7 @@ export const location: typeof korean = {
   map: {
     label: 'Map: {{caption}}',
     radius: '{{radiusKm}} km radius',
+    diagramNote: 'Not the real streets',
     moveHint: 'Tap the map to move the centre.',
   },
   saved: {

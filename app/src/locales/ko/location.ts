@@ -46,6 +46,7 @@ export const location = {
   map: {
     label: '지도: {{caption}}',
     radius: '반경 {{radiusKm}}km',
+    diagramNote: '실제 길과 달라요',
     moveHint: '지도를 누르면 중심을 옮길 수 있어요.',
   },
   saved: {
