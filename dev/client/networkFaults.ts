@@ -1,5 +1,5 @@
 import { Refusal } from '@bulbit/domain';
-import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+import { disableNetwork, type Firestore } from 'firebase/firestore';
 
 import type { Backend, SnapshotListener, Unsubscribe } from '../../app/src/services/core/backend';
 import type { WatchConnection } from '../../app/src/services/core/connection';
@@ -16,6 +16,10 @@ export interface NetworkFaults {
   backend: Backend;
   watchConnection: WatchConnection;
   setMode(mode: NetworkMode): Promise<void>;
+}
+
+function isDisconnected(mode: NetworkMode): boolean {
+  return mode === 'offline' || mode === 'stalled';
 }
 
 export function createNetworkFaults(
@@ -58,8 +62,10 @@ export function createNetworkFaults(
       };
     },
     async setMode(nextMode) {
+      const wasDisconnected = isDisconnected(mode);
       mode = nextMode;
-      await (mode === 'offline' || mode === 'stalled' ? disableNetwork(firestore) : enableNetwork(firestore));
+      if (isDisconnected(mode)) await disableNetwork(firestore);
+      else if (wasDisconnected) await backend.reconnect();
       for (const listener of connectionListeners) listener(mode !== 'offline');
     },
   };

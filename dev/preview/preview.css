@@ -15,3 +15,8 @@ textarea,
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web ignores the thumb colour of a switch that is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

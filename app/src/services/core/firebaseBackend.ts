@@ -50,6 +50,8 @@ function buildQuery<T>(firestore: Firestore, source: DocumentQuery<T>): Query {
 }
 
 export function createFirebaseBackend({ auth, firestore, functions }: FirebaseClients): Backend {
+  let pendingReconnect: Promise<void> | null = null;
+
   return {
     watchUserId: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
     async signIn(customToken) {
@@ -101,9 +103,10 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
     updateDocument: (path, changes: object) => updateDoc(doc(firestore, path), changes).catch(throwRefusal),
     deleteDocument: (path) => deleteDoc(doc(firestore, path)).catch(throwRefusal),
 
-    async reconnect() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
-    },
+    // Firestore fails an internal assertion when it is enabled twice, so overlapping calls share one restart.
+    reconnect: () =>
+      (pendingReconnect ??= disableNetwork(firestore)
+        .then(() => enableNetwork(firestore))
+        .finally(() => (pendingReconnect = null))),
   };
 }
