@@ -1,4 +1,4 @@
-import { collections, paths, shipOrderContract } from '@bulbit/domain';
+import { collections, paths, placeOrderContract, Refusal, shipOrderContract } from '@bulbit/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
@@ -7,15 +7,7 @@ import { createMaterial } from '../../dev/scenarios/material';
 import { placeSampleOrder } from '../../dev/scenarios/order';
 import { createPaidJob, payForTarget } from '../../dev/scenarios/payment';
 import { setCheckoutOutcome } from '../support/mocks/payment';
-import {
-  controls,
-  getRouteName,
-  launchApp,
-  navigate,
-  press,
-  setNetworkMode,
-  typeText,
-} from '../support/phone';
+import { controls, getRouteName, launchApp, navigate, press, typeText } from '../support/phone';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -32,16 +24,16 @@ beforeEach(async () => {
 const listOrders = () => controls.list({ collection: collections.orders });
 const waitForRoute = (name) => waitFor(() => expect(getRouteName()).toBe(name));
 
-async function fillCart() {
-  await launchApp({ user: customer });
+async function fillCart(launchOptions) {
+  await launchApp({ user: customer, ...launchOptions });
   await navigate('Tabs', { screen: 'Shop' });
   await press(`Add ${LIGHT_NAME}`);
   await press(`Increase ${LIGHT_NAME}`);
   await press(/Cart · 2 items/);
 }
 
-async function fillCheckout() {
-  await fillCart();
+async function fillCheckout(launchOptions) {
+  await fillCart(launchOptions);
   await press(/Check out/);
   await press(/Use my location/);
   await typeText('Street address', '월드컵로13길 22');
@@ -84,8 +76,15 @@ test('after a declined payment and a restart, the cart still holds the last item
 });
 
 test('a lost reply at checkout leads to the payment of the one order', async () => {
-  await fillCheckout();
-  await setNetworkMode('losing_replies');
+  const wrapServices = ({ backend, ...services }) => {
+    async function call(contract, input) {
+      const result = await backend.call(contract, input);
+      if (contract === placeOrderContract) throw new Refusal('unreachable');
+      return result;
+    }
+    return { ...services, backend: { ...backend, call } };
+  };
+  await fillCheckout({ wrapServices });
 
   await press(/Go to payment/);
 
