@@ -19,6 +19,7 @@ async function signUpAsCustomer(page) {
   await findControl(page, '인증번호 6자리', 'textbox').waitFor();
   await findControl(page, '인증번호 6자리', 'textbox').fill((await controls.listCodes()).at(-1).code);
   await clickControl(page, /^고객/, 'radio');
+  await clickControl(page, '다음');
   await findControl(page, '이름', 'textbox').fill('김서연');
   await clickControl(page, '다음');
   await clickControl(page, '모두 동의해요', 'checkbox');

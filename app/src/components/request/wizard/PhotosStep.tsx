@@ -13,6 +13,7 @@ export function PhotosStep({ draft }: { draft: RequestDraft }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
+      <Footnote icon="shield" text={t('request.wizard.photos.safety')} />
       <PhotoField
         kind="request"
         photoIds={draft.photoIds}
@@ -20,7 +21,6 @@ export function PhotosStep({ draft }: { draft: RequestDraft }): ReactElement {
         slots={listPhotoSlots(draft.tasks.map(({ category }) => category))}
         onChange={(photoIds) => updateDraft((latest) => setAnswers(latest, { photoIds }))}
       />
-      <Footnote icon="shield" text={t('request.wizard.photos.safety')} />
     </>
   );
 }
