@@ -189,5 +189,5 @@ test("the professional sees the job's review until it is hidden", async () => {
   await openJob(pro, job);
   await screen.findByText('Quick and tidy');
   await controls.write({ [paths.review(job.id)]: { is_hidden: true } });
-  await waitFor(() => expect(screen.queryByText('Quick and tidy')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Quick and tidy')).not.toBeOnTheScreen());
 });
