@@ -93,6 +93,19 @@ test('a failed message is sent again by the timer while the device stays online'
   expect([send.mock.calls.length, listStatuses()]).toEqual([2, []]);
 });
 
+test('a reconnection at the moment of a failure still leads to a retry', async () => {
+  vi.useFakeTimers();
+  await restartApp(async (message) => message);
+  setOnline(false);
+  const unsubscribe = useMessageQueueStore.subscribe(() => {
+    if (listStatuses().includes('failed')) queueMicrotask(() => setOnline(true));
+  });
+  queueMessage('first');
+  await vi.runAllTimersAsync();
+  unsubscribe();
+  expect(listStatuses()).toEqual([]);
+});
+
 describe('with the real handler', () => {
   const { controls } = setUpBackend();
 

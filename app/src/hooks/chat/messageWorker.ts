@@ -78,7 +78,6 @@ export function startMessageWorker({ send, releasePhoto }: MessageTransport): Me
       updateQueuedMessages(({ threadId, status }) => threadId === message.threadId && status === 'pending', {
         status: 'failed',
       });
-      scheduleRetry();
       return false;
     }
   }
@@ -89,6 +88,8 @@ export function startMessageWorker({ send, releasePhoto }: MessageTransport): Me
     let message = findNextMessage(threadId);
     while (message && (await deliverMessage(message))) message = findNextMessage(threadId);
     activeThreadIds.delete(threadId);
+    // A reconnection skips an active thread, so the connection is checked only now.
+    if (message && !isStopped) scheduleRetry();
     // A message that was queued just after a failure found the thread still active.
     drainThreads(['pending']);
   }
