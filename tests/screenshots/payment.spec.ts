@@ -119,6 +119,7 @@ test('checkout page and success', async ({ page }) => {
 
   const [popup] = await Promise.all([page.waitForEvent('popup'), clickButton(page, /^결제하기/)]);
   await popup.getByText('다른 결과 시험하기').click();
+  await popup.evaluate(() => document.fonts.ready);
   await popup.screenshot({ path: 'screenshots/payment-checkout.png', fullPage: true });
   await popup.getByRole('button', { name: '25,000원 결제하기' }).click({ noWaitAfter: true });
   // The success screen leaves by itself, so there is time for one view only.
