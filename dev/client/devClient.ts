@@ -3,12 +3,14 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
+import type { Backend } from '../../app/src/services/core/backend';
 import type { BusinessDetails } from '../../app/src/services/core/config';
 import { watchDeviceConnection } from '../../app/src/services/core/connection';
 import { createFirebaseBackend, type FirebaseClients } from '../../app/src/services/core/firebaseBackend';
 import { createFirebaseClients } from '../../app/src/services/core/firebaseClients';
 import type { Services } from '../../app/src/services/types';
 import { connectControls } from '../emulators/connectControls';
+import { assertIndexed } from '../emulators/indexCheck';
 import { getFunctionsUrl, PROJECT_ID, type Ports } from '../emulators/settings';
 import { createFakeClock } from '../fakes/clock';
 import type { Controls } from '../functions/controls';
@@ -35,6 +37,20 @@ export interface DevClient {
   signInAs(userId: string): Promise<void>;
 }
 
+function requireIndexes(backend: Backend): Backend {
+  return {
+    ...backend,
+    watchQuery(query, listener) {
+      assertIndexed(query);
+      return backend.watchQuery(query, listener);
+    },
+    listDocuments(query) {
+      assertIndexed(query);
+      return backend.listDocuments(query);
+    },
+  };
+}
+
 export function createDevClient(host: string, ports: Ports, persistence?: Persistence): DevClient {
   const firebase = createFirebaseClients({ projectId: PROJECT_ID, apiKey: 'demo-key' }, persistence);
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
@@ -44,7 +60,7 @@ export function createDevClient(host: string, ports: Ports, persistence?: Persis
   const controls = connectControls(getFunctionsUrl(host, ports));
   const clock = createFakeClock();
   const { backend, watchConnection, setMode } = createNetworkFaults(
-    createFirebaseBackend(firebase),
+    requireIndexes(createFirebaseBackend(firebase)),
     firebase.firestore,
     watchDeviceConnection,
   );

@@ -1,4 +1,4 @@
-import type { UntypedQuery } from '@bulbit/domain';
+import type { DocumentQuery } from '@bulbit/domain';
 import { isEqual, sortBy, uniq } from 'es-toolkit';
 
 import indexFile from '../../firestore.indexes.json';
@@ -21,11 +21,11 @@ const ORDERS = { asc: 'ASCENDING', desc: 'DESCENDING' };
  * Returns the composite index that Firestore needs for `query`, or null when single-field indexes serve it.
  * Equality fields come first, by name. Range fields without an `orderBy` come last, by name, as Firestore orders them.
  */
-export function getRequiredIndex({
+export function getRequiredIndex<T>({
   collection,
   where = [],
   orderBy = [],
-}: UntypedQuery): CompositeIndex | null {
+}: DocumentQuery<T>): CompositeIndex | null {
   const matchFields = where.flatMap(([fieldPath, operator]): IndexField[] => {
     if (operator === '==' || operator === 'in') return [{ fieldPath, order: ORDERS.asc }];
     return operator.startsWith('array-contains') ? [{ fieldPath, arrayConfig: 'CONTAINS' }] : [];
@@ -52,7 +52,7 @@ export function getRequiredIndex({
 }
 
 /** Fails as production does for a query without its index, which the emulator would serve. */
-export function assertIndexed(query: UntypedQuery): void {
+export function assertIndexed<T>(query: DocumentQuery<T>): void {
   const index = getRequiredIndex(query);
   if (index && !indexFile.indexes.some((declared) => isEqual(declared, index))) {
     throw new Error(`firestore.indexes.json lacks this index: ${JSON.stringify(index)}`);

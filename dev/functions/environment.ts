@@ -1,4 +1,3 @@
-import type { UntypedQuery } from '@bulbit/domain';
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -6,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { CodeMessage } from '../../functions/src/auth/codeSender';
 import { createDatabase } from '../../functions/src/core/database';
 import type { Dependencies } from '../../functions/src/core/dependencies';
+import { assertIndexed } from '../emulators/indexCheck';
 import { getFunctionsUrl } from '../emulators/settings';
 import { createFakeClock, type FakeClock } from '../fakes/clock';
 import { createFakeCodeSender, type FakeCodeSender } from '../fakes/codeSender';
@@ -26,12 +26,11 @@ export interface DevEnvironment {
 
 interface EnvironmentOptions {
   onCode?: (message: CodeMessage) => void;
-  onQuery?: (query: UntypedQuery) => void;
 }
 
 export function createDevEnvironment(
   app: App,
-  { onCode = () => {}, onQuery }: EnvironmentOptions = {},
+  { onCode = () => {} }: EnvironmentOptions = {},
 ): DevEnvironment {
   const functionsUrl = getFunctionsUrl(process.env.PUBLIC_HOST);
   const clock = createFakeClock();
@@ -43,7 +42,7 @@ export function createDevEnvironment(
   const dependencies: Dependencies = {
     database: createDatabase(getFirestore(app), (source, documentCount) => {
       usage.readCount += documentCount;
-      if (typeof source !== 'string') onQuery?.(source);
+      if (typeof source !== 'string') assertIndexed(source);
     }),
     auth: getAuth(app),
     clock,
