@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 
-import { context } from 'esbuild';
+import { build } from 'esbuild';
 import { execa } from 'execa';
 
 import { getBundleOptions, writeBundleManifest } from '../../scripts/functionsBundle';
@@ -46,9 +46,7 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<() 
   await checkPrerequisites();
   await writeConfig();
   await writeBundleManifest(BUNDLE_DIRECTORY, '20');
-  const bundler = await context(getBundleOptions('dev/functions/index.ts', BUNDLE_DIRECTORY));
-  await bundler.rebuild();
-  await bundler.watch();
+  await build(getBundleOptions('dev/functions/index.ts', BUNDLE_DIRECTORY));
 
   const { METADATA_SERVER_DETECTION, FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH } = EMULATOR_ENVIRONMENT;
   // --inspect-functions runs every function in one process, so the fakes and the clock share their state.
@@ -93,7 +91,6 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<() 
           resolve();
         }
       }
-      await bundler.dispose();
       reject(new Error(`The emulators stopped during start-up:\n${startupLines.join('\n')}`));
     })();
   });
