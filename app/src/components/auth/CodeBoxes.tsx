@@ -1,5 +1,5 @@
 import { LIMITS } from '@bulbit/domain';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { joinParts } from '../../lib/format';
-import { callPhone } from '../../lib/job/deviceActions';
+import { callPhone } from '../../lib/deviceActions';
 import { IconButton, ListGroup, ListRow } from '../ui';
 
 function PartyContactRow({ userId, party }: { userId: string; party: 'customer' | 'pro' }): ReactElement {

@@ -6,7 +6,7 @@ import { getData, mapResource, type Resource } from '../../hooks/core/resource';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { getLanguage } from '../../lib/i18n';
-import { callPhone, copyText, openInMaps } from '../../lib/job/deviceActions';
+import { callPhone, copyText, openInMaps } from '../../lib/deviceActions';
 import {
   Avatar,
   Button,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCallable } from '../../hooks/core/useCallable';
-import { useLeaveWithToast } from '../../hooks/job/useLeaveWithToast';
+import { useLeaveWithToast } from '../../hooks/core/useLeaveWithToast';
 import { formatKrw } from '../../lib/format';
 import { ReasonSheet } from '../ui';
 

@@ -1,9 +1,9 @@
 import type { Address, SavedAddress } from '@bulbit/domain';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { useState, type ReactElement } from 'react';
 
 import { getData } from '../../hooks/core/resource';
-import type { AddressAnswer } from '../../hooks/location/addressAnswer';
+import type { AddressAnswer } from '../../lib/location/addressAnswer';
 import { useSavedAddresses } from '../../hooks/location/useSavedAddresses';
 import { isSameAddress } from '../../lib/location/address';
 import { AddressConfirmation, type AddressPurpose } from './AddressConfirmation';

@@ -1,6 +1,7 @@
 import { getMaxMaterialQuantity, type CatalogItem } from '@bulbit/domain';
 import { useNavigation } from '@react-navigation/native';
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

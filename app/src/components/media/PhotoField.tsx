@@ -1,5 +1,6 @@
 import { Refusal, type MediaKind } from '@bulbit/domain';
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

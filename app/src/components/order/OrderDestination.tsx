@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/core/useUser';
 import { useVisitLabel } from '../../hooks/order/useVisitLabel';
 import { joinParts } from '../../lib/format';
-import { copyText } from '../../lib/job/deviceActions';
+import { copyText } from '../../lib/deviceActions';
 import { IconButton, ListGroup, ListRow } from '../ui';
 
 /** The recipient, the address and the job that the order is for. */

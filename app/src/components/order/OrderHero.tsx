@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/useNow';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { formatCountdown } from '../../lib/format';
-import { copyText } from '../../lib/job/deviceActions';
+import { copyText } from '../../lib/deviceActions';
 import { formatOrderNumber } from '../../lib/order/presentation';
 import { Amount, Column, Divider, HeroCard, IconButton, Row, Text } from '../ui';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/core/useIsOnline';
-import { useCheckout } from '../../hooks/payment/useCheckout';
+import { usePayment } from '../../hooks/payment/usePayment';
 import type { PaymentPhase } from '../../lib/payment/phase';
 import { Amount, Button, Footer, Footnote, Header, Notice, Screen } from '../ui';
 import { AmountDueCard, PayableBreakdown } from './PayableSummary';
@@ -42,7 +42,7 @@ function AttemptNotice({
 export function PaymentDue({ target, payable, phase, latestPayment }: PaymentDueProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { pay, check } = useCheckout(target, payable, phase);
+  const { pay, check } = usePayment(target, payable, phase);
   // An attempt is unfinished as long as its checkout is open, which needs no explanation.
   const shownPhase = pay.isPending && phase === 'unfinished' ? 'ready' : phase;
   const payLabel = shownPhase === 'failed' || shownPhase === 'unfinished' ? shownPhase : 'ready';

@@ -7,7 +7,7 @@ import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { useBankAccount } from '../../hooks/payout/usePayouts';
 import { formatAge, formatDateTime, joinParts } from '../../lib/format';
-import { copyText } from '../../lib/job/deviceActions';
+import { copyText } from '../../lib/deviceActions';
 import { getBankName } from '../../lib/payout/bankName';
 import { formatTasks } from '../../lib/request/summary';
 import {

@@ -1,5 +1,5 @@
 import { CATEGORIES, LICENSE_TYPES, LIMITS } from '@bulbit/domain';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

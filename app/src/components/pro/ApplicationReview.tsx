@@ -6,7 +6,7 @@ import type { Application } from '../../hooks/pro/useApplication';
 import { joinParts } from '../../lib/format';
 import {
   APPLICATION_QUESTIONS,
-  toAreaInput,
+  buildAreaInput,
   type ApplicationQuestion,
   type ProRecord,
 } from '../../lib/pro/applicationDraft';
@@ -34,7 +34,7 @@ export function ApplicationReview({
 }): ReactElement {
   const { t } = useTranslation();
   const { draft, unansweredQuestions, goToStep } = application;
-  const area = toAreaInput(draft.area);
+  const area = buildAreaInput(draft.area);
   const describePhoto = (photoIds: string[]): string =>
     t(photoIds.some(parseMediaKey) ? 'pro.onboarding.keptPhoto' : 'pro.onboarding.newPhoto');
   const answers: Record<ApplicationQuestion, string | null> = {

@@ -1,5 +1,5 @@
 import { MAX_STAR_COUNT } from '@bulbit/domain';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { useIsOnline } from '../core/useIsOnline';
 import { useServices } from '../core/useServices';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '../core/useIsAppActive';
 
 /** Marks the messages up to `sequence` as read while the thread is in front of the user. */
 export function useMarkThreadRead(threadId: string, unreadCount: number, sequence: number | undefined): void {

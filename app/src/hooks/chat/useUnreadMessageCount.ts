@@ -1,5 +1,5 @@
 import { collections } from '@bulbit/domain';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getData } from '../core/resource';
 import { useLiveList } from '../core/useLiveData';

@@ -5,7 +5,7 @@ import { deleteJobDraft } from '../../stores/job/jobDrafts';
 import { useCallable } from '../core/useCallable';
 import { useDraftPhotos, type DraftPhotos } from './useDraftPhotos';
 import { useFormBlocker } from './useFormBlocker';
-import { useLeaveWithToast } from './useLeaveWithToast';
+import { useLeaveWithToast } from '../core/useLeaveWithToast';
 
 interface FinishForm {
   photos: DraftPhotos;

@@ -10,7 +10,7 @@ import { deleteJobDraft, getJobDraft, updateJobDraft } from '../../stores/job/jo
 import { useCallable } from '../core/useCallable';
 import { useDraftPhotos, type DraftPhotos } from './useDraftPhotos';
 import { useFormBlocker } from './useFormBlocker';
-import { useLeaveWithToast } from './useLeaveWithToast';
+import { useLeaveWithToast } from '../core/useLeaveWithToast';
 
 type ProblemReport = z.infer<typeof problemReportSchema>;
 

@@ -16,7 +16,7 @@ import { getData } from '../core/resource';
 import { useCallable } from '../core/useCallable';
 import { useLiveDocument } from '../core/useLiveData';
 import { useFormBlocker } from './useFormBlocker';
-import { useLeaveWithToast } from './useLeaveWithToast';
+import { useLeaveWithToast } from '../core/useLeaveWithToast';
 
 interface VisitForm {
   date: CalendarDate | null;

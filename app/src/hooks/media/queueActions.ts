@@ -1,5 +1,5 @@
 import { getReasonCode, type EpochMs } from '@bulbit/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { isPhotoAbandoned, resumePhoto, type QueuedPhoto } from '../../lib/media/queuedPhoto';
 import type { MediaServices } from '../../services/media/types';

@@ -1,6 +1,6 @@
 import { paths, type PushReference } from '@bulbit/domain';
 import { StackActions } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { navigationRef } from '../../lib/navigationRef';
 import { findDestination, type Destination, type DocumentFinder } from '../../lib/notification/destination';

@@ -2,7 +2,7 @@ import { registerPushTokenContract } from '@bulbit/domain';
 import { useEffect, useEffectEvent } from 'react';
 
 import { usePushRegistrationStore } from '../../stores/notification/push';
-import { useIsAppActive } from '../chat/useIsAppActive';
+import { useIsAppActive } from '../core/useIsAppActive';
 import { useIsOnline } from '../core/useIsOnline';
 import { useServices } from '../core/useServices';
 import { useUser } from '../core/useUser';

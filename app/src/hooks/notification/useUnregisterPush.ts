@@ -1,5 +1,5 @@
 import { revokePushTokenContract, SECOND_MS } from '@bulbit/domain';
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { useEffect } from 'react';
 
 import type { Backend } from '../../services/core/backend';

@@ -16,7 +16,7 @@ import { useCartStore } from '../../stores/order/cart';
 import { useCheckoutDraftStore } from '../../stores/order/checkoutDraft';
 import { useCallable } from '../core/useCallable';
 import { useUser } from '../core/useUser';
-import type { AddressAnswer } from '../location/addressAnswer';
+import type { AddressAnswer } from '../../lib/location/addressAnswer';
 import { useSaveAddress } from '../location/useSaveAddress';
 
 type Recipient = z.input<typeof recipientSchema>;

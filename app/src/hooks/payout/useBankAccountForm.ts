@@ -6,7 +6,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCallable } from '../core/useCallable';
-import { useLeaveWithToast } from '../job/useLeaveWithToast';
+import { useLeaveWithToast } from '../core/useLeaveWithToast';
 
 const EMPTY_ACCOUNT: BankAccount = { bank_code: '', account_no: '', holder_name: '' };
 

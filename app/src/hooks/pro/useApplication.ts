@@ -8,7 +8,7 @@ import {
   createApplicationDraft,
   listUnansweredQuestions,
   removeDeletedIdPhoto,
-  toAreaInput,
+  buildAreaInput,
   type ApplicationDraft,
   type ApplicationQuestion,
   type ApplicationStep,
@@ -78,7 +78,7 @@ export function useApplication(record: ProRecord | null): Application {
   useAndroidBack(goBack, useIsFocused());
 
   function submit(): void {
-    const area = toAreaInput(draft.area);
+    const area = buildAreaInput(draft.area);
     const licenseKey = licenseUploads.keys?.[0];
     const idKey = idUploads.keys?.[0];
     if (!area || !draft.licenseType || !licenseKey || !idKey) return;

@@ -1,6 +1,7 @@
 import { updateProSettingsContract } from '@bulbit/domain';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,7 @@ import type { ProSettingName } from '../../constants/routes/pro';
 import {
   createApplicationDraft,
   isApplicationFieldValid,
-  toAreaInput,
+  buildAreaInput,
   type ApplicationDraft,
   type ProRecord,
 } from '../../lib/pro/applicationDraft';
@@ -47,7 +48,7 @@ export function useSettingEditor(record: ProRecord, setting: ProSettingName): Se
     },
   });
   const settings = {
-    area: toAreaInput(draft.area) ?? undefined,
+    area: buildAreaInput(draft.area) ?? undefined,
     categories: draft.categories,
     introduction: draft.introduction,
   };

@@ -11,7 +11,7 @@ import { showErrorToast } from '../../lib/toast';
 import { deleteJobDraft, getJobDraft, updateJobDraft } from '../../stores/job/jobDrafts';
 import { useCallable } from '../core/useCallable';
 import { useIsOnline } from '../core/useIsOnline';
-import { useLeaveWithToast } from '../job/useLeaveWithToast';
+import { useLeaveWithToast } from '../core/useLeaveWithToast';
 
 interface ReviewForm {
   control: Control<z.infer<typeof reviewFormSchema>>;

@@ -10,7 +10,7 @@ import {
   type ServiceArea,
   type ServiceAreaInput,
 } from '@bulbit/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { z } from 'zod';
 
 export const APPLICATION_QUESTIONS = [
@@ -67,7 +67,7 @@ export interface ProRecord {
   area: ServiceArea;
 }
 
-export function toAreaAnswer(area: ServiceArea): AreaAnswer {
+function createAreaAnswer(area: ServiceArea): AreaAnswer {
   const address = {
     ...getServiceAreaCentre(area),
     district: area.district,
@@ -79,7 +79,7 @@ export function toAreaAnswer(area: ServiceArea): AreaAnswer {
 }
 
 /** Returns null until the centre is resolved. */
-export function toAreaInput({ centre, radiusKm }: AreaAnswer): ServiceAreaInput | null {
+export function buildAreaInput({ centre, radiusKm }: AreaAnswer): ServiceAreaInput | null {
   if (centre?.kind !== 'resolved') return null;
   const { lat, lng, district } = centre.address;
   return { lat, lng, district, radius_km: radiusKm };
@@ -97,7 +97,7 @@ export function createApplicationDraft(displayName: string, record: ProRecord | 
     registrationNumber: record?.profile.registration_no ?? '',
     licensePhotoIds: compact([record?.credentials.license_doc_key]),
     idPhotoIds: compact([record?.credentials.id_doc_key]),
-    area: record ? toAreaAnswer(record.area) : { centre: null, radiusKm: DEFAULT_RADIUS_KM },
+    area: record ? createAreaAnswer(record.area) : { centre: null, radiusKm: DEFAULT_RADIUS_KM },
     categories: record?.profile.categories ?? [],
     introduction: record?.profile.introduction ?? '',
   };
@@ -127,7 +127,7 @@ export function listUnansweredQuestions(draft: ApplicationDraft): ApplicationQue
       isApplicationFieldValid('registration_no', draft.registrationNumber),
     licensePhoto: draft.licensePhotoIds.length > 0,
     idPhoto: draft.idPhotoIds.length > 0,
-    area: isApplicationFieldValid('area', toAreaInput(draft.area)),
+    area: isApplicationFieldValid('area', buildAreaInput(draft.area)),
     categories: isApplicationFieldValid('categories', draft.categories),
     introduction: isApplicationFieldValid('introduction', draft.introduction),
   };

@@ -7,7 +7,7 @@ import {
   type QuoteCostField,
   type RequestTask,
 } from '@bulbit/domain';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 export const QUOTE_SORT_ORDERS = ['price', 'rating', 'visit'] as const;
 export type QuoteSortOrder = (typeof QUOTE_SORT_ORDERS)[number];

@@ -1,5 +1,5 @@
 import { addDays, getWeekdayIndex, type CalendarDate } from '@bulbit/domain';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 const WEEK_COUNT = 3;
 export const WEEKDAY_INDEXES = range(7);

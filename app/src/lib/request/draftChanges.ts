@@ -11,7 +11,12 @@ import {
   type SymptomCode,
   type TaskDetailCode,
 } from '@bulbit/domain';
-import { difference, sortBy, union, unionBy, without, xor } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { union } from 'es-toolkit/array/union';
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { without } from 'es-toolkit/array/without';
+import { xor } from 'es-toolkit/array/xor';
 
 import { findTask, type DraftTask, type QuestionId, type RequestDraft } from './draft';
 import { normalizeQuestion } from './draftNavigation';

@@ -1,5 +1,5 @@
 import { addressSchema, noteSchema, type Category } from '@bulbit/domain';
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 
 import { findTask, parseQuantity, type QuestionId, type RequestDraft } from './draft';
 

@@ -6,7 +6,7 @@ import {
   type SubmitRequestInput,
   type WorkRequest,
 } from '@bulbit/domain';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 
 import { createDraft, getRequestTasks, type RequestDraft } from './draft';
 import { findCurrentProblem, listQuestions } from './draftNavigation';

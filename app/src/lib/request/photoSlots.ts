@@ -1,5 +1,5 @@
 import { LIMITS, type Category } from '@bulbit/domain';
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 
 import type { IllustrationName } from '../../constants/illustrations';
 import { i18n } from '../i18n';

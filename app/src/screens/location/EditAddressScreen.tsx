@@ -1,6 +1,6 @@
 import { addressSchema } from '@bulbit/domain';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,7 @@ import { AddressPicker } from '../../components/location/AddressPicker';
 import { Button, ConfirmSheet, Footer, Header, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
-import type { AddressAnswer } from '../../hooks/location/addressAnswer';
+import type { AddressAnswer } from '../../lib/location/addressAnswer';
 import { useSubmitAddress } from '../../hooks/location/useAddressActions';
 
 export function EditAddressScreen({ navigation, route }: ScreenProps<'EditAddress'>): ReactElement {

@@ -1,5 +1,6 @@
 import { findNearestDistrictContract, isInKorea, SECOND_MS, type Address } from '@bulbit/domain';
-import { TimeoutError, withTimeout } from 'es-toolkit';
+import { TimeoutError } from 'es-toolkit/error/TimeoutError';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 
 import type { Backend } from '../core/backend';
 import type { LocationServices, Position } from './types';

@@ -6,7 +6,7 @@ import {
   type ContractOutput,
   type MediaKey,
 } from '@bulbit/domain';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { Backend } from '../core/backend';
 import type { MediaStore } from './types';

@@ -1,5 +1,5 @@
 import { PROBLEM_CATEGORIES } from '@bulbit/domain';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
 import { createUserStore } from '../persistence';

@@ -1,5 +1,5 @@
 import type { EpochMs } from '@bulbit/domain';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
 import { quoteDraftSchema, type QuoteDraft } from '../../lib/pro/quoteDraft';

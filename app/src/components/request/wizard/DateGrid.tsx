@@ -1,5 +1,5 @@
 import { getWeekdayIndex, type CalendarDate } from '@bulbit/domain';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { getMaterialsTotal, type Category, type MaterialLine } from '@bulbit/domain';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,5 @@
 import { SYMPTOM_CODES, SYMPTOMS, type SymptomCode } from '@bulbit/domain';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

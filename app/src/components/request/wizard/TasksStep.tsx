@@ -1,5 +1,5 @@
 import { CATEGORIES, SYMPTOMS, type Category } from '@bulbit/domain';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

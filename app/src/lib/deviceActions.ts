@@ -3,8 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { i18n } from '../i18n';
-import { showErrorToast, showToast } from '../toast';
+import { i18n } from './i18n';
+import { showErrorToast, showToast } from './toast';
 
 export function copyText(text: string, confirmation: string): void {
   setStringAsync(text).then(() => showToast({ kind: 'success', text: confirmation }), showErrorToast);

@@ -7,7 +7,7 @@ import {
   type PaymentTarget,
 } from '@bulbit/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { PaymentPhase } from '../../lib/payment/phase';
@@ -44,13 +44,13 @@ function useAutomaticReconcile(target: PaymentTarget, { dueAt }: Payable, phase:
   }, [isActive]);
 }
 
-interface Checkout {
+interface PaymentActions {
   /** Pending from the tap until the result of the browser step has been asked for. */
   pay: Action<void>;
   check: Action<void>;
 }
 
-export function useCheckout(target: PaymentTarget, payable: Payable, phase: PaymentPhase): Checkout {
+export function usePayment(target: PaymentTarget, payable: Payable, phase: PaymentPhase): PaymentActions {
   const { backend, checkout } = useServices();
   const navigation = useNavigation();
   useAutomaticReconcile(target, payable, phase);
