@@ -30,7 +30,7 @@ export function VerificationStatusScreen({ navigation }: ScreenProps<'Verificati
       <Button
         variant="outline"
         label={t('pro.verification.getHelp')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Profile' })}
+        onPress={() => navigation.navigate('Help')}
       />
     ),
   };

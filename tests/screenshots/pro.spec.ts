@@ -1,0 +1,224 @@
+import { addDays, cancelRequestContract, getSeoulDate, HOUR_MS, MINUTE_MS, paths, rejectProContract, suspendProContract } from '@bulbit/domain';
+
+import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
+import { SAMPLE_ADDRESS } from '../../dev/scenarios/location';
+import { createMaterial } from '../../dev/scenarios/material';
+import { uploadSamplePhoto } from '../../dev/scenarios/media';
+import { createPaidJob } from '../../dev/scenarios/payment';
+import { applyAsPro, createVerifiedPro } from '../../dev/scenarios/pro';
+import { createQuotedRequest } from '../../dev/scenarios/quote';
+import { submitSampleRequest } from '../../dev/scenarios/request';
+import { controls, navigate, openApp, test } from '../support/browser';
+import { capture, captureStates } from '../support/screenshots';
+
+test.use({ geolocation: { latitude: 37.5556, longitude: 126.9104 }, permissions: ['geolocation'] });
+
+const press = (page, name, role = 'button') => page.getByRole(role, { name }).last().click();
+const fill = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
+const waitForText = (page, text) => page.getByText(text).last().waitFor();
+
+async function addPhoto(page) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, '앨범에서 고르기');
+  await (await chooser).setFiles({ name: 'document.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(SAMPLE_PHOTOS.document, 'base64') });
+  await waitForText(page, '올렸어요');
+}
+
+async function submitDetailedRequest() {
+  const customer = await controls.createUser('customer');
+  const material = await createMaterial(controls);
+  const today = getSeoulDate(await controls.getTime());
+  return submitSampleRequest(controls, customer, {
+    photo_keys: [await uploadSamplePhoto(controls, customer, 'request')],
+    preferred_dates: [addDays(today, 3), addDays(today, 6)],
+    materials: [{ material_id: material.id, quantity: 3, price_krw: material.price_krw }],
+    note: '비 오는 날에만 차단기가 내려가요. 주차는 지하 1층에 하시면 됩니다.',
+  });
+}
+
+function createAddress(ko, en, lat, lng) {
+  const district = { ...SAMPLE_ADDRESS.district, name: { ko, en }, short_name: { ko, en } };
+  return { ...SAMPLE_ADDRESS, district, lat, lng };
+}
+
+test('onboarding', async ({ page }) => {
+  test.slow();
+  await openApp(page, await controls.createUser('pro'));
+  const steps = {
+    name: () => fill(page, '이름', '박정호'),
+    'license-type': () => press(page, /전기공사업 등록/, 'radio'),
+    'license-number': () => fill(page, '등록·자격 번호', '서울-04821'),
+    business: () => fill(page, '상호', '밝은전기'),
+    'license-photo': () => addPhoto(page),
+    'id-photo': async () => {
+      await capture(page, 'pro-onboarding-id-photo-empty');
+      await addPhoto(page);
+    },
+    area: async () => {
+      await press(page, /현재 위치로 찾기/);
+      await waitForText(page, '반경 (km)');
+    },
+    categories: () => press(page, /조명/, 'checkbox'),
+    introduction: () => fill(page, '소개', '마포에서 15년째 조명과 누전 수리를 하고 있습니다.'),
+  };
+  for (const [name, answerQuestion] of Object.entries(steps)) {
+    await answerQuestion();
+    await capture(page, `pro-onboarding-${name}`);
+    await press(page, '다음');
+  }
+  await capture(page, 'pro-onboarding-review');
+  await press(page, '닫기');
+  await capture(page, 'pro-feed-not-applied');
+});
+
+test('verification status', async ({ page }) => {
+  const [pro, operator] = [await controls.createUser('pro'), await controls.createUser('operator')];
+  const { submitted_at } = await applyAsPro(controls, pro);
+  await openApp(page, pro);
+  await waitForText(page, '서류를 확인하고 있어요');
+  await capture(page, 'pro-feed-pending');
+  await press(page, '인증 상태 보기');
+  await capture(page, 'pro-verification-pending');
+
+  const reason = '등록증 사진이 흐려서 번호를 읽을 수 없어요. 밝은 곳에서 다시 찍어 주세요.';
+  await controls.call(operator, rejectProContract, { pro_id: pro.id, submitted_at, reason });
+  await waitForText(page, reason);
+  await capture(page, 'pro-verification-rejected');
+  await press(page, '고쳐서 다시 신청하기');
+  await capture(page, 'pro-onboarding-resubmission');
+  await press(page, '닫기');
+
+  await createVerifiedPro(controls, { user: pro, operator });
+  await waitForText(page, '인증이 끝났어요');
+  await capture(page, 'pro-verification-verified');
+  await controls.call(operator, suspendProContract, { pro_id: pro.id, reason: '전기공사업 등록이 말소됐어요.' });
+  await waitForText(page, '정지 사유');
+  await capture(page, 'pro-verification-suspended');
+});
+
+test('work profile', async ({ page }) => {
+  await openApp(page, await createVerifiedPro(controls));
+  await waitForText(page, '근처에 요청이 없어요.');
+  await capture(page, 'pro-feed-empty');
+  await navigate(page, 'ProSettings');
+  await waitForText(page, '자격·상호 정보');
+  await capture(page, 'pro-settings');
+  await press(page, /활동 지역/);
+  await capture(page, 'pro-settings-area');
+});
+
+test('feed', async ({ page }) => {
+  const { pro, job, customer } = await createPaidJob(controls);
+  await controls.write({ [paths.job(job.id)]: { visit_at: job.created_at + 48 * HOUR_MS } });
+  await submitSampleRequest(controls, customer, {
+    space_type: 'office',
+    tasks: [{ category: 'breaker_panel', quantity: 2 }],
+    address: createAddress('여의도동', 'Yeouido-dong', 37.5219, 126.9245),
+  });
+  await controls.advanceClock(2 * HOUR_MS);
+  await submitDetailedRequest();
+  await controls.advanceClock(HOUR_MS);
+  await submitSampleRequest(controls, customer, {
+    space_type: 'shop',
+    tasks: [{ category: 'lighting', quantity: 12 }, { category: 'outlet_switch', quantity: 3 }],
+    address: createAddress('연남동', 'Yeonnam-dong', 37.5645, 126.9222),
+  });
+  await controls.advanceClock(4 * MINUTE_MS);
+  await openApp(page, pro);
+  await waitForText(page, /연남동/);
+  await capture(page, 'pro-feed');
+  await press(page, '10km 이내');
+  await capture(page, 'pro-feed-radius');
+  await press(page, '닫기');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await press(page, '내 분야 전체');
+  await capture(page, 'pro-feed-category');
+});
+
+test('request and editor', async ({ page }) => {
+  const { pros } = await createQuotedRequest(controls);
+  const request = await submitDetailedRequest();
+  await openApp(page, pros[0]);
+  await navigate(page, 'ProRequest', { requestId: request.id });
+  await waitForText(page, /자세한 주소/);
+  await capture(page, 'pro-request');
+  await press(page, '견적 쓰기');
+  await waitForText(page, /지난 금액 넣기/);
+  await capture(page, 'pro-editor-empty');
+  await press(page, /지난 금액 넣기 · 조명/);
+  await fill(page, '누전 점검, 자재비', '12000');
+  await fill(page, '누전 점검, 인건비', '30000');
+  await capture(page, 'pro-editor');
+  await fill(page, '조명 3개, 출장비', '35.5');
+  await fill(page, '조명 3개, 자재비', '10000000');
+  await fill(page, '조명 3개, 인건비', '10000001');
+  await capture(page, 'pro-editor-invalid');
+});
+
+test('closed request', async ({ page }) => {
+  const customer = await controls.createUser('customer');
+  const request = await submitSampleRequest(controls, customer);
+  await controls.call(customer, cancelRequestContract, { request_id: request.id });
+  await openApp(page, await createVerifiedPro(controls));
+  await navigate(page, 'ProRequest', { requestId: request.id });
+  await waitForText(page, '다른 요청 보기');
+  await capture(page, 'pro-request-closed');
+});
+
+test('own quote', async ({ page }) => {
+  const { pros, quotes } = await createQuotedRequest(controls);
+  await openApp(page, pros[0]);
+  await navigate(page, 'ProQuote', { quoteId: quotes[0].id });
+  await waitForText(page, '고쳐서 다시 보내기');
+  await capture(page, 'pro-quote-sent');
+  await press(page, '견적 철회');
+  await press(page, '철회하기');
+  await waitForText(page, '새 견적 보내기');
+  await press(page, /조명 3개/);
+  await waitForText(page, /자세한 주소/);
+  await capture(page, 'pro-request-quoted');
+});
+
+test('verification queue', async ({ page }) => {
+  const operator = await controls.createUser('operator');
+  await openApp(page, operator);
+  await waitForText(page, '기다리는 신청이 없어요.');
+  await capture(page, 'pro-queue-empty');
+  for (const overrides of [
+    { business_name: '한빛전기공사' },
+    { business_name: '우리동네 조명 콘센트 누전 수리 전문 대성종합전기설비', license_type: 'individual', categories: ['lighting'] },
+    { business_name: '새빛조명', categories: ['lighting', 'outlet_switch'] },
+  ]) {
+    await applyAsPro(controls, await controls.createUser('pro'), overrides);
+    await controls.advanceClock(9 * HOUR_MS);
+  }
+  await openApp(page, operator);
+  await waitForText(page, '새빛조명');
+  await capture(page, 'pro-queue');
+  await press(page, /한빛전기공사/);
+  await waitForText(page, '신분증 사진');
+  await capture(page, 'pro-queue-detail');
+  await press(page, '반려');
+  await capture(page, 'pro-queue-reject');
+});
+
+const STATE_ROUTES = {
+  feed: () => ['Tabs', { screen: 'Feed' }],
+  onboarding: () => ['ProOnboarding'],
+  verification: () => ['VerificationStatus'],
+  settings: () => ['ProSettings'],
+  request: (quote) => ['ProRequest', { requestId: quote.request_id }],
+  editor: (quote) => ['QuoteEditor', { requestId: quote.request_id }],
+  quote: (quote) => ['ProQuote', { quoteId: quote.id }],
+  queue: () => ['Tabs', { screen: 'VerificationQueue' }],
+  'queue-detail': (quote) => ['VerificationDetail', { proId: quote.pro_id }],
+};
+
+for (const [name, getRoute] of Object.entries(STATE_ROUTES)) {
+  test(`read states of ${name}`, async ({ page }) => {
+    const { pros, quotes } = await createQuotedRequest(controls);
+    const user = name.startsWith('queue') ? await controls.createUser('operator') : pros[0];
+    const [route, params] = getRoute(quotes[0]);
+    await captureStates(page, `pro-${name}`, { user, route, params });
+  });
+}
