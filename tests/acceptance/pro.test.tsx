@@ -9,7 +9,11 @@ import { controls, launchApp, navigate, press, typeText } from '../support/phone
 const KM_PER_LATITUDE_DEGREE = 111.195;
 
 test('acceptance check 4: a request 12 km away is listed only after the radius grows from 10 to 15 km', async () => {
-  const address = { ...SAMPLE_ADDRESS, lat: SAMPLE_AREA.lat - 12 / KM_PER_LATITUDE_DEGREE, lng: SAMPLE_AREA.lng };
+  const address = {
+    ...SAMPLE_ADDRESS,
+    lat: SAMPLE_AREA.lat - 12 / KM_PER_LATITUDE_DEGREE,
+    lng: SAMPLE_AREA.lng,
+  };
   await submitSampleRequest(controls, await controls.createUser('customer'), { address });
   await launchApp({ user: await createVerifiedPro(controls) });
   await screen.findByText('No requests nearby.');

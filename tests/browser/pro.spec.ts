@@ -6,7 +6,9 @@ import { submitSampleRequest } from '../../dev/scenarios/request';
 import { controls, expect, navigate, openApp, test } from '../support/browser';
 
 // A browser has no keyboard, so the viewport is what a 300-high one leaves of a 360 × 640 screen.
-test('failure case 12: every focused quote field and Send stay visible above the keyboard', async ({ page }) => {
+test('failure case 12: every focused quote field and Send stay visible above the keyboard', async ({
+  page,
+}) => {
   const request = await submitSampleRequest(controls, await controls.createUser('customer'));
   await page.setViewportSize({ width: 360, height: 340 });
   await openApp(page, await createVerifiedPro(controls));

@@ -6,12 +6,22 @@ import { createPaidJob } from '../../dev/scenarios/payment';
 import { applyAsPro, createVerifiedPro } from '../../dev/scenarios/pro';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../dev/scenarios/request';
-import { controls, getRouteName, launchApp, navigate, press, pressAndroidBack, setNetworkMode, typeText } from '../support/phone';
+import {
+  controls,
+  getRouteName,
+  launchApp,
+  navigate,
+  press,
+  pressAndroidBack,
+  setNetworkMode,
+  typeText,
+} from '../support/phone';
 
 const LABOR = '3 lights, Labor';
 
 const listQuotes = () => controls.list({ collection: collections.quotes, orderBy: [['created_at', 'asc']] });
-const submitRequest = async (overrides) => submitSampleRequest(controls, await controls.createUser('customer'), overrides);
+const submitRequest = async (overrides) =>
+  submitSampleRequest(controls, await controls.createUser('customer'), overrides);
 
 async function addPhoto() {
   await press('Choose from library');

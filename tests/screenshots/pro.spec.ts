@@ -1,4 +1,13 @@
-import { addDays, cancelRequestContract, getSeoulDate, HOUR_MS, MINUTE_MS, paths, rejectProContract, suspendProContract } from '@bulbit/domain';
+import {
+  addDays,
+  cancelRequestContract,
+  getSeoulDate,
+  HOUR_MS,
+  MINUTE_MS,
+  paths,
+  rejectProContract,
+  suspendProContract,
+} from '@bulbit/domain';
 
 import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
 import { SAMPLE_ADDRESS } from '../../dev/scenarios/location';
@@ -20,7 +29,13 @@ const waitForText = (page, text) => page.getByText(text).last().waitFor();
 async function addPhoto(page) {
   const chooser = page.waitForEvent('filechooser');
   await press(page, '앨범에서 고르기');
-  await (await chooser).setFiles({ name: 'document.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(SAMPLE_PHOTOS.document, 'base64') });
+  await (
+    await chooser
+  ).setFiles({
+    name: 'document.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from(SAMPLE_PHOTOS.document, 'base64'),
+  });
   await waitForText(page, '올렸어요');
 }
 
@@ -36,8 +51,8 @@ async function submitDetailedRequest() {
   });
 }
 
-function createAddress(ko, en, lat, lng) {
-  const district = { ...SAMPLE_ADDRESS.district, name: { ko, en }, short_name: { ko, en } };
+function createAddress(code, lat, lng) {
+  const district = { ...SAMPLE_ADDRESS.district, code };
   return { ...SAMPLE_ADDRESS, district, lat, lng };
 }
 
@@ -91,7 +106,10 @@ test('verification status', async ({ page }) => {
   await createVerifiedPro(controls, { user: pro, operator });
   await waitForText(page, '인증이 끝났어요');
   await capture(page, 'pro-verification-verified');
-  await controls.call(operator, suspendProContract, { pro_id: pro.id, reason: '전기공사업 등록이 말소됐어요.' });
+  await controls.call(operator, suspendProContract, {
+    pro_id: pro.id,
+    reason: '전기공사업 등록이 말소됐어요.',
+  });
   await waitForText(page, '정지 사유');
   await capture(page, 'pro-verification-suspended');
 });
@@ -113,15 +131,18 @@ test('feed', async ({ page }) => {
   await submitSampleRequest(controls, customer, {
     space_type: 'office',
     tasks: [{ category: 'breaker_panel', quantity: 2 }],
-    address: createAddress('여의도동', 'Yeouido-dong', 37.5219, 126.9245),
+    address: createAddress('1156011000', 37.5219, 126.9245),
   });
   await controls.advanceClock(2 * HOUR_MS);
   await submitDetailedRequest();
   await controls.advanceClock(HOUR_MS);
   await submitSampleRequest(controls, customer, {
     space_type: 'shop',
-    tasks: [{ category: 'lighting', quantity: 12 }, { category: 'outlet_switch', quantity: 3 }],
-    address: createAddress('연남동', 'Yeonnam-dong', 37.5645, 126.9222),
+    tasks: [
+      { category: 'lighting', quantity: 12 },
+      { category: 'outlet_switch', quantity: 3 },
+    ],
+    address: createAddress('1144012400', 37.5645, 126.9222),
   });
   await controls.advanceClock(4 * MINUTE_MS);
   await openApp(page, pro);
@@ -169,7 +190,7 @@ test('own quote', async ({ page }) => {
   const { pros, quotes } = await createQuotedRequest(controls);
   await openApp(page, pros[0]);
   await navigate(page, 'ProQuote', { quoteId: quotes[0].id });
-  await waitForText(page, '고쳐서 다시 보내기');
+  await waitForText(page, '견적 고치기');
   await capture(page, 'pro-quote-sent');
   await press(page, '견적 철회');
   await press(page, '철회하기');
@@ -186,7 +207,11 @@ test('verification queue', async ({ page }) => {
   await capture(page, 'pro-queue-empty');
   for (const overrides of [
     { business_name: '한빛전기공사' },
-    { business_name: '우리동네 조명 콘센트 누전 수리 전문 대성종합전기설비', license_type: 'individual', categories: ['lighting'] },
+    {
+      business_name: '우리동네 조명 콘센트 누전 수리 전문 대성종합전기설비',
+      license_type: 'individual',
+      categories: ['lighting'],
+    },
     { business_name: '새빛조명', categories: ['lighting', 'outlet_switch'] },
   ]) {
     await applyAsPro(controls, await controls.createUser('pro'), overrides);

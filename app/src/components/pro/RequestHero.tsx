@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/useNow';
 import { formatAge, formatDuration, joinParts } from '../../lib/format';
 import { localize } from '../../lib/i18n';
-import { formatTasks } from '../../lib/request/summary';
+import { formatTask } from '../../lib/request/summary';
 import { AdaptiveCell, AdaptiveRow, Divider, HeroCard, Row, Text } from '../ui';
 import { Kilometres } from './Kilometres';
 
@@ -19,7 +19,9 @@ export function RequestHero({ request, isOpen }: { request: NearbyRequest; isOpe
       </Text>
       <AdaptiveRow gap="md">
         <AdaptiveCell>
-          <Text variant={request.tasks.length > 2 ? 'section' : 'heading'}>{formatTasks(request.tasks)}</Text>
+          <Text variant={request.tasks.length > 2 ? 'section' : 'heading'}>
+            {request.tasks.map(formatTask).join('\n')}
+          </Text>
         </AdaptiveCell>
         <Kilometres value={request.distance_km} isLarge />
       </AdaptiveRow>

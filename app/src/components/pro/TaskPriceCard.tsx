@@ -51,7 +51,7 @@ export function TaskPriceCard({
   const amounts = parseAmountTexts(texts);
   const isBlank = QUOTE_COST_FIELDS.every((field) => texts[field] === '');
   const materialList = suppliedMaterials
-    .map((line) => `${localize(line.name)} × ${line.quantity}`)
+    .map((line) => `${localize(line.name)}\u00A0×\u00A0${line.quantity}`)
     .join(', ');
 
   return (
@@ -83,7 +83,7 @@ export function TaskPriceCard({
         );
       })}
       {activeField && findAmountProblem(texts[activeField]) === null && (
-        <Row wrap gap="xs">
+        <Row wrap>
           {QUICK_AMOUNTS_KRW.map((krw) => (
             <Chip
               key={krw}

@@ -91,7 +91,7 @@ export const proQuoting = {
     chat: '고객님과 채팅',
     openJob: '작업 보기',
     openNewer: '새 견적 보기',
-    replace: '고쳐서 다시 보내기',
+    replace: '견적 고치기',
     sendNew: '새 견적 보내기',
     withdraw: '견적 철회',
     withdrawTitle: '견적을 철회할까요?',
