@@ -20,3 +20,16 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* react-native-safe-area-context reads its insets from the padding of this element. */
+body > div[style*='safe-area-inset-top'] {
+  padding-top: 20px !important;
+}
+
+/* A phone of this width has a notch and a home bar. */
+@media (min-width: 360px) {
+  body > div[style*='safe-area-inset-top'] {
+    padding-top: 47px !important;
+    padding-bottom: 34px !important;
+  }
+}

@@ -45,4 +45,3 @@ export const TYPE_STYLES = {
 export type TypeVariant = keyof typeof TYPE_STYLES;
 
 export const TEXT_SCALES = { normal: 1, large: 1.3, largest: 2 } as const;
-export type TextSize = keyof typeof TEXT_SCALES;

@@ -7,8 +7,7 @@ import type { IllustrationName } from '../../constants/illustrations';
 import { useNow } from '../../hooks/core/useNow';
 import { useActiveJobs, useOwnQuotes, usePastJobs } from '../../hooks/job/useJobLists';
 import { ProQuoteCard } from '../pro/ProQuoteCard';
-import { EmptyState, PagedList } from '../ui';
-import { FilterChips } from './FilterChips';
+import { EmptyState, FilterChips, PagedList } from '../ui';
 import { JobCard } from './JobCard';
 import { NextVisitCard } from './NextVisitCard';
 

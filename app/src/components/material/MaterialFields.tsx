@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { MaterialFormControl } from '../../hooks/material/useMaterialEditor';
 import { formatKrw, formatNumber } from '../../lib/format';
 import { PhotoField } from '../media/PhotoField';
-import { Card, Chip, FieldError, ListGroup, Row, SectionTitle, SwitchRow } from '../ui';
-import { FormField } from './FormField';
+import { Card, Chip, FieldError, FormField, ListGroup, Row, SectionTitle, SwitchRow } from '../ui';
 
 const TEXT_FIELDS = ['name', 'spec', 'hint'] as const;
 

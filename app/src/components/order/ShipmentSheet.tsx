@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCallable } from '../../hooks/core/useCallable';
 import { showToast } from '../../lib/toast';
-import { FormField } from '../material/FormField';
-import { Button, Chip, Row, Sheet, Text } from '../ui';
+import { Button, Chip, FormField, Row, Sheet, Text } from '../ui';
 
 export interface OrderSheetProps {
   order: MaterialOrder;

@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,10 +32,17 @@ function ScrollingBody({ footer, scrollKey, children }: BodyProps): ReactElement
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrolledKey = useRef(scrollKey);
+  useLayoutEffect(() => {
+    if (scrolledKey.current !== scrollKey) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrolledKey.current = scrollKey;
+  }, [scrollKey]);
+
   return (
     <>
       <KeyboardAwareScrollView
-        key={scrollKey}
+        ref={scrollRef}
         bottomOffset={(footer ? footerHeight : 0) + SPACE.lg}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}

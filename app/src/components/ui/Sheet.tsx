@@ -4,7 +4,17 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useEffect, useRef, useState, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  useEffectEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,9 +28,10 @@ import { SPRINGS } from '../../lib/motion';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { IsInSheetContext } from './TextInput';
+import { SheetInputContext } from './TextInput';
 
 const TALL_SNAP_POINTS = ['94%'];
+const OPEN_INDEX = 0;
 const CLOSE_DURATION_MS = 180;
 
 const useOpenSheetCount = create<number>(() => 0);
@@ -50,11 +61,14 @@ interface SheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const hasTypedText = use(SheetInputContext)?.hasTypedText;
   // The Close button serves the screen reader.
   return (
     <BottomSheetBackdrop
       {...props}
-      appearsOnIndex={0}
+      pressBehavior={hasTypedText ? OPEN_INDEX : 'close'}
+      onPress={() => Keyboard.dismiss()}
+      appearsOnIndex={OPEN_INDEX}
       disappearsOnIndex={-1}
       accessible={false}
       accessibilityRole="none"
@@ -83,6 +97,8 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
 /**
  * Open while it is mounted, because a closed sheet can block touches on Android. The children render
  * through a portal, one pass after their parent, so a text input's state must live in a child component.
+ * It is hidden, with its state kept, while another screen covers its own. Once text has been typed in it,
+ * a backdrop tap or a downward drag no longer closes it.
  */
 export function Sheet({
   title,
@@ -98,12 +114,16 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
   const finishClosing = useEffectEvent(onClose);
+  const isFocused = useIsFocused();
+  const [hasTypedText, setHasTypedText] = useState(false);
+  const inputState = useMemo(() => ({ hasTypedText, setHasTypedText }), [hasTypedText]);
 
   useEffect(() => {
+    if (!isFocused) return;
     Keyboard.dismiss();
     useOpenSheetCount.setState((count) => count + 1);
     return () => useOpenSheetCount.setState((count) => count - 1);
-  }, []);
+  }, [isFocused]);
   useEffect(() => {
     if (!isClosing) return;
     sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
@@ -112,7 +132,7 @@ export function Sheet({
   }, [isClosing]);
 
   const startClosing = (): void => setIsClosing(true);
-  useAndroidBack(startClosing);
+  useAndroidBack(startClosing, isFocused);
 
   const heading = (
     <Row align="flex-start" style={styles.heading}>
@@ -128,24 +148,24 @@ export function Sheet({
 
   return (
     <Portal>
-      <View style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          ref={sheetRef}
-          onClose={isClosing ? undefined : onClose}
-          enablePanDownToClose
-          enableDynamicSizing={height === 'content'}
-          snapPoints={height === 'tall' ? TALL_SNAP_POINTS : undefined}
-          topInset={insets.top}
-          animationConfigs={SPRINGS.sheet}
-          keyboardBlurBehavior="restore"
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel=""
-          backdropComponent={Backdrop}
-          handleComponent={Handle}
-          backgroundComponent={Background}
-        >
-          <IsInSheetContext value>
+      <View aria-hidden={!isFocused} style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}>
+        <SheetInputContext value={inputState}>
+          <BottomSheet
+            ref={sheetRef}
+            onClose={isClosing ? undefined : onClose}
+            enablePanDownToClose={!hasTypedText}
+            enableDynamicSizing={height === 'content'}
+            snapPoints={height === 'tall' ? TALL_SNAP_POINTS : undefined}
+            topInset={insets.top}
+            animationConfigs={SPRINGS.sheet}
+            keyboardBlurBehavior="restore"
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel=""
+            backdropComponent={Backdrop}
+            handleComponent={Handle}
+            backgroundComponent={Background}
+          >
             {height === 'tall' ? (
               <View role="dialog" aria-modal aria-label={title} style={styles.tall}>
                 {heading}
@@ -159,14 +179,16 @@ export function Sheet({
                 </View>
               </BottomSheetScrollView>
             )}
-          </IsInSheetContext>
-        </BottomSheet>
+          </BottomSheet>
+        </SheetInputContext>
       </View>
     </Portal>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
+  // `display: 'none'` would reset the layout from which the sheet derives its position.
+  hidden: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

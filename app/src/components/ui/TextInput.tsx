@@ -6,7 +6,13 @@ import type { TypeVariant } from '../../constants/typography';
 import { usePalette, useSurfaceScheme } from '../../hooks/ui/theme';
 import { useTypeStyle } from '../../hooks/ui/typography';
 
-export const IsInSheetContext = createContext(false);
+interface SheetInputState {
+  hasTypedText: boolean;
+  setHasTypedText: (hasTypedText: boolean) => void;
+}
+
+/** Null outside a `Sheet`. */
+export const SheetInputContext = createContext<SheetInputState | null>(null);
 
 export interface TextInputProps extends NativeTextInputProps {
   variant?: TypeVariant;
@@ -14,17 +20,22 @@ export interface TextInputProps extends NativeTextInputProps {
 }
 
 /** A themed input without a frame. In a sheet it makes the sheet follow the keyboard. */
-export function TextInput({ variant = 'body', style, ...props }: TextInputProps): ReactElement {
+export function TextInput({ variant = 'body', style, onChangeText, ...props }: TextInputProps): ReactElement {
   const palette = usePalette();
   const {
     style: { lineHeight, ...fontStyle },
     maxFontSizeMultiplier,
   } = useTypeStyle(variant);
-  const Input = (use(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput) as typeof NativeTextInput;
+  const sheet = use(SheetInputContext);
+  const Input = (sheet ? BottomSheetTextInput : NativeTextInput) as typeof NativeTextInput;
   return (
     <Input
       keyboardAppearance={useSurfaceScheme()}
       placeholderTextColor={palette.textSecondary}
+      onChangeText={(text) => {
+        sheet?.setHasTypedText(true);
+        onChangeText?.(text);
+      }}
       cursorColor={palette.text}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       // A line height moves the text of a single-line input off centre on iOS.

@@ -44,7 +44,7 @@ function Toast({
   const insets = useSafeAreaInsets();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
   // The library applies the safe area on iOS only.
-  const marginTop = SPACE.sm + (Platform.OS === 'android' ? insets.top : 0);
+  const marginTop = SPACE.sm + (Platform.OS === 'ios' ? 0 : insets.top);
   return (
     <Row
       role="alert"

@@ -35,6 +35,7 @@ export const common: typeof korean = {
     body: 'This will load as soon as you reconnect.',
     action: 'Connect to the internet to continue.',
   },
+  discard: { title: 'Leave without saving?', body: 'Your changes will be lost.', confirm: 'Leave' },
   failed: { title: "Couldn't load this" },
   missing: { title: 'Not found', body: "It was removed, or you can't view it." },
   crash: { title: 'Something went wrong', body: 'Your drafts are saved. Shall we open the app again?' },

@@ -33,6 +33,7 @@ export const common = {
     body: '연결되면 바로 보여 드릴게요.',
     action: '인터넷에 연결되면 누를 수 있어요.',
   },
+  discard: { title: '저장하지 않고 나갈까요?', body: '입력한 내용이 사라져요.', confirm: '나가기' },
   failed: { title: '불러오지 못했어요' },
   missing: { title: '찾을 수 없어요', body: '삭제됐거나 볼 수 없는 내용이에요.' },
   crash: { title: '화면에 문제가 생겼어요', body: '작성하던 내용은 저장되어 있어요. 다시 열어 볼까요?' },

@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisputeCard } from '../../components/job/DisputeCard';
-import { FilterChips } from '../../components/job/FilterChips';
 import { QueueCount } from '../../components/job/QueueCount';
-import { EmptyState, PagedList, Screen, TabHeader } from '../../components/ui';
+import { EmptyState, FilterChips, PagedList, Screen, TabHeader } from '../../components/ui';
 import { useNow } from '../../hooks/core/useNow';
 import { useDisputes, type DisputeFilter } from '../../hooks/job/useJobLists';
 

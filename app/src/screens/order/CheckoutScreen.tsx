@@ -4,11 +4,20 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddressPicker } from '../../components/location/AddressPicker';
-import { FormField } from '../../components/material/FormField';
 import { MaterialChangesNotice } from '../../components/material/MaterialChangesNotice';
 import { OrderReceipt } from '../../components/order/OrderReceipt';
 import { EmptyCart } from '../../components/order/ShopInvitation';
-import { Amount, Button, Card, Footer, Footnote, Header, Screen, SectionTitle } from '../../components/ui';
+import {
+  Amount,
+  Button,
+  Card,
+  Footer,
+  Footnote,
+  FormField,
+  Header,
+  Screen,
+  SectionTitle,
+} from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useCart } from '../../hooks/order/useCart';

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { OrderCard } from '../../components/order/OrderCard';
 import {
-  Chip,
-  ChipScroller,
   Column,
   EmptyState,
+  FilterChips,
   Footnote,
   HeroCard,
   PagedList,
@@ -70,17 +69,12 @@ export function OperatorOrdersScreen(): ReactElement {
         renderItem={(order) => <QueueCard order={order} />}
         header={
           <>
-            <ChipScroller>
-              {QUEUE_STATUSES.map((option) => (
-                <Chip
-                  key={option}
-                  role="radio"
-                  label={t(`order.queue.filter.${option}`)}
-                  isSelected={option === status}
-                  onPress={() => setStatus(option)}
-                />
-              ))}
-            </ChipScroller>
+            <FilterChips
+              values={QUEUE_STATUSES}
+              selected={status}
+              getLabel={(option) => t(`order.queue.filter.${option}`)}
+              onSelect={setStatus}
+            />
             {status === 'paid' && <QueueSummary orders={orders} />}
           </>
         }

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterChips } from '../../components/job/FilterChips';
 import { QueueCount } from '../../components/job/QueueCount';
 import { RecordTransferSheet } from '../../components/payout/RecordTransferSheet';
 import { TransferCard, type Transfer } from '../../components/payout/TransferCard';
-import { EmptyState, Header, PagedList, Screen } from '../../components/ui';
+import { EmptyState, FilterChips, Header, PagedList, Screen } from '../../components/ui';
 import { useNow } from '../../hooks/core/useNow';
 import { useTransfers, type TransferStatus } from '../../hooks/payout/usePayouts';
 

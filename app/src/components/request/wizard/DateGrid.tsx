@@ -2,14 +2,15 @@ import { getWeekdayIndex, type CalendarDate } from '@bulbit/domain';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../../constants/layout';
 import { createStylesHook } from '../../../hooks/ui/theme';
 import { useIsStacked } from '../../../hooks/ui/typography';
 import { formatDate, formatWeekday, joinParts } from '../../../lib/format';
+import { playHaptic } from '../../../lib/haptics';
 import { WEEKDAY_INDEXES } from '../../../lib/request/calendar';
-import { Card, Chip, Row, Text, Touchable } from '../../ui';
+import { Card, Chip, Row, Text } from '../../ui';
 
 const SUNDAY_INDEX = 0;
 
@@ -20,6 +21,7 @@ interface DateButtonProps {
   onPress: () => void;
 }
 
+/** A `Pressable`, because mounting three weeks of animated `Touchable`s delays the step change. */
 function DateButton({ date, isToday, isSelected, onPress }: DateButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -28,13 +30,15 @@ function DateButton({ date, isToday, isSelected, onPress }: DateButtonProps): Re
   const dayNumber = Number(date.slice(8));
   const caption = isToday ? t('common.today') : dayNumber === 1 && formatDate(date, 'month');
   return (
-    <Touchable
+    <Pressable
       role="checkbox"
       aria-checked={isSelected}
       aria-label={joinParts([formatDate(date), isToday && caption])}
-      haptic="selection"
-      onPress={onPress}
-      style={[styles.cell, isSelected && styles.selected]}
+      onPress={() => {
+        playHaptic('selection');
+        onPress();
+      }}
+      style={({ pressed }) => [styles.cell, pressed && styles.pressed, isSelected && styles.selected]}
     >
       <Text variant="numeralSmall" color={color}>
         {dayNumber}
@@ -44,7 +48,7 @@ function DateButton({ date, isToday, isSelected, onPress }: DateButtonProps): Re
           {caption}
         </Text>
       )}
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -119,5 +123,6 @@ const useStyles = createStylesHook((palette) => ({
   card: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
   month: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.xs },
   cell: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tile },
+  pressed: { backgroundColor: palette.control },
   selected: { backgroundColor: palette.text },
 }));

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
-import { TextField } from '../ui';
+import { TextField } from './TextField';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends ComponentProps<typeof TextField> {
   control: Control<Values, unknown, Output>;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chip, ChipScroller } from '../ui';
+import { Chip, ChipScroller } from './Chip';
 
 interface FilterChipsProps<Value extends string> {
   values: readonly Value[];
