@@ -29,7 +29,11 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: getPath('assets/images/monochrome-icon.png'),
         backgroundColor: BACKGROUND_COLOR,
       },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      // The app draws over no other app, and has no scheduled notification to restore after a boot.
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+      ],
     },
     extra: { hasAndroidMapsKey: Boolean(mapsKey) },
     plugins: [

@@ -10,7 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashScreen, ToastHost } from './components/ui';
 import { PALETTES } from './constants/colors';
 import { FONT_ASSETS } from './constants/fonts';
-import { useAppScheme, useLanguageSync } from './hooks/core/useAppearance';
+import { useAppScheme, useLanguageSync, useNativeThemeSync } from './hooks/core/useAppearance';
 import { useConnectionSync } from './hooks/core/useConnectionSync';
 import { ServicesContext } from './hooks/core/useServices';
 import { ColorSchemeContext } from './hooks/ui/theme';
@@ -22,6 +22,7 @@ void preventAutoHideAsync();
 
 function ThemedApp(): ReactElement {
   const scheme = useAppScheme();
+  useNativeThemeSync();
   useLanguageSync();
   useConnectionSync();
   return (

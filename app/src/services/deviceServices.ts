@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import type { Backend } from './core/backend';
 import type { BusinessDetails } from './core/config';
@@ -17,6 +17,7 @@ export function createDeviceServices(backend: Backend, business: BusinessDetails
     clock: { getTime: Date.now },
     watchConnection: watchDeviceConnection,
     focusScreenReader: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+    setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     dateInput: deviceDateInput,
     location: createDeviceLocation(),
     media: createDeviceMedia(backend),

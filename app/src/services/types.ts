@@ -1,6 +1,7 @@
 import type { EpochMs } from '@bulbit/domain';
 import type { HostInstance } from 'react-native';
 
+import type { ColorScheme } from '../constants/colors';
 import type { Backend } from './core/backend';
 import type { BusinessDetails } from './core/config';
 import type { WatchConnection } from './core/connection';
@@ -17,6 +18,8 @@ export interface Services {
   clock: { getTime(): EpochMs };
   watchConnection: WatchConnection;
   focusScreenReader(element: HostInstance): void;
+  /** Themes what the system draws for the app, such as pickers and dialogs, where there is any. */
+  setNativeTheme?(theme: ColorScheme | 'system'): void;
   dateInput: DateInput;
   location: LocationServices;
   media: MediaServices;

@@ -3,12 +3,15 @@ import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
+import { recoverState } from './recoverState';
+
 interface StoreDefinition<State> {
   name: string;
   /** Raise it, and add `migrate`, whenever stored data would no longer pass `schema`. */
   version: number;
   schema: z.ZodType<State>;
   initialState: NoInfer<State>;
+  /** Without it, the data of another version is kept as far as it passes `schema`. */
   migrate?: (stored: unknown, storedVersion: number) => unknown;
 }
 
@@ -40,7 +43,7 @@ function getKeyPrefix(scope: string): string {
 }
 
 function createPersistedStore<State extends object>(
-  { name, version, schema, initialState, migrate }: StoreDefinition<State>,
+  { name, version, schema, initialState, migrate = (stored) => stored }: StoreDefinition<State>,
   handles: StoreHandle[],
 ): PersistedStore<State> {
   const store = create<State>()(
@@ -50,7 +53,7 @@ function createPersistedStore<State extends object>(
       migrate,
       storage: createJSONStorage(() => storage),
       skipHydration: true,
-      merge: (stored) => schema.safeParse(stored).data ?? initialState,
+      merge: (stored) => recoverState(schema, stored, initialState),
     }),
   );
   handles.push({

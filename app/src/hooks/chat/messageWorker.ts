@@ -1,5 +1,6 @@
-import { isRetryable, Refusal, SECOND_MS, type Message } from '@bulbit/domain';
+import { isRetryable, Refusal, type Message } from '@bulbit/domain';
 
+import { getRetryDelayMs } from '../../lib/backoff';
 import type { QueuedMessage } from '../../lib/chat/queuedMessage';
 import {
   removeQueuedMessage,
@@ -9,8 +10,6 @@ import {
 } from '../../stores/chat/messageQueue';
 import { useConnectionStore } from '../../stores/connection';
 
-const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 const MAX_CONFIRMED_COUNT = 100;
 
 interface MessageTransport {
@@ -44,14 +43,13 @@ function confirmMessage(message: Message): void {
 export function startMessageWorker({ send, releasePhoto }: MessageTransport): MessageWorker {
   const activeThreadIds = new Set<string>();
   let isStopped = false;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let retryCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleRetry(): void {
     clearTimeout(retryTimer);
     if (!useConnectionStore.getState().isOnline) return;
-    retryTimer = setTimeout(flush, retryDelayMs);
-    retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+    retryTimer = setTimeout(flush, getRetryDelayMs(retryCount++));
   }
 
   /** Resolves with whether the thread's next message can go. */
@@ -64,7 +62,7 @@ export function startMessageWorker({ send, releasePhoto }: MessageTransport): Me
       const delivered = await send(message);
       // After `stop` the stores can belong to another user.
       if (isStopped) return false;
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      retryCount = 0;
       confirmMessage(delivered);
       if (message.photoId !== null) releasePhoto(message.photoId);
       return true;
@@ -108,7 +106,7 @@ export function startMessageWorker({ send, releasePhoto }: MessageTransport): Me
   const unsubscribeFromQueue = useMessageQueueStore.subscribe(() => drainThreads(['pending']));
   const unsubscribeFromConnection = useConnectionStore.subscribe((state, previous) => {
     if (!state.isOnline || previous.isOnline) return;
-    retryDelayMs = FIRST_RETRY_DELAY_MS;
+    retryCount = 0;
     flush();
   });
   flush();

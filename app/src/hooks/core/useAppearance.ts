@@ -5,11 +5,18 @@ import { useColorScheme } from 'react-native';
 import type { ColorScheme } from '../../constants/colors';
 import { i18n } from '../../lib/i18n';
 import { usePreferencesStore } from '../../stores/preferences';
+import { useServices } from './useServices';
 
 export function useAppScheme(): ColorScheme {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = usePreferencesStore((state) => state.theme);
   return theme === 'system' ? systemScheme : theme;
+}
+
+export function useNativeThemeSync(): void {
+  const { setNativeTheme } = useServices();
+  const theme = usePreferencesStore((state) => state.theme);
+  useLayoutEffect(() => setNativeTheme?.(theme), [setNativeTheme, theme]);
 }
 
 /** Applies the chosen language. By default that is Korean on a Korean device and English on any other. */

@@ -5,6 +5,7 @@ import type { SnapshotListener, Unsubscribe } from '../../services/core/backend'
 import type { PagedResource, Resource } from './resource';
 import { useIsOnline } from './useIsOnline';
 import { useOnForeground } from './useOnForeground';
+import { useOnReconnect } from './useOnReconnect';
 import { useServices } from './useServices';
 
 type Outcome<T> =
@@ -46,7 +47,12 @@ function useListener<T>(
     setState(undefined);
     setAttemptCount((count) => count + 1);
   }
-  useOnForeground(() => outcome?.status === 'failed' && retry());
+  // Firestore ends a listener for good after an error.
+  function retryIfFailed(): void {
+    if (outcome?.status === 'failed') retry();
+  }
+  useOnForeground(retryIfFailed);
+  useOnReconnect(retryIfFailed);
 
   if (outcome?.status === 'ready') return outcome;
   if (outcome?.status === 'failed') return { ...outcome, retry };

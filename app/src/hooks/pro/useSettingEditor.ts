@@ -1,8 +1,7 @@
 import { updateProSettingsContract } from '@bulbit/domain';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProSettingName } from '../../constants/routes/pro';
@@ -15,36 +14,29 @@ import {
 } from '../../lib/pro/applicationDraft';
 import { showToast } from '../../lib/toast';
 import { useCallable } from '../core/useCallable';
+import { useDiscardPrompt, type DiscardPrompt } from '../core/useDiscardPrompt';
 
 interface SettingEditor {
   draft: ApplicationDraft;
   isValid: boolean;
   isSaving: boolean;
-  /** True while the user is asked whether to discard the change. */
-  isConfirmingExit: boolean;
+  discard: DiscardPrompt | null;
   updateDraft: (changes: Partial<ApplicationDraft>) => void;
   save: () => void;
-  confirmExit: () => void;
-  cancelExit: () => void;
 }
 
 /** Edits the answer of one onboarding question that needs no new verification. */
 export function useSettingEditor(record: ProRecord, setting: ProSettingName): SettingEditor {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [storedDraft] = useState(() => createApplicationDraft(record.credentials.legal_name, record));
   const [draft, setDraft] = useState(storedDraft);
-  const [phase, setPhase] = useState<'editing' | 'confirming' | 'leaving'>('editing');
-
-  usePreventRemove(phase !== 'leaving' && !isEqual(draft, storedDraft), () => setPhase('confirming'));
-  useEffect(() => {
-    if (phase === 'leaving') navigation.goBack();
-  }, [phase, navigation]);
+  const [isSaved, setIsSaved] = useState(false);
+  const discard = useDiscardPrompt(!isEqual(draft, storedDraft), isSaved);
 
   const update = useCallable(updateProSettingsContract, {
     onSuccess() {
       showToast({ kind: 'success', text: t('pro.settings.saved') });
-      setPhase('leaving');
+      setIsSaved(true);
     },
   });
   const settings = {
@@ -57,10 +49,8 @@ export function useSettingEditor(record: ProRecord, setting: ProSettingName): Se
     draft,
     isValid: isApplicationFieldValid(setting, settings[setting]),
     isSaving: update.isPending,
-    isConfirmingExit: phase === 'confirming',
+    discard,
     updateDraft: (changes) => setDraft((previous) => ({ ...previous, ...changes })),
     save: () => update.run(pick(settings, [setting])),
-    confirmExit: () => setPhase('leaving'),
-    cancelExit: () => setPhase('editing'),
   };
 }

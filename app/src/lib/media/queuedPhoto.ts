@@ -51,6 +51,11 @@ export function getUploadStatus({ upload, isFileMissing, failure }: QueuedPhoto)
   return failure === 'upload_limit_reached' || isRetryable(new Refusal(failure)) ? 'failed' : 'refused';
 }
 
+/** The upload limit does not pass within minutes, so it starts no retry timer. */
+export function hasTransientFailure(photo: QueuedPhoto): boolean {
+  return getUploadStatus(photo) === 'failed' && photo.failure !== 'upload_limit_reached';
+}
+
 export function isPhotoAbandoned(photo: QueuedPhoto, now: EpochMs): boolean {
   return now - photo.createdAt >= LOCAL_LIFETIME_MS;
 }

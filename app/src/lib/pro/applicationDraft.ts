@@ -1,5 +1,4 @@
 import {
-  addressSchema,
   categorySchema,
   getServiceAreaCentre,
   LICENSE_TYPES,
@@ -12,6 +11,8 @@ import {
 } from '@bulbit/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { z } from 'zod';
+
+import { addressAnswerSchema } from '../location/addressAnswer';
 
 export const APPLICATION_QUESTIONS = [
   'legalName',
@@ -32,18 +33,13 @@ export type ApplicationStep = (typeof APPLICATION_STEPS)[number];
 const DEFAULT_RADIUS_KM = 10;
 
 const areaAnswerSchema = z.object({
-  centre: z
-    .discriminatedUnion('kind', [
-      z.object({ kind: z.literal('resolved'), address: addressSchema }),
-      z.object({ kind: z.literal('typed'), text: z.string() }),
-    ])
-    .nullable(),
+  centre: addressAnswerSchema.nullable(),
   radiusKm: z.int(),
 });
 export type AreaAnswer = z.output<typeof areaAnswerSchema>;
 
 export const applicationDraftSchema = z.object({
-  step: z.enum(APPLICATION_STEPS),
+  step: z.enum(APPLICATION_STEPS).catch('legalName'),
   /** True once the review was shown. A changed answer then leads straight back to it. */
   hasReachedReview: z.boolean(),
   legalName: z.string(),

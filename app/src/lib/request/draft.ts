@@ -2,8 +2,6 @@ import {
   calendarDateSchema,
   CATEGORIES,
   categorySchema,
-  coordinatesSchema,
-  districtSchema,
   LIMITS,
   materialLineSchema,
   SPACE_TYPES,
@@ -13,6 +11,8 @@ import {
   type RequestTask,
 } from '@bulbit/domain';
 import { z } from 'zod';
+
+import { addressAnswerSchema } from '../location/addressAnswer';
 
 /** A category stands for the quantity question of its task. */
 const questionSchema = z.enum([
@@ -35,19 +35,6 @@ const draftTaskSchema = z.object({
 });
 export type DraftTask = z.infer<typeof draftTaskSchema>;
 
-const addressAnswerSchema = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('resolved'),
-    address: coordinatesSchema.extend({
-      district: districtSchema,
-      street: z.string(),
-      unit: z.string(),
-      is_approximate: z.boolean(),
-    }),
-  }),
-  z.object({ kind: z.literal('typed'), text: z.string() }),
-]);
-
 /** Text is kept as typed, without a length limit, so that a draft with an invalid answer still loads. */
 export const draftSchema = z.object({
   /** The id of the request, which makes a repeated submission idempotent. */
@@ -63,7 +50,7 @@ export const draftSchema = z.object({
   materials: z.array(materialLineSchema),
   note: z.string(),
 
-  question: questionSchema,
+  question: questionSchema.catch('space'),
   /** The questions that the user has advanced from. */
   confirmedQuestions: z.array(questionSchema),
   /** True after a chip or Change link: advancing then skips the answered questions. */

@@ -40,13 +40,13 @@ function SettingForm({ record, setting }: { record: ProRecord; setting: ProSetti
       >
         <ApplicationAnswer question={setting} draft={editor.draft} onChange={editor.updateDraft} />
       </Question>
-      {editor.isConfirmingExit && (
+      {editor.discard && (
         <ConfirmSheet
           isDestructive
           title={t('pro.settings.discardTitle')}
           confirmLabel={t('pro.settings.discard')}
-          onConfirm={editor.confirmExit}
-          onClose={editor.cancelExit}
+          onConfirm={editor.discard.confirm}
+          onClose={editor.discard.cancel}
         />
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { getSeoulDate, getSeoulInstant, getSeoulTime } from '@bulbit/domain';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateInput, DateInputProps } from './dateInput';
@@ -19,6 +19,18 @@ function DeviceDateInput({
 }: DateInputProps): ReactElement {
   const [today] = useState(() => getSeoulDate(Date.now()));
   const formatValue = mode === 'date' ? getSeoulDate : getSeoulTime;
+
+  // A new callback opens Android's dialog again, which resets the user's selection to `value`.
+  const latestCallbacks = useRef({ onChange, onDismiss });
+  useLayoutEffect(() => {
+    latestCallbacks.current = { onChange, onDismiss };
+  });
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => latestCallbacks.current.onChange(formatValue(date.getTime())),
+    [formatValue],
+  );
+  const handleDismiss = useCallback(() => latestCallbacks.current.onDismiss(), []);
+
   return (
     <DateTimePicker
       mode={mode}
@@ -30,8 +42,8 @@ function DeviceDateInput({
       minuteInterval={10}
       locale={language}
       themeVariant={scheme}
-      onValueChange={(_event, date) => onChange(formatValue(date.getTime()))}
-      onDismiss={onDismiss}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
       style={{ alignSelf: 'center' }}
     />
   );

@@ -95,6 +95,8 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
       );
     },
     async listDocuments<T>(source: DocumentQuery<T>) {
+      // A server read fails at once while `reconnect` has the network disabled.
+      await pendingReconnect;
       const snapshot = await getDocsFromServer(buildQuery(firestore, source)).catch(throwRefusal);
       return snapshot.docs.map((document) => document.data() as T);
     },

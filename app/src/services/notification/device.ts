@@ -25,7 +25,9 @@ function convertPermission({
 }
 
 function readReference({ request }: Notifications.Notification): PushReference | null {
-  return parsePushReference(request.content.data);
+  // For an APNs push, `data` holds only what is under the payload's `body` key.
+  const payload = request.trigger && 'payload' in request.trigger ? request.trigger.payload : null;
+  return parsePushReference(request.content.data) ?? parsePushReference(payload);
 }
 
 export function createDevicePush(): PushService {

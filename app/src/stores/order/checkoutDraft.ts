@@ -1,6 +1,6 @@
-import { addressSchema } from '@bulbit/domain';
 import { z } from 'zod';
 
+import { draftAddressSchema } from '../../lib/location/addressAnswer';
 import { createUserStore } from '../persistence';
 
 /** What the checkout form last held. A null text field shows the profile's value. */
@@ -10,7 +10,7 @@ export const useCheckoutDraftStore = createUserStore({
   schema: z.object({
     name: z.string().nullable(),
     phone: z.string().nullable(),
-    address: addressSchema.nullable().catch(null),
+    address: draftAddressSchema.nullable(),
   }),
   initialState: { name: null, phone: null, address: null },
 });
