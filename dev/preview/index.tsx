@@ -21,6 +21,16 @@ import { createPreviewCheckout } from './payment';
 // The bottom sheet calls this method, which react-native-web has only under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+// A browser scrolls a clipped container to reveal a focused input, which lifts an opening sheet. A phone does not.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden')
+      target.scrollTop = 0;
+  },
+  { capture: true },
+);
+
 const ports = getPorts(Number(location.port) - BASE_PORTS.preview);
 const client = createDevClient(location.hostname, ports, browserLocalPersistence);
 

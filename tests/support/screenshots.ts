@@ -69,6 +69,11 @@ export async function capture(page, name, variants = VARIANTS) {
     .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
 }
 
+/** Captures only the Korean light view, for content that disappears by itself. */
+export function captureTransient(page, name) {
+  return capture(page, name, VARIANTS.slice(0, 1));
+}
+
 const STATE_MODES = { loading: 'stalled', failed: 'failing', offline: 'offline' };
 
 /** Captures the loading, failed and offline states of one route, as `<name>-<state>.png`. */

@@ -105,5 +105,5 @@ export function MaterialPickerSheet(props: PickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
+  filters: { paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
 });

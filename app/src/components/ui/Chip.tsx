@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import type { ColorName } from '../../constants/colors';
 import { GUTTER, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
 import { usePalette } from '../../hooks/ui/theme';
 import { Icon, type IconName } from './Icon';
@@ -14,6 +15,7 @@ interface ChipProps {
   /** A selected `checkbox` shows a check. */
   role?: 'button' | 'checkbox' | 'radio';
   icon?: IconName;
+  iconColor?: ColorName;
   accessibilityLabel?: string;
 }
 
@@ -23,6 +25,7 @@ export function Chip({
   isSelected = false,
   role = 'button',
   icon,
+  iconColor,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const palette = usePalette();
@@ -37,7 +40,7 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, { backgroundColor: isSelected ? palette.text : palette.control }]}
     >
-      {shownIcon && <Icon name={shownIcon} size={16} color={color} />}
+      {shownIcon && <Icon name={shownIcon} size={16} color={iconColor ?? color} />}
       <Text variant="secondaryStrong" color={color} style={styles.label}>
         {label}
       </Text>

@@ -12,6 +12,7 @@ import {
   useRef,
   useState,
   useEffectEvent,
+  type ComponentProps,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -86,11 +87,13 @@ function Background({ style }: Pick<BottomSheetBackdropProps, 'style'>): ReactEl
   return <View style={[style, useStyles().background]} />;
 }
 
-export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+export function SheetScrollView(props: ComponentProps<typeof BottomSheetScrollView>): ReactElement {
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().content}>
-      {children}
-    </BottomSheetScrollView>
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().content}
+      {...props}
+    />
   );
 }
 

@@ -84,6 +84,7 @@ function ApplicationFlow({ record }: { record: ProRecord | null }): ReactElement
       }
     >
       <Question
+        key={step}
         title={t(`pro.question.${step}.title`)}
         description={t(`pro.question.${step}.description`)}
         direction={direction}

@@ -21,6 +21,7 @@ export function AnswerChips({ draft }: { draft: RequestDraft }): ReactElement | 
           <Chip
             key={question}
             icon="check"
+            iconColor="success"
             label={text}
             accessibilityLabel={t('request.wizard.changeAnswer', { label: text })}
             onPress={() => updateDraft((latest) => jumpToQuestion(latest, question))}

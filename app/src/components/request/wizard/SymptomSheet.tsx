@@ -1,8 +1,11 @@
 import { SYMPTOM_CODES, SYMPTOMS, type SymptomCode } from '@bulbit/domain';
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { uniq } from 'es-toolkit/array/uniq';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type LayoutRectangle } from 'react-native';
 
+import { SPACE } from '../../../constants/layout';
 import { joinParts } from '../../../lib/format';
 import { applySymptoms, toggleSymptom } from '../../../lib/request/draftChanges';
 import { updateDraft } from '../../../stores/request/draft';
@@ -12,6 +15,57 @@ import { SafetyAdviceNotice } from './SafetyAdviceNotice';
 interface SymptomSheetProps {
   symptomCodes: SymptomCode[];
   onClose: () => void;
+}
+
+function SymptomList({ symptomCodes }: Pick<SymptomSheetProps, 'symptomCodes'>): ReactElement {
+  const { t } = useTranslation();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const viewport = useRef({ y: 0, height: 0 });
+  const toggledCode = useRef<SymptomCode>(null);
+
+  /** Scrolls to the advice of a newly selected symptom when it opens below the visible area. */
+  function revealAdvice(code: SymptomCode, { y, height }: LayoutRectangle): void {
+    if (code !== toggledCode.current) return;
+    toggledCode.current = null;
+    const offsetY = Math.min(y, y + height + SPACE.md - viewport.current.height);
+    if (offsetY > viewport.current.y) scrollRef.current?.scrollTo({ y: offsetY });
+  }
+
+  return (
+    <SheetScrollView
+      ref={scrollRef}
+      onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
+      onScroll={({ nativeEvent }) => (viewport.current.y = nativeEvent.contentOffset.y)}
+    >
+      <Column gap="sm">
+        <Text color="textSecondary" style={{ paddingBottom: SPACE.xs }}>
+          {t('request.wizard.symptoms.description')}
+        </Text>
+        {SYMPTOM_CODES.map((code) => {
+          const isSelected = symptomCodes.includes(code);
+          const { advice } = SYMPTOMS[code];
+          return (
+            <Fragment key={code}>
+              <ChoiceRow
+                role="checkbox"
+                title={t(`request.symptom.${code}`)}
+                isSelected={isSelected}
+                onPress={() => {
+                  toggledCode.current = code;
+                  updateDraft((draft) => toggleSymptom(draft, code));
+                }}
+              />
+              {isSelected && advice && (
+                <View onLayout={({ nativeEvent }) => revealAdvice(code, nativeEvent.layout)}>
+                  <SafetyAdviceNotice advice={advice} />
+                </View>
+              )}
+            </Fragment>
+          );
+        })}
+      </Column>
+    </SheetScrollView>
+  );
 }
 
 export function SymptomSheet({ symptomCodes, onClose }: SymptomSheetProps): ReactElement {
@@ -30,26 +84,7 @@ export function SymptomSheet({ symptomCodes, onClose }: SymptomSheetProps): Reac
 
   return (
     <Sheet height="tall" title={t('request.wizard.symptoms.title')} onClose={onClose}>
-      <SheetScrollView>
-        <Text color="textSecondary">{t('request.wizard.symptoms.description')}</Text>
-        <Column gap="sm">
-          {SYMPTOM_CODES.map((code) => {
-            const isSelected = symptomCodes.includes(code);
-            const { advice } = SYMPTOMS[code];
-            return (
-              <Fragment key={code}>
-                <ChoiceRow
-                  role="checkbox"
-                  title={t(`request.symptom.${code}`)}
-                  isSelected={isSelected}
-                  onPress={() => updateDraft((draft) => toggleSymptom(draft, code))}
-                />
-                {isSelected && advice && <SafetyAdviceNotice advice={advice} />}
-              </Fragment>
-            );
-          })}
-        </Column>
-      </SheetScrollView>
+      <SymptomList symptomCodes={symptomCodes} />
       <Footer hint={isEmpty ? t('request.wizard.symptoms.missing') : null}>
         <Button
           label={getButtonLabel()}

@@ -1,5 +1,4 @@
-import { CATEGORIES, SYMPTOMS, type Category } from '@bulbit/domain';
-import { uniq } from 'es-toolkit/array/uniq';
+import { CATEGORIES, SYMPTOMS, type Category, type SafetyAdvice } from '@bulbit/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,11 +13,15 @@ import { Button, ChoiceRow, Column } from '../../ui';
 import { SafetyAdviceNotice } from './SafetyAdviceNotice';
 import { SymptomSheet } from './SymptomSheet';
 
+const ADVICES_BY_URGENCY: SafetyAdvice[] = ['emergency', 'stop_using', 'outage'];
+
 export function TasksStep({ draft }: { draft: RequestDraft }): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const advices = uniq(draft.symptomCodes.flatMap((code) => SYMPTOMS[code].advice ?? []));
+  const advices = ADVICES_BY_URGENCY.filter((advice) =>
+    draft.symptomCodes.some((code) => SYMPTOMS[code].advice === advice),
+  );
 
   function deselectTask(category: Category): void {
     updateDraft((latest) => removeTask(latest, category));
@@ -58,7 +61,7 @@ export function TasksStep({ draft }: { draft: RequestDraft }): ReactElement {
             title={t(`common.category.${category}`)}
             description={describeTask(category)}
             isSelected={isSelected}
-            style={isStacked && styles.narrowPadding}
+            style={isStacked ? styles.narrowPadding : styles.compactPadding}
             onPress={() =>
               isSelected ? deselectTask(category) : updateDraft((latest) => addTask(latest, category))
             }
@@ -78,5 +81,9 @@ export function TasksStep({ draft }: { draft: RequestDraft }): ReactElement {
   );
 }
 
-// Keeps the longest label, 차단기·두꺼비집, on one line at 200% text on a 320-wide screen.
-const styles = StyleSheet.create({ narrowPadding: { paddingLeft: SPACE.sm, paddingRight: SPACE.xs } });
+const styles = StyleSheet.create({
+  // Keeps the symptom link below the five rows visible without scrolling on an 844-high screen.
+  compactPadding: { paddingVertical: SPACE.sm, paddingLeft: SPACE.sm },
+  // Keeps the longest label, 차단기·두꺼비집, on one line at 200% text on a 320-wide screen.
+  narrowPadding: { paddingLeft: SPACE.sm, paddingRight: SPACE.xs },
+});
