@@ -258,7 +258,7 @@ describe('the catalog editor', () => {
     await screen.findByText('Enter an amount from ₩1 to ₩10,000,000.');
 
     await press('Back');
-    await press('Leave without saving');
+    await press('Leave');
 
     await waitFor(() => expect(getRouteName()).toBe('Catalog'));
   });

@@ -29,8 +29,7 @@ interface PhotoFieldProps {
   slots?: PhotoSlot[];
 }
 
-function TileGrid({ tiles }: { tiles: ReactElement[] }): ReactElement {
-  const columnCount = useIsStacked() ? 1 : 2;
+function TileGrid({ tiles, columnCount }: { tiles: ReactElement[]; columnCount: number }): ReactElement {
   return (
     <>
       {chunk(tiles, columnCount).map((rowTiles, rowIndex) => (
@@ -61,6 +60,7 @@ export function PhotoField({
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { media } = useServices();
+  const isStacked = useIsStacked();
   const { photos, missingIds } = usePhotoUploads(photoIds);
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const { pickPhotos, preparingCount, cameraDenial } = usePhotoPicker({
@@ -112,7 +112,7 @@ export function PhotoField({
         />
       )}
       {missingIds.length > 0 && <Notice tone="warning" text={t('media.missingNotice')} />}
-      <TileGrid tiles={tiles} />
+      <TileGrid tiles={tiles} columnCount={isStacked || (maxCount === 1 && freeCount === 0) ? 1 : 2} />
       {viewedIndex !== null && (
         <PhotoViewer
           photos={photos.flatMap(getViewerPhotos)}

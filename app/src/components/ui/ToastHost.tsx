@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 're
 import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/layout';
+import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
 import { usePalette } from '../../hooks/ui/theme';
 import { subscribeToToasts, type ToastMessage } from '../../lib/toast';
 import { Button } from './Button';
@@ -16,6 +16,8 @@ import { Text } from './Text';
 
 const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
+/** A toast starts below the header, so that Back and Close stay reachable. */
+const HEADER_HEIGHT = SPACE.sm + TOUCH_TARGET + SPACE.md;
 const ICONS = {
   info: { name: 'info', color: 'text' },
   success: { name: 'check-circle', color: 'success' },
@@ -44,7 +46,7 @@ function Toast({
   const insets = useSafeAreaInsets();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
   // The library applies the safe area on iOS only.
-  const marginTop = SPACE.sm + (Platform.OS === 'ios' ? 0 : insets.top);
+  const marginTop = HEADER_HEIGHT + (Platform.OS === 'ios' ? 0 : insets.top);
   return (
     <Row
       role="alert"

@@ -70,8 +70,6 @@ export const location: typeof korean = {
     missingAddress: 'Find the address first',
     tooLong: 'Shorten the address',
     savedToast: 'Address saved',
-    discardTitle: 'Leave without saving?',
-    discard: 'Leave',
   },
   errors: {},
 };

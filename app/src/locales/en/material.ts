@@ -97,9 +97,6 @@ export const material: typeof korean = {
     activeHint: 'When off, it is hidden from the shop and from requests',
     invalid: 'Check the fields that are marked in red.',
     saved: 'Material saved',
-    discardTitle: 'Leave without saving?',
-    discardBody: 'Your changes will be lost.',
-    discard: 'Leave without saving',
   },
   stock: {
     current: 'Current stock',

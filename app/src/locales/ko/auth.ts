@@ -46,7 +46,7 @@ export const auth = {
   name: {
     title: '어떻게\n불러 드릴까요?',
     description: {
-      customer: '기사님에게 보이는 이름이에요. 나중에 바꿀 수 있어요.',
+      customer: '기사님께 보이는 이름이에요. 나중에 바꿀 수 있어요.',
       pro: '앱에서 쓸 이름이에요. 상호는 자격을 확인할 때 여쭤볼게요.',
     },
     label: '이름',

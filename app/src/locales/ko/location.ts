@@ -19,7 +19,7 @@ export const location = {
     clear: '쓴 주소 지우기',
     submit: '이 주소 찾기',
     offline: '인터넷에 연결되면 이 주소를 확인할게요.',
-    noMatch: '주소를 찾지 못했어요. "마포구 망원동"처럼 구와 동을 쓰거나 목록에서 골라 주세요.',
+    noMatch: '주소를 찾지 못했어요. ‘마포구 망원동’처럼 구와 동을 쓰거나 목록에서 골라 주세요.',
     choices: '이 중에 어디인가요?',
     needsNeighborhood: '{{district}} 어느 동네인가요?',
   },
@@ -39,7 +39,8 @@ export const location = {
     unit: '동·호수',
     unitPlaceholder: '예: 101동 502호',
     privacy: {
-      request: '결제 전에는 기사님께 동네와 거리만 보여요. 자세한 주소는 결제한 기사님만 봐요.',
+      request:
+        '결제 전에는 기사님께 동네와 거리만 보여요. 자세한 주소는 결제한 뒤 고른 기사님만 볼 수 있어요.',
       shipping: '이 주소는 배송할 때만 써요.',
     },
   },
@@ -66,8 +67,6 @@ export const location = {
     missingAddress: '먼저 주소를 찾아 주세요',
     tooLong: '주소를 조금 줄여 주세요',
     savedToast: '주소를 저장했어요',
-    discardTitle: '저장하지 않고 나갈까요?',
-    discard: '나가기',
   },
   errors: {},
 };

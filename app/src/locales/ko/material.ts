@@ -94,9 +94,6 @@ export const material = {
     activeHint: '끄면 상점과 요청서에서 보이지 않아요',
     invalid: '빨간 글씨가 있는 칸을 확인해 주세요.',
     saved: '자재를 저장했어요',
-    discardTitle: '저장하지 않고 나갈까요?',
-    discardBody: '입력한 내용이 사라져요.',
-    discard: '저장하지 않고 나가기',
   },
   stock: {
     current: '지금 재고',

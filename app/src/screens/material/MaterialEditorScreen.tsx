@@ -1,40 +1,22 @@
 import { paths, type Material } from '@bulbit/domain';
-import {
-  useIsFocused,
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MaterialFields } from '../../components/material/MaterialFields';
 import { StockCard } from '../../components/material/StockCard';
-import { Button, ConfirmSheet, Footer, Header, ResourceView, Screen } from '../../components/ui';
+import { Button, DiscardSheet, Footer, Header, ResourceView, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { getData } from '../../hooks/core/resource';
+import { useDiscardPrompt } from '../../hooks/core/useDiscardPrompt';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { useMaterialEditor } from '../../hooks/material/useMaterialEditor';
 
 function MaterialEditor({ material }: { material: Material | null }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { control, uploads, isDirty, hasErrors, isSaving, isSaved, save } = useMaterialEditor(material);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(isDirty && !isSaved, ({ data }) => setLeaveAction(data.action));
-  useEffect(() => {
-    if (isSaved && isFocused) navigation.goBack();
-  }, [isSaved, isFocused, navigation]);
-
-  function discard(action: NavigationAction): void {
-    setLeaveAction(null);
-    uploads.release();
-    navigation.dispatch(action);
-  }
+  const discardPrompt = useDiscardPrompt(isDirty, isSaved);
 
   function getHint(): string | null {
     if (!isOnline) return t('common.offline.action');
@@ -60,14 +42,13 @@ function MaterialEditor({ material }: { material: Material | null }): ReactEleme
     >
       {material && <StockCard material={material} />}
       <MaterialFields control={control} isNew={!material} />
-      {leaveAction && (
-        <ConfirmSheet
-          isDestructive
-          title={t('material.editor.discardTitle')}
-          description={t('material.editor.discardBody')}
-          confirmLabel={t('material.editor.discard')}
-          onConfirm={() => discard(leaveAction)}
-          onClose={() => setLeaveAction(null)}
+      {discardPrompt && (
+        <DiscardSheet
+          onConfirm={() => {
+            uploads.release();
+            discardPrompt.confirm();
+          }}
+          onClose={discardPrompt.cancel}
         />
       )}
     </Screen>

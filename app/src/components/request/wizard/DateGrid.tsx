@@ -2,9 +2,9 @@ import { getWeekdayIndex, type CalendarDate } from '@bulbit/domain';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SPACE } from '../../../constants/layout';
+import { GUTTER, RADIUS, SPACE, TOUCH_TARGET } from '../../../constants/layout';
 import { createStylesHook } from '../../../hooks/ui/theme';
 import { useIsStacked } from '../../../hooks/ui/typography';
 import { formatDate, formatWeekday, joinParts } from '../../../lib/format';
@@ -13,6 +13,8 @@ import { WEEKDAY_INDEXES } from '../../../lib/request/calendar';
 import { Card, Chip, Row, Text } from '../../ui';
 
 const SUNDAY_INDEX = 0;
+/** Below this window width the card takes the gutters too, so that each day stays a full touch target. */
+const MIN_INSET_WIDTH = WEEKDAY_INDEXES.length * TOUCH_TARGET + 2 * (GUTTER + SPACE.md);
 
 interface DateButtonProps {
   date: CalendarDate;
@@ -62,6 +64,7 @@ interface DateGridProps {
 /** The coming weeks as a calendar. With large text the seven columns give way to a list of chips. */
 export function DateGrid({ weeks, today, selectedDates, onToggle }: DateGridProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WIDTH;
   const comingDates = weeks.flat().filter((date) => date >= today);
 
   if (useIsStacked()) {
@@ -81,11 +84,11 @@ export function DateGrid({ weeks, today, selectedDates, onToggle }: DateGridProp
   }
 
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="xs" style={[styles.card, isNarrow && styles.narrowCard]}>
       <Text variant="title" style={styles.month}>
         {joinParts(uniq(comingDates.map((date) => formatDate(date, 'month'))))}
       </Text>
-      <Row aria-hidden gap="xxs">
+      <View aria-hidden style={styles.week}>
         {WEEKDAY_INDEXES.map((index) => (
           <Text
             key={index}
@@ -97,9 +100,9 @@ export function DateGrid({ weeks, today, selectedDates, onToggle }: DateGridProp
             {formatWeekday(index)}
           </Text>
         ))}
-      </Row>
+      </View>
       {weeks.map((week) => (
-        <Row key={week[0]} gap="xxs">
+        <View key={week[0]} style={styles.week}>
           {week.map((date) =>
             date < today ? (
               <View key={date} style={styles.cell} />
@@ -113,7 +116,7 @@ export function DateGrid({ weeks, today, selectedDates, onToggle }: DateGridProp
               />
             ),
           )}
-        </Row>
+        </View>
       ))}
     </Card>
   );
@@ -121,8 +124,18 @@ export function DateGrid({ weeks, today, selectedDates, onToggle }: DateGridProp
 
 const useStyles = createStylesHook((palette) => ({
   card: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
+  narrowCard: { marginHorizontal: SPACE.xs - GUTTER, paddingHorizontal: 0 },
+  week: { flexDirection: 'row' },
   month: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.xs },
-  cell: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tile },
+  cell: {
+    flex: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: palette.card,
+  },
   pressed: { backgroundColor: palette.control },
   selected: { backgroundColor: palette.text },
 }));
