@@ -165,7 +165,7 @@ test('the report queue', async ({ page }) => {
     reason: '반복된 욕설',
   });
   await click(page, '뒤로');
-  await page.getByRole('radio', { name: '처리됨' }).click();
+  await page.getByRole('radio', { name: '처리 완료' }).click();
   await page.getByText('계정 정지', { exact: true }).waitFor();
   await capture(page, 'operator-reports-resolved');
   await page.getByRole('radio', { name: '정지된 고객' }).click();

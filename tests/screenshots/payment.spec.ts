@@ -87,7 +87,7 @@ test('quote detail and acceptance', async ({ page }) => {
   await clickButton(page, '닫기');
 
   await controls.call(pros[0], withdrawQuoteContract, { quote_id: quotes[0].id });
-  await captureWithText(page, 'quote-detail-withdrawn', '거둬들인 견적');
+  await captureWithText(page, 'quote-detail-withdrawn', '철회한 견적');
 });
 
 test('payment of a request', async ({ page }) => {

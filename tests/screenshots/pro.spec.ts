@@ -203,7 +203,7 @@ test('own quote', async ({ page }) => {
 test('verification queue', async ({ page }) => {
   const operator = await controls.createUser('operator');
   await openApp(page, operator);
-  await waitForText(page, '기다리는 신청이 없어요.');
+  await waitForText(page, '기다리는 신청이 없어요');
   await capture(page, 'pro-queue-empty');
   for (const overrides of [
     { business_name: '한빛전기공사' },

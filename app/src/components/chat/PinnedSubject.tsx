@@ -20,9 +20,11 @@ export function PinnedSubject({ quote, job }: { quote: Quote; job: Job | null })
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isKeyboardVisible) return null;
 
+  // The chat is often opened from its subject, and `pop` returns there instead of stacking a second copy.
   function openSubject(): void {
-    if (job) navigation.navigate('JobDetail', { jobId: job.id });
-    else navigation.navigate(role === 'pro' ? 'ProQuote' : 'QuoteDetail', { quoteId: quote.id });
+    if (job) navigation.navigate('JobDetail', { jobId: job.id }, { pop: true });
+    else
+      navigation.navigate(role === 'pro' ? 'ProQuote' : 'QuoteDetail', { quoteId: quote.id }, { pop: true });
   }
   const { tasks } = quote.request;
   const linkLabel = t(job ? 'chat.pinned.job' : 'chat.pinned.quote');

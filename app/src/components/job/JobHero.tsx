@@ -7,8 +7,7 @@ import { useUser } from '../../hooks/core/useUser';
 import { formatKrw } from '../../lib/format';
 import { formatJobSchedule, getJobStage } from '../../lib/job/stage';
 import { formatTasks } from '../../lib/request/summary';
-import { HeroCard, Text } from '../ui';
-import { HeroFootline } from './HeroFootline';
+import { HeroCard, HeroCardFooter, Text } from '../ui';
 
 export function JobHero({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function JobHero({ job }: { job: Job }): ReactElement {
       <Text role="heading" aria-live="polite" variant="question">
         {t(`${textKey}.title`)}
       </Text>
-      <HeroFootline note={t(`${textKey}.note`)} highlight={highlight} />
+      <HeroCardFooter note={t(`${textKey}.note`)} highlight={highlight} />
     </HeroCard>
   );
 }

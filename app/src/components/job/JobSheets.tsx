@@ -7,6 +7,7 @@ import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useUser } from '../../hooks/core/useUser';
 import type { JobCommands } from '../../hooks/job/useJobCommands';
 import { formatKrw } from '../../lib/format';
+import { formatTasks } from '../../lib/request/summary';
 import { ConfirmSheet, ListGroup, ListRow, ReasonSheet, Sheet } from '../ui';
 
 interface JobSheetsProps {
@@ -26,7 +27,7 @@ function JobMenu({ job, actions, commands }: JobSheetsProps): ReactElement {
   };
 
   return (
-    <Sheet title={t('common.more')} onClose={commands.closeSheet}>
+    <Sheet title={formatTasks(job.request.tasks)} onClose={commands.closeSheet}>
       <ListGroup>
         <ListRow
           icon="message-circle"

@@ -68,7 +68,7 @@ export function OwnQuoteList(): ReactElement {
         <FilterChips
           values={QUOTE_STATUSES}
           selected={status}
-          getLabel={(value) => t(`job.work.quoteStatus.${value}`)}
+          getLabel={(value) => t(`pro.quote.status.${value}.label`)}
           onSelect={setStatus}
         />
       }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDateTime, joinParts } from '../../lib/format';
 import { PhotoGallery } from '../media/PhotoGallery';
+import { StarRow } from '../review/Stars';
 import { Card, Column, Divider, HeroCard, Notice, Text, ValueRow } from '../ui';
 
 function SnapshotCard({
@@ -15,7 +16,7 @@ function SnapshotCard({
       <Text role="heading" variant="secondaryStrong" color="textSecondary">
         {t('operator.detail.snapshot')}
       </Text>
-      {stars !== null && <Text variant="bodyStrong">{t('operator.detail.stars', { stars })}</Text>}
+      {stars !== null && <StarRow stars={stars} />}
       {text && <Text selectable>{text}</Text>}
       {image_key && <PhotoGallery mediaKeys={[image_key]} label={t('operator.detail.photo')} />}
       {!text && !image_key && stars === null && (

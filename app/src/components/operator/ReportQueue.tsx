@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getData } from '../../hooks/core/resource';
 import { useNow } from '../../hooks/core/useNow';
 import { useReports } from '../../hooks/operator/useReports';
 import { formatAge, joinParts } from '../../lib/format';
 import { Badge, Card, EmptyState, IconTile, ItemRow, PagedList, Text, type IconName } from '../ui';
+import { QueueCount } from './QueueCount';
 
 const TARGET_ICONS: Record<ReportTarget['kind'], IconName> = {
   message: 'message-circle',
@@ -50,20 +50,14 @@ export function ReportQueue({ status, header }: { status: ReportStatus; header: 
   const { t } = useTranslation();
   const now = useNow();
   const reports = useReports(status);
-  const count = getData(reports)?.length ?? 0;
+
   return (
     <PagedList
       resource={reports}
       header={
         <>
           {header}
-          {status === 'open' && count > 0 && (
-            <Text variant="secondary" color="textSecondary">
-              {reports.hasMore
-                ? t('operator.queue.countOverPage', { number: count })
-                : t('operator.queue.count', { count })}
-            </Text>
-          )}
+          {status === 'open' && <QueueCount queue={reports} />}
         </>
       }
       renderItem={(report) => <ReportCard report={report} now={now} />}

@@ -2,10 +2,11 @@ import type { User } from '@bulbit/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getData } from '../../hooks/core/resource';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useRestoreCustomer, useSuspendedCustomers } from '../../hooks/operator/useReports';
 import { formatDateTime } from '../../lib/format';
-import { Avatar, Button, Card, EmptyState, ItemRow, PagedList, ReasonSheet } from '../ui';
+import { Avatar, Button, Card, EmptyState, Footnote, ItemRow, PagedList, ReasonSheet } from '../ui';
 
 export function SuspendedCustomers({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +47,12 @@ export function SuspendedCustomers({ header }: { header: ReactNode }): ReactElem
       <PagedList
         resource={customers}
         header={header}
+        footer={
+          !isOnline &&
+          Boolean(getData(customers)?.length) && (
+            <Footnote icon="wifi-off" text={t('common.offline.action')} />
+          )
+        }
         renderItem={renderCustomer}
         empty={
           <EmptyState

@@ -5,9 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../hooks/core/useCallable';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
+import { copyText } from '../../lib/deviceActions';
 import { formatDateTime, formatKrw } from '../../lib/format';
 import { showToast } from '../../lib/toast';
-import { Badge, Button, Card, Column, Divider, IllustrationTile, ItemRow, Text, ValueRow } from '../ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  Divider,
+  Footnote,
+  IconButton,
+  IllustrationTile,
+  ItemRow,
+  Row,
+  Text,
+  ValueRow,
+} from '../ui';
 
 export function FailedRefundCard({ refund }: { refund: Refund }): ReactElement {
   const { t } = useTranslation();
@@ -39,14 +53,21 @@ export function FailedRefundCard({ refund }: { refund: Refund }): ReactElement {
           value={formatDateTime(refund.next_attempt_at)}
         />
       )}
-      <Column gap="xxs">
-        <Text variant="secondary" color="textSecondary">
-          {t('payment.failedRefunds.reference')}
-        </Text>
-        <Text selectable variant="mono">
-          {refund.payment_id}
-        </Text>
-      </Column>
+      <Row>
+        <Column grow gap="xxs">
+          <Text variant="secondary" color="textSecondary">
+            {t('payment.failedRefunds.reference')}
+          </Text>
+          <Text selectable variant="mono">
+            {refund.payment_id}
+          </Text>
+        </Column>
+        <IconButton
+          icon="copy"
+          label={t('payment.failedRefunds.copyReference')}
+          onPress={() => copyText(refund.payment_id, t('payment.failedRefunds.referenceCopied'))}
+        />
+      </Row>
       <Button
         size="small"
         variant="soft"
@@ -56,6 +77,7 @@ export function FailedRefundCard({ refund }: { refund: Refund }): ReactElement {
         isLoading={retry.isPending}
         onPress={() => retry.run({ refund_id: refund.id })}
       />
+      {!isOnline && <Footnote icon="wifi-off" text={t('common.offline.action')} />}
     </Card>
   );
 }

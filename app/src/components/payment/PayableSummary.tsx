@@ -50,26 +50,31 @@ export function PayableBreakdown({
   payable: Payable;
 }): ReactElement {
   const { t } = useTranslation();
+  const hasMaterials = materials.length > 0;
   return (
-    <Card>
-      {quote && (
-        <ValueRow
-          label={t('payment.breakdown.quote', { name: quote.proName })}
-          value={formatKrw(quote.totalKrw)}
-        />
-      )}
-      {materials.length > 0 && (
-        <>
+    <>
+      <Card>
+        {quote && (
+          <ValueRow
+            label={t('payment.breakdown.quote', { name: quote.proName })}
+            value={formatKrw(quote.totalKrw)}
+          />
+        )}
+        {hasMaterials && (
           <ValueRow
             label={t('payment.breakdown.materials')}
             value={formatKrw(getMaterialsTotal(materials))}
           />
+        )}
+        <Divider />
+        <ValueRow isStrong label={t('payment.breakdown.total')} value={<Amount krw={amountKrw} />} />
+      </Card>
+      {hasMaterials && (
+        <Card>
           <MaterialLines lines={materials} />
-        </>
+        </Card>
       )}
-      <Divider />
-      <ValueRow isStrong label={t('payment.breakdown.total')} value={<Amount krw={amountKrw} />} />
-    </Card>
+    </>
   );
 }
 

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatKrw } from '../../lib/format';
 import { getBankName } from '../../lib/payout/bankName';
-import { HeroFootline } from '../job/HeroFootline';
-import { Button, CountingAmount, HeroCard, ListGroup, ListRow, Notice, Text } from '../ui';
+import { Button, CountingAmount, HeroCard, HeroCardFooter, ListGroup, ListRow, Notice, Text } from '../ui';
 import { EarningsChart } from './EarningsChart';
 
 const SHOWN_DIGIT_COUNT = 4;
@@ -29,7 +28,7 @@ export function EarningsOverview({
           {t('payout.earnings.onItsWay')}
         </Text>
         <CountingAmount krw={eligible} size="large" />
-        <HeroFootline
+        <HeroCardFooter
           note={t('payout.earnings.paid', { amount: formatKrw(paid) })}
           highlight={held > 0 ? t('payout.earnings.held', { amount: formatKrw(held) }) : null}
         />

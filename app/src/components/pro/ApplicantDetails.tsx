@@ -18,9 +18,9 @@ import {
   Touchable,
   ValueRow,
 } from '../ui';
+import { DecisionReason } from './DecisionReason';
 import { ProIdentityRow } from './ProIdentityRow';
 import { ProStatusBadge } from './ProStatusBadge';
-import { DecisionReason } from './VerificationProgress';
 
 const PREVIEW_HEIGHT = 120;
 

@@ -15,9 +15,11 @@ import { ServiceAreaField } from './ServiceAreaField';
 interface AnswerProps {
   draft: ApplicationDraft;
   onChange: (changes: Partial<ApplicationDraft>) => void;
+  /** Called by the return key of a question with a single text field. */
+  onSubmit?: () => void;
 }
 
-function LegalNameAnswer({ draft, onChange }: AnswerProps): ReactElement {
+function LegalNameAnswer({ draft, onChange, onSubmit }: AnswerProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -26,6 +28,8 @@ function LegalNameAnswer({ draft, onChange }: AnswerProps): ReactElement {
       lengthLimit={LIMITS.nameLength}
       value={draft.legalName}
       onChangeText={(legalName) => onChange({ legalName })}
+      returnKeyType="next"
+      onSubmitEditing={onSubmit}
     />
   );
 }
@@ -48,7 +52,7 @@ function LicenseTypeAnswer({ draft, onChange }: AnswerProps): ReactElement {
   );
 }
 
-function LicenseNumberAnswer({ draft, onChange }: AnswerProps): ReactElement {
+function LicenseNumberAnswer({ draft, onChange, onSubmit }: AnswerProps): ReactElement {
   const { t } = useTranslation();
   const [wasBlurred, setWasBlurred] = useState(false);
   const isInvalid = wasBlurred && !isApplicationFieldValid('license_no', draft.licenseNumber);
@@ -62,6 +66,8 @@ function LicenseNumberAnswer({ draft, onChange }: AnswerProps): ReactElement {
       error={isInvalid ? t('pro.onboarding.licenseNumberError') : undefined}
       value={draft.licenseNumber}
       onChangeText={(licenseNumber) => onChange({ licenseNumber })}
+      returnKeyType="next"
+      onSubmitEditing={onSubmit}
       onBlur={() => setWasBlurred(true)}
     />
   );

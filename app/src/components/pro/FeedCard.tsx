@@ -9,7 +9,7 @@ import { localize } from '../../lib/i18n';
 import { formatFirstPreferredDate } from '../../lib/pro/labels';
 import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
 import { AdaptiveCell, AdaptiveRow, Badge, Card, IllustrationTile, ItemRow, Row, Text } from '../ui';
-import { Kilometres } from './Kilometres';
+import { Distance } from './Distance';
 
 const NEW_REQUEST_AGE_MS = HOUR_MS;
 
@@ -37,7 +37,7 @@ export function FeedCard({ request, now }: { request: NearbyRequest; now: EpochM
           localize(request.district.short_name),
           formatAge(request.created_at, now),
         ])}
-        trailing={<Kilometres value={request.distance_km} />}
+        trailing={<Distance km={request.distance_km} />}
       />
       <AdaptiveRow>
         <AdaptiveCell>

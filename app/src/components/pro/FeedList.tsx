@@ -7,36 +7,10 @@ import { useFeed } from '../../hooks/pro/useFeed';
 import type { ProRecord } from '../../lib/pro/applicationDraft';
 import { NextVisitCard } from '../job/NextVisitCard';
 import { PushPermissionCard } from '../notification/PushPermissionCard';
-import { Button, Chip, ChoiceRow, EmptyState, PagedList, Row, Sheet } from '../ui';
+import { Button, Chip, Column, EmptyState, PagedList, Row } from '../ui';
+import { CategorySheet } from './CategorySheet';
 import { FeedCard } from './FeedCard';
 import { RadiusSheet } from './RadiusSheet';
-
-interface CategorySheetProps {
-  categories: Category[];
-  selected: Category | null;
-  onSelect: (category: Category | null) => void;
-  onClose: () => void;
-}
-
-function CategorySheet({ categories, selected, onSelect, onClose }: CategorySheetProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={t('pro.feed.categoryTitle')} onClose={onClose}>
-      {[null, ...categories].map((category) => (
-        <ChoiceRow
-          key={category ?? 'all'}
-          illustration={category ? `task_${category}` : 'role_pro'}
-          title={category ? t(`common.category.${category}`) : t('pro.feed.allCategories')}
-          isSelected={category === selected}
-          onPress={() => {
-            onSelect(category);
-            onClose();
-          }}
-        />
-      ))}
-    </Sheet>
-  );
-}
 
 /** The requests that match a verified professional, under their filters. */
 export function FeedList({ record }: { record: ProRecord }): ReactElement {
@@ -61,7 +35,13 @@ export function FeedList({ record }: { record: ProRecord }): ReactElement {
       <PagedList
         resource={requests}
         refresh={refresh}
-        renderItem={(request) => <FeedCard request={request} now={now} />}
+        renderItem={(request, index) => (
+          <Column gap="md">
+            <FeedCard request={request} now={now} />
+            {/* Above the list, the prompt would push every request off a small screen. */}
+            {index === 0 && <PushPermissionCard reason="requests" />}
+          </Column>
+        )}
         header={
           <>
             <NextVisitCard />
@@ -81,16 +61,18 @@ export function FeedList({ record }: { record: ProRecord }): ReactElement {
                 />
               )}
             </Row>
-            <PushPermissionCard reason="requests" />
           </>
         }
         empty={
-          <EmptyState
-            illustration="empty_feed"
-            title={t('pro.feed.empty')}
-            body={t('pro.feed.emptyBody')}
-            action={emptyAction}
-          />
+          <>
+            <EmptyState
+              illustration="empty_feed"
+              title={t('pro.feed.empty')}
+              body={t('pro.feed.emptyBody')}
+              action={emptyAction}
+            />
+            <PushPermissionCard reason="requests" />
+          </>
         }
         footer={
           retryNextPage && (

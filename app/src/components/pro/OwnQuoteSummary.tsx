@@ -17,6 +17,7 @@ import {
   Column,
   Divider,
   HeroCard,
+  HeroCardFooter,
   Icon,
   IllustrationTile,
   ItemRow,
@@ -41,10 +42,7 @@ export function OwnQuoteSummary({ quote, job }: OwnQuote): ReactElement {
           </Text>
         </Row>
         <Amount krw={quote.total_krw} size="large" />
-        <Divider />
-        <Text variant="secondary" color="textSecondary">
-          {t(`pro.quote.status.${statusKey}.body`)}
-        </Text>
+        <HeroCardFooter note={t(`pro.quote.status.${statusKey}.body`)} />
       </HeroCard>
       <Card onPress={() => navigation.navigate('ProRequest', { requestId: quote.request_id })}>
         <Row>

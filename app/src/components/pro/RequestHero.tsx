@@ -6,8 +6,8 @@ import { useNow } from '../../hooks/core/useNow';
 import { formatAge, formatDuration, joinParts } from '../../lib/format';
 import { localize } from '../../lib/i18n';
 import { formatTask } from '../../lib/request/summary';
-import { AdaptiveCell, AdaptiveRow, Divider, HeroCard, Row, Text } from '../ui';
-import { Kilometres } from './Kilometres';
+import { AdaptiveCell, AdaptiveRow, HeroCard, HeroCardFooter, Text } from '../ui';
+import { Distance } from './Distance';
 
 export function RequestHero({ request, isOpen }: { request: NearbyRequest; isOpen: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -23,19 +23,14 @@ export function RequestHero({ request, isOpen }: { request: NearbyRequest; isOpe
             {request.tasks.map(formatTask).join('\n')}
           </Text>
         </AdaptiveCell>
-        <Kilometres value={request.distance_km} isLarge />
+        <Distance km={request.distance_km} isLarge />
       </AdaptiveRow>
-      <Divider />
-      <Row wrap justify="space-between">
-        <Text variant="secondary" color="textSecondary">
-          {t('pro.feed.quoteSlots', { taken: request.quoted_pro_count, max: LIMITS.quoteCount })}
-        </Text>
-        {isOpen && (
-          <Text variant="secondaryStrong" color="brand">
-            {t('pro.request.closesIn', { duration: formatDuration(request.expires_at - now) })}
-          </Text>
-        )}
-      </Row>
+      <HeroCardFooter
+        note={t('pro.feed.quoteSlots', { taken: request.quoted_pro_count, max: LIMITS.quoteCount })}
+        highlight={
+          isOpen ? t('pro.request.closesIn', { duration: formatDuration(request.expires_at - now) }) : null
+        }
+      />
     </HeroCard>
   );
 }

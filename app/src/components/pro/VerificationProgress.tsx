@@ -6,16 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../lib/format';
 import type { ProRecord } from '../../lib/pro/applicationDraft';
 import { PRO_STATUS_ILLUSTRATIONS } from '../../lib/pro/labels';
-import {
-  Card,
-  HeroCard,
-  IllustrationTile,
-  Notice,
-  SuccessMark,
-  Text,
-  Timeline,
-  type TimelineStep,
-} from '../ui';
+import { Card, HeroCard, IllustrationTile, SuccessMark, Text, Timeline, type TimelineStep } from '../ui';
+import { DecisionReason } from './DecisionReason';
 
 const STEP_STATES: Record<ProStatus, { review: TimelineStep['state']; result: TimelineStep['state'] }> = {
   pending: { review: 'current', result: 'upcoming' },
@@ -35,16 +27,6 @@ function getSteps({ status, submitted_at, decided_at }: ProProfile, t: TFunction
       state: result,
     },
   ];
-}
-
-/** The reason of a rejection or a suspension. Renders nothing without one. */
-export function DecisionReason({ profile, credentials }: ProRecord): ReactElement | null {
-  const { t } = useTranslation();
-  if (!credentials.reject_reason) return null;
-  const title = t(
-    profile.status === 'suspended' ? 'pro.verification.suspendReason' : 'pro.verification.rejectReason',
-  );
-  return <Notice tone="danger" title={title} text={credentials.reject_reason} />;
 }
 
 export function VerificationProgress({ record }: { record: ProRecord }): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../lib/format';
-import { Amount, Divider, HeroCard, Row, Text } from '../ui';
+import { Amount, HeroCard, HeroCardFooter, Text } from '../ui';
 
 export function QuoteAmountCard({ quote }: { quote: Quote }): ReactElement {
   const { t } = useTranslation();
@@ -13,15 +13,10 @@ export function QuoteAmountCard({ quote }: { quote: Quote }): ReactElement {
         {t('quote.detail.amount')}
       </Text>
       <Amount krw={quote.total_krw} size="large" />
-      <Divider />
-      <Row wrap justify="space-between">
-        <Text variant="secondary" color="textSecondary">
-          {t('quote.visitFrom', { date: formatDate(quote.earliest_visit) })}
-        </Text>
-        <Text variant="secondary" color="brand">
-          {t('quote.detail.validUntil', { date: formatDate(quote.valid_until, 'short') })}
-        </Text>
-      </Row>
+      <HeroCardFooter
+        note={t('quote.visitFrom', { date: formatDate(quote.earliest_visit) })}
+        highlight={t('quote.detail.validUntil', { date: formatDate(quote.valid_until, 'short') })}
+      />
     </HeroCard>
   );
 }

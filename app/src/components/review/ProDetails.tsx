@@ -42,7 +42,7 @@ export function ProDetails({ profile }: { profile: ProProfile }): ReactElement {
           </Row>
         </Column>
       </Card>
-      <Footnote text={t('review.profile.intermediary')} />
+      <Footnote text={t('quote.detail.intermediary')} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { SPACE } from '../../constants/layout';
 import { Column, Row, Star, Text, Touchable } from '../ui';
 
 const SCORES = range(1, MAX_STAR_COUNT + 1);
+const SCORE_KEYS = ['veryPoor', 'poor', 'okay', 'good', 'excellent'] as const;
 
 export function StarRow({ stars }: { stars: number }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export function StarInput({
   onChange: (stars: number) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const scoreWord = t('review.scoreWords').split(',')[stars - 1];
+  const scoreKey = SCORE_KEYS[stars - 1];
   return (
     <Column align="center" gap="sm" style={{ paddingVertical: SPACE.md }}>
       <Row role="radiogroup" aria-label={t('review.stars')} gap="xs">
@@ -45,8 +46,8 @@ export function StarInput({
           </Touchable>
         ))}
       </Row>
-      <Text aria-live="polite" variant="title" align="center" color={scoreWord ? 'text' : 'textSecondary'}>
-        {scoreWord ?? t('review.starsMissing')}
+      <Text aria-live="polite" variant="title" align="center" color={scoreKey ? 'text' : 'textSecondary'}>
+        {t(scoreKey ? `review.score.${scoreKey}` : 'review.starsMissing')}
       </Text>
     </Column>
   );

@@ -115,7 +115,6 @@ export const job: typeof korean = {
     order: 'Materials order',
   },
   requestTitle: 'The request',
-  waitingCount: '{{total}} waiting · oldest first',
   visit: {
     title: 'Visit time',
     question: 'When will you visit?',
@@ -169,13 +168,6 @@ export const job: typeof korean = {
   work: {
     nextVisit: 'Next visit · {{date}}',
     section: { active: 'Active', past: 'Past jobs', quotes: 'My quotes' },
-    quoteStatus: {
-      sent: 'Sent',
-      accepted: 'Accepted',
-      declined: 'Not chosen',
-      expired: 'Expired',
-      withdrawn: 'Withdrawn',
-    },
     emptyActive: { title: 'No active jobs', body: 'A job appears here when a customer pays for your quote.' },
     emptyPast: { title: 'No past jobs', body: 'Completed and cancelled jobs are kept here.' },
     emptyQuotes: { title: 'No quotes here', body: 'Send a quote for a request near you.' },

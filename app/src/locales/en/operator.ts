@@ -34,9 +34,7 @@ export const operator: typeof korean = {
   queue: {
     title: 'Reports',
     filter: { open: 'Waiting', resolved: 'Resolved', suspended: 'Suspended customers' },
-    count_one: '{{count}} report is waiting',
-    count_other: '{{count}} reports are waiting, oldest first',
-    countOverPage: '{{number}} or more reports are waiting, oldest first',
+    waitingCount: '{{total}} waiting, oldest first',
     empty: {
       open: 'No reports are waiting',
       resolved: 'No resolved reports',
@@ -60,7 +58,6 @@ export const operator: typeof korean = {
     title: 'Report',
     snapshot: 'The content when it was reported',
     noContent: 'This profile has no public text.',
-    stars: '{{stars}} of 5 stars',
     photo: 'Reported photo',
     reported: 'Reported user',
     reporter: 'Reported by',

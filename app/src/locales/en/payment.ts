@@ -74,6 +74,8 @@ export const payment: typeof korean = {
     requestedAt: 'Requested',
     nextAttempt: 'Next automatic attempt',
     reference: 'Provider order reference',
+    copyReference: 'Copy the reference',
+    referenceCopied: 'Reference copied.',
     retry: 'Retry refund now',
     done: 'Refunded.',
   },

@@ -158,7 +158,6 @@ export const proVerification: typeof korean = {
   queue: {
     title: 'Verification',
     detailTitle: 'Application',
-    waiting: '{{total}} waiting, oldest first',
     empty: 'No applications are waiting.',
     emptyBody: 'New applications appear here as they arrive.',
     emptyStatus: 'No professionals have this status.',

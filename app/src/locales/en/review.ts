@@ -7,7 +7,7 @@ export const review: typeof korean = {
   stars: 'Rating',
   starCount_one: '{{count}} star',
   starCount_other: '{{count}} stars',
-  scoreWords: 'Very poor,Poor,Okay,Good,Excellent',
+  score: { veryPoor: 'Very poor', poor: 'Poor', okay: 'Okay', good: 'Good', excellent: 'Excellent' },
   starsMissing: 'Tap a star to rate the work',
   text: 'Your review',
   textPlaceholder: 'Tell your neighbors what went well, or what did not',
@@ -29,8 +29,6 @@ export const review: typeof korean = {
     registrationNo: 'Registration number',
     categories: 'Work offered',
     introduction: 'About',
-    intermediary:
-      'Bulbit is an intermediary and not a party to the contract. The electrician is responsible for the quote and the work.',
     empty: { title: 'No reviews yet', body: 'Reviews of completed jobs will appear here.' },
   },
   errors: {

@@ -72,7 +72,7 @@ export const job = {
   approve: {
     title: '작업이 잘 끝났나요?',
     description:
-      '불이 잘 켜지는지 직접 확인해 주세요. 승인하면 기사님께 정산되고, 그 뒤에는 문제를 접수할 수 없어요.',
+      '작업한 곳이 잘 작동하는지 직접 확인해 주세요. 승인하면 기사님께 정산되고, 그 뒤에는 문제를 접수할 수 없어요.',
     confirm: '네, 승인할게요',
   },
   cancel: {
@@ -109,7 +109,6 @@ export const job = {
     order: '자재 주문',
   },
   requestTitle: '요청 내용',
-  waitingCount: '{{total}}건 대기 · 오래된 순',
   visit: {
     title: '방문 시간',
     question: '언제 방문하시나요?',
@@ -163,13 +162,6 @@ export const job = {
   work: {
     nextVisit: '다음 방문 · {{date}}',
     section: { active: '진행 중', past: '지난 작업', quotes: '내 견적' },
-    quoteStatus: {
-      sent: '보냄',
-      accepted: '수락됨',
-      declined: '선택 안 됨',
-      expired: '기간 지남',
-      withdrawn: '철회함',
-    },
     emptyActive: { title: '진행 중인 작업이 없어요', body: '고객님이 견적을 고르고 결제하면 여기에 보여요.' },
     emptyPast: { title: '지난 작업이 없어요', body: '완료되거나 취소된 작업이 여기에 모여요.' },
     emptyQuotes: { title: '해당하는 견적이 없어요', body: '근처 요청에 견적을 보내 보세요.' },
@@ -184,7 +176,7 @@ export const job = {
     emptyResolved: { title: '처리한 분쟁이 없어요', body: '결정을 내린 분쟁이 여기에 모여요.' },
     readChat: '채팅 내용 보기',
     readChatNote: '결정하기 전까지만 볼 수 있어요',
-    party: { customer: '고객', pro: '기사' },
+    party: { customer: '고객', pro: '기사님' },
     reason: '결정 이유 (양쪽에 보여요)',
     completed: {
       action: '작업 완료로 결정',

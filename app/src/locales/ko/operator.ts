@@ -31,10 +31,8 @@ export const operator = {
   },
   queue: {
     title: '신고',
-    filter: { open: '대기 중', resolved: '처리됨', suspended: '정지된 고객' },
-    count_one: '기다리는 신고 {{count}}건, 오래된 순서예요',
-    count_other: '기다리는 신고 {{count}}건, 오래된 순서예요',
-    countOverPage: '기다리는 신고 {{number}}건 이상, 오래된 순서예요',
+    filter: { open: '처리 대기', resolved: '처리 완료', suspended: '정지된 고객' },
+    waitingCount: '{{total}}건 대기 · 오래된 순',
     empty: {
       open: '기다리는 신고가 없어요',
       resolved: '처리한 신고가 없어요',
@@ -58,7 +56,6 @@ export const operator = {
     title: '신고 내용',
     snapshot: '신고 당시 내용',
     noContent: '프로필에 공개된 글이 없어요.',
-    stars: '별 {{stars}}개',
     photo: '신고된 사진',
     reported: '신고된 사람',
     reporter: '신고한 사람',

@@ -8,7 +8,7 @@ export const payout = {
   },
   total: '견적 금액',
   fee: '수수료',
-  net: '받는 금액',
+  net: '정산 금액',
   earnings: {
     onItsWay: '곧 입금될 금액',
     held: '승인 전 {{amount}}',

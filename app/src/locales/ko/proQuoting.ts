@@ -15,7 +15,7 @@ export const proQuoting = {
     new: '새 요청',
     draft: '작성 중',
     quoted: '견적 보냄',
-    anyDay: '아무 날이나',
+    anyDay: '아무 때나',
     moreDates: '{{date}} 외 {{extra}}일',
     photos_one: '사진 {{count}}장',
     photos_other: '사진 {{count}}장',
@@ -76,7 +76,7 @@ export const proQuoting = {
         body: '고객님이 결제했어요. 주소와 진행 상황은 작업 화면에 있어요.',
       },
       declined: {
-        label: '마감',
+        label: '선택 안 됨',
         body: '고객님이 다른 견적을 골랐거나 요청을 취소했어요.',
       },
       withdrawn: {

@@ -27,7 +27,7 @@ export const proVerification = {
     },
   },
   prompt: {
-    title: '인증을 받고 요청을 받아 보세요',
+    title: '인증하면 근처 요청을 볼 수 있어요',
     body: '등록증이나 자격증, 그리고 신분증을 준비해 주세요.',
     start: '인증 시작하기',
     resume: '이어서 작성하기',
@@ -154,10 +154,9 @@ export const proVerification = {
   queue: {
     title: '기사님 인증',
     detailTitle: '신청서',
-    waiting: '{{total}}건 대기 · 오래된 순',
-    empty: '기다리는 신청이 없어요.',
+    empty: '기다리는 신청이 없어요',
     emptyBody: '새 신청이 들어오면 여기에 바로 보여요.',
-    emptyStatus: '이 상태의 기사님이 없어요.',
+    emptyStatus: '이 상태의 기사님이 없어요',
     licenseChange: '자격 정보 변경',
     documents: '서류',
     idDeleted: '심사 후 삭제했어요.',

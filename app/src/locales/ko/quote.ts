@@ -14,7 +14,7 @@ export const quote = {
     open: '나란히 비교하기',
     title: '견적 비교',
     legend_one: '견적이 더 오면 나란히 보여 드려요. 금액은 원 단위예요.',
-    legend_other: '견적 {{count}}개 중 줄마다 가장 좋은 조건이에요. (단위: 원)',
+    legend_other: '견적 {{count}}개 중 항목별로 가장 좋은 조건을 표시했어요. (단위: 원)',
     scrollHint: '옆으로 넘기면 견적이 더 있어요.',
     rating: '평점',
     visit: '방문일',
@@ -48,7 +48,7 @@ export const quote = {
       body: '이 견적으로 바꾸려면 결제 화면에서 수락을 먼저 취소해 주세요.',
     },
     other_booked: { title: '마감된 견적이에요', body: '이 요청은 다른 견적으로 결제했어요.' },
-    withdrawn: { title: '기사님이 거둬들인 견적이에요', body: '새로 보낸 견적이 있으면 요청 화면에 보여요.' },
+    withdrawn: { title: '기사님이 철회한 견적이에요', body: '새로 보낸 견적이 있으면 요청 화면에 보여요.' },
     expired: {
       title: '유효 기간이 지났어요',
       body: '이 기사님께 맡기고 싶다면 채팅으로 새 견적을 부탁해 보세요.',

@@ -5,7 +5,13 @@ export const review = {
   stars: '별점',
   starCount_one: '별 {{count}}개',
   starCount_other: '별 {{count}}개',
-  scoreWords: '많이 아쉬워요,아쉬워요,보통이에요,좋아요,최고예요',
+  score: {
+    veryPoor: '많이 아쉬워요',
+    poor: '아쉬워요',
+    okay: '보통이에요',
+    good: '좋아요',
+    excellent: '최고예요',
+  },
   starsMissing: '별을 눌러 점수를 골라 주세요',
   text: '후기 내용',
   textPlaceholder: '좋았던 점이나 아쉬운 점을 이웃에게 알려 주세요',
@@ -27,8 +33,6 @@ export const review = {
     registrationNo: '사업자등록번호',
     categories: '하는 일',
     introduction: '소개',
-    intermediary:
-      '불빛은 통신판매중개자로, 공사 계약의 당사자가 아니에요. 견적과 작업의 책임은 기사님에게 있어요.',
     empty: { title: '아직 후기가 없어요', body: '작업을 마친 고객님의 후기가 여기에 보여요.' },
   },
   errors: {

@@ -3,14 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisputeParties } from '../../components/job/DisputeParties';
-import { HeroFootline } from '../../components/job/HeroFootline';
-import { JobGate } from '../../components/job/JobGate';
+import { JobLoader } from '../../components/job/JobLoader';
 import { JobOutcome } from '../../components/job/JobOutcome';
 import { JobRecordSections } from '../../components/job/JobRecordSections';
 import { JobTimeline } from '../../components/job/JobTimeline';
 import { ResolveDisputeSheet } from '../../components/job/ResolveDisputeSheet';
 import { ProSummaryCard } from '../../components/review/ProSummaryCard';
-import { Amount, Button, Footer, Header, HeroCard, Screen, Text } from '../../components/ui';
+import { Amount, Button, Footer, Header, HeroCard, HeroCardFooter, Screen, Text } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useNow } from '../../hooks/core/useNow';
@@ -47,7 +46,7 @@ function DisputeDetail({ job }: { job: Job }): ReactElement {
           {formatTasks(job.request.tasks)}
         </Text>
         <Amount krw={job.quote_krw} size="large" />
-        <HeroFootline note={t(`job.stage.${getJobStage(job)}`)} highlight={formatDisputeAge(job, now)} />
+        <HeroCardFooter note={t(`job.stage.${getJobStage(job)}`)} highlight={formatDisputeAge(job, now)} />
       </HeroCard>
       <JobOutcome job={job} />
       <DisputeParties job={job} />
@@ -64,8 +63,8 @@ function DisputeDetail({ job }: { job: Job }): ReactElement {
 export function DisputeDetailScreen({ route }: ScreenProps<'DisputeDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <JobGate jobId={route.params.jobId} title={t('job.dispute.title')}>
+    <JobLoader jobId={route.params.jobId} title={t('job.dispute.title')}>
       {(job) => <DisputeDetail job={job} />}
-    </JobGate>
+    </JobLoader>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisputeCard } from '../../components/job/DisputeCard';
-import { QueueCount } from '../../components/job/QueueCount';
+import { QueueCount } from '../../components/operator/QueueCount';
 import { EmptyState, FilterChips, PagedList, Screen, TabHeader } from '../../components/ui';
 import { useNow } from '../../hooks/core/useNow';
 import { useDisputes, type DisputeFilter } from '../../hooks/job/useJobLists';

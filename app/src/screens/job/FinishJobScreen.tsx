@@ -2,10 +2,10 @@ import { LIMITS, type Job } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JobGate } from '../../components/job/JobGate';
+import { JobLoader } from '../../components/job/JobLoader';
 import { SubmitFooter } from '../../components/job/SubmitFooter';
 import { PhotoField } from '../../components/media/PhotoField';
-import { Header, Notice, Question, Screen } from '../../components/ui';
+import { FormSkeleton, Header, Notice, Question, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { useFinishForm } from '../../hooks/job/useFinishForm';
 
@@ -36,8 +36,8 @@ function FinishJobForm({ job }: { job: Job }): ReactElement {
 export function FinishJobScreen({ route }: ScreenProps<'FinishJob'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <JobGate jobId={route.params.jobId} title={t('job.finish.title')}>
+    <JobLoader jobId={route.params.jobId} skeleton={<FormSkeleton />} title={t('job.finish.title')}>
       {(job) => <FinishJobForm job={job} />}
-    </JobGate>
+    </JobLoader>
   );
 }

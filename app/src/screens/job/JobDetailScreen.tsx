@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobFooter } from '../../components/job/JobFooter';
-import { JobGate } from '../../components/job/JobGate';
+import { JobLoader } from '../../components/job/JobLoader';
 import { JobHero } from '../../components/job/JobHero';
 import { JobOutcome } from '../../components/job/JobOutcome';
 import { JobCustomerCard, JobProCard } from '../../components/job/JobParty';
@@ -51,8 +51,8 @@ function JobDetail({ job }: { job: Job }): ReactElement {
 export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <JobGate jobId={route.params.jobId} title={t('job.title')}>
+    <JobLoader jobId={route.params.jobId} title={t('job.title')}>
       {(job) => <JobDetail key={job.id} job={job} />}
-    </JobGate>
+    </JobLoader>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { JobGate } from '../../components/job/JobGate';
+import { JobLoader } from '../../components/job/JobLoader';
 import { SubmitFooter } from '../../components/job/SubmitFooter';
 import { PhotoField } from '../../components/media/PhotoField';
 import {
@@ -11,6 +11,7 @@ import {
   Column,
   FieldError,
   Footnote,
+  FormSkeleton,
   Header,
   Question,
   Screen,
@@ -95,8 +96,8 @@ function ReportProblemForm({ job }: { job: Job }): ReactElement {
 export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <JobGate jobId={route.params.jobId} title={t('job.problem.title')}>
+    <JobLoader jobId={route.params.jobId} skeleton={<FormSkeleton />} title={t('job.problem.title')}>
       {(job) => <ReportProblemForm job={job} />}
-    </JobGate>
+    </JobLoader>
   );
 }

@@ -1,12 +1,12 @@
-import { addDays, getLastVisitDate, getSeoulDate, type Job } from '@bulbit/domain';
+import { addDays, getLastVisitDate, getSeoulDate, getSeoulTime, type Job } from '@bulbit/domain';
 import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JobGate } from '../../components/job/JobGate';
+import { JobLoader } from '../../components/job/JobLoader';
 import { SubmitFooter } from '../../components/job/SubmitFooter';
 import { VisitChoices } from '../../components/job/VisitChoices';
-import { Column, Header, Notice, Question, Screen } from '../../components/ui';
+import { Column, FormSkeleton, Header, Notice, Question, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { useNow } from '../../hooks/core/useNow';
 import { useVisitForm } from '../../hooks/job/useVisitForm';
@@ -33,6 +33,7 @@ function VisitTimeForm({ job }: { job: Job }): ReactElement {
   const form = useVisitForm(job, now);
   const today = getSeoulDate(now);
   const { preferredDates, visitAt } = form;
+  const remainingTimes = SUGGESTED_TIMES.filter((time) => time > getSeoulTime(now));
 
   return (
     <Screen
@@ -74,7 +75,7 @@ function VisitTimeForm({ job }: { job: Job }): ReactElement {
           />
           <VisitChoices
             title={t('job.visit.time')}
-            suggestions={SUGGESTED_TIMES}
+            suggestions={form.date === today ? remainingTimes : SUGGESTED_TIMES}
             value={form.time}
             onChange={form.setTime}
             otherLabel={t('job.visit.otherTime')}
@@ -89,8 +90,8 @@ function VisitTimeForm({ job }: { job: Job }): ReactElement {
 export function VisitTimeScreen({ route }: ScreenProps<'VisitTime'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <JobGate jobId={route.params.jobId} title={t('job.visit.title')}>
+    <JobLoader jobId={route.params.jobId} skeleton={<FormSkeleton />} title={t('job.visit.title')}>
       {(job) => <VisitTimeForm job={job} />}
-    </JobGate>
+    </JobLoader>
   );
 }

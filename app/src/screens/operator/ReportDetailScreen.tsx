@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportFacts } from '../../components/operator/ReportFacts';
-import { Button, Column, Footnote, Header, ReasonSheet, ResourceView, Screen } from '../../components/ui';
+import { Button, Footer, Header, ReasonSheet, ResourceView, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
+import { getData } from '../../hooks/core/resource';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useReport, useResolveReport } from '../../hooks/operator/useReports';
 
@@ -21,30 +22,25 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<'ReportDet
     if (navigation.isFocused()) navigation.goBack();
   });
 
+  const report = getData(resource);
+  const footer = report && reportMachine.canApply(report.status, 'resolve', 'operator') && (
+    <Footer hint={isOnline ? null : t('common.offline.action')}>
+      {getReportDecisions(report).map((option) => (
+        <Button
+          key={option}
+          variant={BUTTON_VARIANTS[option]}
+          endIcon={null}
+          label={t(`operator.detail.action.${option}`)}
+          isDisabled={!isOnline}
+          onPress={() => setDecision(option)}
+        />
+      ))}
+    </Footer>
+  );
+
   return (
-    <Screen header={<Header title={t('operator.detail.title')} />}>
-      <ResourceView resource={resource}>
-        {(report) => (
-          <>
-            <ReportFacts report={report} />
-            {reportMachine.canApply(report.status, 'resolve', 'operator') && (
-              <Column gap="sm">
-                {!isOnline && <Footnote icon="wifi-off" text={t('common.offline.action')} />}
-                {getReportDecisions(report).map((option) => (
-                  <Button
-                    key={option}
-                    variant={BUTTON_VARIANTS[option]}
-                    endIcon={null}
-                    label={t(`operator.detail.action.${option}`)}
-                    isDisabled={!isOnline}
-                    onPress={() => setDecision(option)}
-                  />
-                ))}
-              </Column>
-            )}
-          </>
-        )}
-      </ResourceView>
+    <Screen header={<Header title={t('operator.detail.title')} />} footer={footer}>
+      <ResourceView resource={resource}>{(data) => <ReportFacts report={data} />}</ResourceView>
       {decision && (
         <ReasonSheet
           title={t(`operator.detail.action.${decision}`)}

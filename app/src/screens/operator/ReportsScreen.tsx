@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReportQueue } from '../../components/operator/ReportQueue';
 import { SuspendedCustomers } from '../../components/operator/SuspendedCustomers';
-import { Chip, ChipScroller, Header, Screen } from '../../components/ui';
+import { FilterChips, Header, Screen } from '../../components/ui';
 
 const FILTERS = ['open', 'resolved', 'suspended'] as const;
 
@@ -11,17 +11,12 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
   const filterChips = (
-    <ChipScroller>
-      {FILTERS.map((option) => (
-        <Chip
-          key={option}
-          role="radio"
-          label={t(`operator.queue.filter.${option}`)}
-          isSelected={option === filter}
-          onPress={() => setFilter(option)}
-        />
-      ))}
-    </ChipScroller>
+    <FilterChips
+      values={FILTERS}
+      selected={filter}
+      getLabel={(value) => t(`operator.queue.filter.${value}`)}
+      onSelect={setFilter}
+    />
   );
   return (
     <Screen isScrollable={false} header={<Header title={t('operator.queue.title')} />}>

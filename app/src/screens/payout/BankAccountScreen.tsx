@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { BankField } from '../../components/payout/BankField';
 import {
   Button,
-  CardsSkeleton,
   Column,
   ConfirmSheet,
   Footer,
   Footnote,
+  FormSkeleton,
   Header,
   Question,
   ResourceView,
@@ -103,7 +103,7 @@ export function BankAccountScreen(): ReactElement {
   if (account.status === 'ready') return <BankAccountForm account={account.data} />;
   return (
     <Screen header={<Header title={t('payout.account.title')} />}>
-      <ResourceView resource={account} skeleton={<CardsSkeleton />} />
+      <ResourceView resource={account} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueueCount } from '../../components/job/QueueCount';
+import { QueueCount } from '../../components/operator/QueueCount';
 import { RecordTransferSheet } from '../../components/payout/RecordTransferSheet';
 import { TransferCard, type Transfer } from '../../components/payout/TransferCard';
 import { EmptyState, FilterChips, Header, PagedList, Screen } from '../../components/ui';

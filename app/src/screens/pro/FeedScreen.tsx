@@ -6,7 +6,7 @@ import { NextVisitCard } from '../../components/job/NextVisitCard';
 import { NotificationButton } from '../../components/notification/NotificationButton';
 import { FeedList } from '../../components/pro/FeedList';
 import { OwnRecordView } from '../../components/pro/OwnRecordView';
-import { EmptyState, Screen, TabHeader } from '../../components/ui';
+import { CardsSkeleton, EmptyState, Screen, TabHeader } from '../../components/ui';
 import { getData } from '../../hooks/core/resource';
 import { useUser } from '../../hooks/core/useUser';
 import { useFirstOnboarding } from '../../hooks/pro/useFirstOnboarding';
@@ -31,7 +31,7 @@ export function FeedScreen(): ReactElement {
       {isVerified ? (
         <FeedList record={record} />
       ) : (
-        <OwnRecordView resource={resource}>
+        <OwnRecordView resource={resource} skeleton={<CardsSkeleton />}>
           {({ profile: { status, was_verified } }) => (
             <>
               {was_verified && <NextVisitCard />}

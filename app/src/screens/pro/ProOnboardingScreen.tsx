@@ -6,7 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { ApplicationAnswer } from '../../components/pro/ApplicationAnswer';
 import { ApplicationReview } from '../../components/pro/ApplicationReview';
 import { VerificationProgress } from '../../components/pro/VerificationProgress';
-import { Button, Footer, Header, Question, QuestionHeader, ResourceView, Screen } from '../../components/ui';
+import {
+  Button,
+  Footer,
+  FormSkeleton,
+  Header,
+  Question,
+  QuestionHeader,
+  ResourceView,
+  Screen,
+} from '../../components/ui';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useUser } from '../../hooks/core/useUser';
 import { useApplication, type Application } from '../../hooks/pro/useApplication';
@@ -92,7 +101,12 @@ function ApplicationFlow({ record }: { record: ProRecord | null }): ReactElement
         {step === 'review' ? (
           <ApplicationReview application={application} record={record} />
         ) : (
-          <ApplicationAnswer question={step} draft={draft} onChange={application.updateDraft} />
+          <ApplicationAnswer
+            question={step}
+            draft={draft}
+            onChange={application.updateDraft}
+            onSubmit={application.unansweredQuestions.includes(step) ? undefined : application.goForward}
+          />
         )}
       </Question>
     </Screen>
@@ -110,7 +124,9 @@ export function ProOnboardingScreen(): ReactElement {
   }
   return (
     <Screen header={<Header title={t('pro.verification.title')} />}>
-      <ResourceView resource={resource}>{(record) => <VerificationProgress record={record} />}</ResourceView>
+      <ResourceView resource={resource} skeleton={<FormSkeleton />}>
+        {(record) => <VerificationProgress record={record} />}
+      </ResourceView>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApplicationAnswer } from '../../components/pro/ApplicationAnswer';
 import { OwnRecordView } from '../../components/pro/OwnRecordView';
-import { Button, ConfirmSheet, Footer, Header, Question, Screen } from '../../components/ui';
+import { Button, ConfirmSheet, Footer, FormSkeleton, Header, Question, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import type { ProSettingName } from '../../constants/routes/pro';
 import { getData } from '../../hooks/core/resource';
@@ -61,7 +61,7 @@ export function ProSettingEditorScreen({ route }: ScreenProps<'ProSettingEditor'
   if (record) return <SettingForm record={record} setting={setting} />;
   return (
     <Screen header={<Header title={t(`pro.field.${setting}`)} />}>
-      <OwnRecordView resource={resource} />
+      <OwnRecordView resource={resource} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

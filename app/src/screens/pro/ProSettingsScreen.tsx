@@ -6,7 +6,7 @@ import { AreaMap } from '../../components/location/AreaMap';
 import { OwnRecordView } from '../../components/pro/OwnRecordView';
 import { ProIdentityRow } from '../../components/pro/ProIdentityRow';
 import { ProStatusBadge } from '../../components/pro/ProStatusBadge';
-import { Card, Footnote, Header, ListGroup, ListRow, Screen } from '../../components/ui';
+import { Card, CardsSkeleton, Footnote, Header, ListGroup, ListRow, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import type { ProSettingName } from '../../constants/routes/pro';
 import { useUser } from '../../hooks/core/useUser';
@@ -21,7 +21,7 @@ export function ProSettingsScreen({ navigation }: ScreenProps<'ProSettings'>): R
   const openEditor = (setting: ProSettingName): void => navigation.navigate('ProSettingEditor', { setting });
   return (
     <Screen header={<Header title={t('pro.settings.title')} />}>
-      <OwnRecordView resource={resource}>
+      <OwnRecordView resource={resource} skeleton={<CardsSkeleton />}>
         {({ profile, credentials, area }) => (
           <>
             <Card onPress={() => navigation.navigate('VerificationStatus')}>

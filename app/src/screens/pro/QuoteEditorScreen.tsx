@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QuoteForm } from '../../components/pro/QuoteForm';
+import { QuoteFormSkeleton } from '../../components/pro/QuoteFormSkeleton';
 import { RequestPlaceholder } from '../../components/pro/RequestPlaceholder';
 import { Button, CountingAmount, Footer, Header, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
@@ -53,7 +54,7 @@ export function QuoteEditorScreen({ route }: ScreenProps<'QuoteEditor'>): ReactE
   if (resource.status === 'ready') return <LoadedEditor view={resource.data} />;
   return (
     <Screen header={<Header title={t('pro.editor.title')} />}>
-      <RequestPlaceholder resource={resource} />
+      <RequestPlaceholder resource={resource} skeleton={<QuoteFormSkeleton />} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApplicantDetails } from '../../components/pro/ApplicantDetails';
 import { DecisionActions } from '../../components/pro/DecisionActions';
-import { Header, ResourceView, Screen } from '../../components/ui';
+import { CardsSkeleton, Header, ResourceView, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { getData } from '../../hooks/core/resource';
 import { useProRecord } from '../../hooks/pro/useProRecord';
@@ -17,7 +17,9 @@ export function VerificationDetailScreen({ route }: ScreenProps<'VerificationDet
       header={<Header title={t('pro.queue.detailTitle')} />}
       footer={record && <DecisionActions record={record} />}
     >
-      <ResourceView resource={resource}>{(data) => <ApplicantDetails record={data} />}</ResourceView>
+      <ResourceView resource={resource} skeleton={<CardsSkeleton />}>
+        {(data) => <ApplicantDetails record={data} />}
+      </ResourceView>
     </Screen>
   );
 }

@@ -2,9 +2,9 @@ import { PRO_STATUSES, type ProStatus } from '@bulbit/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueueCount } from '../../components/operator/QueueCount';
 import { ApplicantCard } from '../../components/pro/ApplicantCard';
-import { Chip, ChipScroller, EmptyState, PagedList, Screen, TabHeader, Text } from '../../components/ui';
-import { getData } from '../../hooks/core/resource';
+import { EmptyState, FilterChips, PagedList, Screen, TabHeader } from '../../components/ui';
 import { useNow } from '../../hooks/core/useNow';
 import { useVerificationQueue } from '../../hooks/pro/useVerificationQueue';
 
@@ -13,7 +13,6 @@ export function VerificationQueueScreen(): ReactElement {
   const now = useNow();
   const [status, setStatus] = useState<ProStatus>('pending');
   const profiles = useVerificationQueue(status);
-  const profileCount = getData(profiles)?.length ?? 0;
   const isPending = status === 'pending';
 
   return (
@@ -23,22 +22,13 @@ export function VerificationQueueScreen(): ReactElement {
         renderItem={(profile) => <ApplicantCard profile={profile} now={now} />}
         header={
           <>
-            <ChipScroller>
-              {PRO_STATUSES.map((option) => (
-                <Chip
-                  key={option}
-                  role="radio"
-                  label={t(`pro.status.${option}.label`)}
-                  isSelected={option === status}
-                  onPress={() => setStatus(option)}
-                />
-              ))}
-            </ChipScroller>
-            {isPending && profileCount > 0 && (
-              <Text variant="secondary" color="textSecondary">
-                {t('pro.queue.waiting', { total: `${profileCount}${profiles.hasMore ? '+' : ''}` })}
-              </Text>
-            )}
+            <FilterChips
+              values={PRO_STATUSES}
+              selected={status}
+              getLabel={(value) => t(`pro.status.${value}.label`)}
+              onSelect={setStatus}
+            />
+            {isPending && <QueueCount queue={profiles} />}
           </>
         }
         empty={

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { JobGate } from '../../components/job/JobGate';
+import { JobLoader } from '../../components/job/JobLoader';
 import { BeforeAfterPhotos } from '../../components/review/BeforeAfterPhotos';
 import { ReviewCard } from '../../components/review/ReviewCard';
 import { StarInput } from '../../components/review/Stars';
@@ -12,6 +12,7 @@ import {
   CardsSkeleton,
   Footer,
   Footnote,
+  FormSkeleton,
   Header,
   Notice,
   Question,
@@ -96,8 +97,8 @@ function JobReview({ job }: { job: Job }): ReactElement {
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <JobGate jobId={route.params.jobId} title={t('review.title')}>
+    <JobLoader jobId={route.params.jobId} skeleton={<FormSkeleton />} title={t('review.title')}>
       {(job) => <JobReview key={job.id} job={job} />}
-    </JobGate>
+    </JobLoader>
   );
 }

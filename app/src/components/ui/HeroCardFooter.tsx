@@ -1,10 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { SPACE } from '../../constants/layout';
-import { Column, Divider, Row, Text } from '../ui';
+import { Divider } from './Card';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 /** The last line of a `HeroCard`: a note, and a deadline or an amount in the brand colour. */
-export function HeroFootline({ note, highlight }: { note: string; highlight?: string | null }): ReactElement {
+export function HeroCardFooter({
+  note,
+  highlight,
+}: {
+  note: string;
+  highlight?: string | null;
+}): ReactElement {
   return (
     <Column gap="md" style={{ paddingTop: SPACE.xs }}>
       <Divider />

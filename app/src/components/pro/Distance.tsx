@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '../ui';
 
-export function Kilometres({ value, isLarge }: { value: number; isLarge?: boolean }): ReactElement {
+export function Distance({ km, isLarge }: { km: number; isLarge?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <Text
       role="img"
-      aria-label={t('pro.request.distance', { km: value })}
+      aria-label={t('pro.request.distance', { km })}
       variant={isLarge ? 'numeralLarge' : 'numeral'}
     >
-      {value}
+      {km}
       <Text isInline variant={isLarge ? 'section' : 'secondaryStrong'}>
         {'\u202Fkm'}
       </Text>

@@ -10,7 +10,7 @@ export function QueueCount({ queue }: { queue: PagedResource<unknown> }): ReactN
   if (queue.status !== 'ready' || queue.data.length === 0) return null;
   return (
     <Text variant="secondary" color="textSecondary">
-      {t('job.waitingCount', { total: `${queue.data.length}${queue.hasMore ? '+' : ''}` })}
+      {t('operator.queue.waitingCount', { total: `${queue.data.length}${queue.hasMore ? '+' : ''}` })}
     </Text>
   );
 }
