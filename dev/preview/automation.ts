@@ -3,9 +3,11 @@ import { StackActions } from '@react-navigation/native';
 import { navigationRef } from '../../app/src/lib/navigationRef';
 import { usePreferencesStore, type Preferences } from '../../app/src/stores/preferences';
 import type { DevClient } from '../client/devClient';
+import { readLog } from './readLog';
 
 /** What the browser tests and benchmarks can call, as `window.bulbit`. */
 export interface Automation extends Pick<DevClient, 'signInAs' | 'setNetworkMode' | 'syncClock'> {
+  readLog: typeof readLog;
   getRouteName(): string | undefined;
   navigate(name: string, params?: object): void;
   setPreferences(preferences: Partial<Preferences>): void;
@@ -22,6 +24,7 @@ export function createAutomation({ signInAs, setNetworkMode, syncClock }: DevCli
     signInAs,
     setNetworkMode,
     syncClock,
+    readLog,
     getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
     navigate: (name, params) =>
       navigationRef.dispatch(

@@ -17,6 +17,7 @@ import { createPreviewLocation } from './location';
 import { createPreviewMedia } from './media';
 import { createPreviewPush } from './notification';
 import { createPreviewCheckout } from './payment';
+import { logReads } from './readLog';
 
 // The bottom sheet calls this method, which react-native-web has only under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
@@ -36,6 +37,7 @@ const client = createDevClient(location.hostname, ports, browserLocalPersistence
 
 const services: Services = {
   ...client.services,
+  backend: logReads(client.services.backend),
   focusScreenReader(element) {
     const heading = element as unknown as HTMLElement;
     heading.tabIndex = -1;
