@@ -117,7 +117,7 @@ describe('the work profile', () => {
   test('leaving with an unsaved change asks first', async () => {
     const pro = await openCategoryEditor();
     await press('Back');
-    await press('Discard changes');
+    await press('Leave');
     await waitFor(() => expect(getRouteName()).toBe('ProSettings'));
     expect((await controls.get(paths.pro(pro.id))).categories).toEqual(['lighting']);
   });

@@ -19,6 +19,7 @@ import { createSampleLines, sendSampleQuote } from '../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../dev/scenarios/request';
 import { submitSampleReview } from '../../dev/scenarios/review';
 import { controls, navigate, openApp, test } from '../support/browser';
+import { captureWithText, clickLast } from '../support/pageActions';
 import { capture, captureStates } from '../support/screenshots';
 
 const LONG_TEXT = '거실 등을 새로 단 뒤로 저녁마다 깜빡이고, 스위치에서 지직거리는 소리가 나요. '.repeat(6);
@@ -51,57 +52,50 @@ async function finishWithPhoto(parties) {
   });
 }
 
-const click = (page, name, role = 'button') => page.getByRole(role, { name }).last().click();
-
-async function captureAt(page, text, name) {
-  await page.getByText(text).filter({ visible: true }).last().waitFor();
-  await capture(page, name);
-}
-
 test('the customer follows a job, approves it and writes a review', async ({ page }) => {
   const material = await createMaterial(controls);
   const materials = [{ material_id: material.id, quantity: 3, price_krw: material.price_krw }];
   const parties = await createJobFor(await createVerifiedPro(controls), null, { materials });
   await openApp(page, parties.customer);
   await navigate(page, 'JobDetail', { jobId: parties.job.id });
-  await captureAt(page, '영수증', 'job-detail-customer-unscheduled');
+  await captureWithText(page, 'job-detail-customer-unscheduled', '영수증');
   await advanceJob(controls, parties, 'scheduled');
   await finishWithPhoto(parties);
-  await captureAt(page, '작업 후', 'job-detail-customer-finished');
-  await click(page, '완료 승인하기');
-  await captureAt(page, '작업이 잘 끝났나요?', 'job-approve-sheet');
-  await click(page, '네, 승인할게요');
-  await click(page, '별 4개', 'radio');
-  await captureAt(page, '좋아요', 'review-form');
-  await click(page, '후기 올리기');
+  await captureWithText(page, 'job-detail-customer-finished', '작업 후');
+  await clickLast(page, '완료 승인하기');
+  await captureWithText(page, 'job-approve-sheet', '작업이 잘 끝났나요?');
+  await clickLast(page, '네, 승인할게요');
+  await clickLast(page, '별 4개', 'radio');
+  await captureWithText(page, 'review-form', '좋아요');
+  await clickLast(page, '후기 올리기');
   await page.getByText('김**').waitFor();
   await navigate(page, 'Review', { jobId: parties.job.id });
-  await captureAt(page, '이미 후기를 남겼어요', 'review-posted');
+  await captureWithText(page, 'review-posted', '이미 후기를 남겼어요');
 });
 
 test('the customer cancels a job', async ({ page }) => {
   const { customer, job } = await createJobInStatus(controls, 'scheduled');
   await openApp(page, customer);
   await navigate(page, 'JobDetail', { jobId: job.id });
-  await click(page, '더 보기');
-  await captureAt(page, '작업 취소하기', 'job-menu');
-  await click(page, '작업 취소하기');
+  await clickLast(page, '더 보기');
+  await captureWithText(page, 'job-menu', '작업 취소하기');
+  await clickLast(page, '작업 취소하기');
   await page.getByLabel('취소 이유').fill('이사 날짜가 바뀌었어요.');
   await capture(page, 'job-cancel-sheet');
-  await click(page, '취소하고 환불하기');
-  await captureAt(page, '고객님이 취소했어요', 'job-detail-customer-refunded');
+  await clickLast(page, '취소하고 환불하기');
+  await captureWithText(page, 'job-detail-customer-refunded', '고객님이 취소했어요');
 });
 
 test('the customer reports a problem', async ({ page }) => {
   const { customer, job } = await createJobInStatus(controls, 'finished');
   await openApp(page, customer);
   await navigate(page, 'JobDetail', { jobId: job.id });
-  await click(page, '문제가 있어요');
-  await click(page, '작업한 곳에 이상이 있어요', 'radio');
+  await clickLast(page, '문제가 있어요');
+  await clickLast(page, '작업한 곳에 이상이 있어요', 'radio');
   await page.getByLabel('무슨 일이 있었나요?').fill(LONG_TEXT);
   await capture(page, 'job-problem-form');
-  await click(page, '접수하기');
-  await captureAt(page, '살펴보고 있어요', 'job-detail-customer-disputed');
+  await clickLast(page, '접수하기');
+  await captureWithText(page, 'job-detail-customer-disputed', '살펴보고 있어요');
 });
 
 test('the professional sets a visit, starts and finishes', async ({ page }) => {
@@ -112,33 +106,33 @@ test('the professional sets a visit, starts and finishes', async ({ page }) => {
   });
   await openApp(page, pro);
   await navigate(page, 'JobDetail', { jobId: job.id });
-  await captureAt(page, '견적과 정산', 'job-detail-pro-unscheduled');
-  await click(page, '방문 시간 정하기');
+  await captureWithText(page, 'job-detail-pro-unscheduled', '견적과 정산');
+  await clickLast(page, '방문 시간 정하기');
   await page.getByText('고객님 희망일').waitFor();
-  await click(page, /월/, 'radio');
-  await click(page, '10:00', 'radio');
+  await clickLast(page, /월/, 'radio');
+  await clickLast(page, '10:00', 'radio');
   await capture(page, 'job-visit-form');
-  await click(page, '이 시간으로 정하기');
+  await clickLast(page, '이 시간으로 정하기');
   await page.getByText('고객님께 방문 시간을 알렸어요').waitFor();
-  await click(page, '작업 시작하기');
-  await click(page, '지금 시작하기');
-  await click(page, '작업 마치기');
-  await captureAt(page, '마친 모습을 남겨 주세요', 'job-finish-form');
+  await clickLast(page, '작업 시작하기');
+  await clickLast(page, '지금 시작하기');
+  await clickLast(page, '작업 마치기');
+  await captureWithText(page, 'job-finish-form', '마친 모습을 남겨 주세요');
 });
 
 test('my work', async ({ page }) => {
   const pro = await createVerifiedPro(controls);
   await openApp(page, pro);
   await navigate(page, 'Tabs', { screen: 'Work' });
-  await captureAt(page, '진행 중인 작업이 없어요', 'job-work-empty');
+  await captureWithText(page, 'job-work-empty', '진행 중인 작업이 없어요');
   for (const status of ['finished', null, 'scheduled', 'completed', 'refunded'])
     await createJobFor(pro, status);
   await sendQuoteAs(pro);
-  await captureAt(page, '다음 방문', 'job-work-active');
-  await click(page, '내 견적', 'tab');
-  await captureAt(page, '137,000', 'job-work-quotes');
-  await click(page, '지난 작업', 'tab');
-  await captureAt(page, '취소·환불', 'job-work-past');
+  await captureWithText(page, 'job-work-active', '다음 방문');
+  await clickLast(page, '내 견적', 'tab');
+  await captureWithText(page, 'job-work-quotes', '137,000');
+  await clickLast(page, '지난 작업', 'tab');
+  await captureWithText(page, 'job-work-past', '취소·환불');
 });
 
 test('earnings and the profile', async ({ page }) => {
@@ -168,59 +162,62 @@ test('earnings and the profile', async ({ page }) => {
 
   await openApp(page, pro);
   await navigate(page, 'Tabs', { screen: 'Earnings' });
-  await captureAt(page, '보관 중', 'payout-earnings');
-  await click(page, /입금 예정/);
-  await captureAt(page, '수수료', 'payout-breakdown-sheet');
+  await captureWithText(page, 'payout-earnings', '보관 중');
+  await clickLast(page, '이전 6개월');
+  await page.getByRole('radio', { name: /159,300원/ }).waitFor();
+  await clickLast(page, '다음 6개월');
+  await clickLast(page, /입금 예정/);
+  await captureWithText(page, 'payout-breakdown-sheet', '수수료');
   await openApp(page, await controls.createUser('customer'));
   await navigate(page, 'ProProfile', { proId: pro.id });
-  await captureAt(page, '정**', 'review-profile');
+  await captureWithText(page, 'review-profile', '정**');
 });
 
 test('a new professional adds a bank account', async ({ page }) => {
   const pro = await createVerifiedPro(controls);
   await openApp(page, pro);
   await navigate(page, 'ProProfile', { proId: pro.id });
-  await captureAt(page, '아직 후기가 없어요', 'review-profile-empty');
+  await captureWithText(page, 'review-profile-empty', '아직 후기가 없어요');
   await navigate(page, 'Tabs', { screen: 'Earnings' });
-  await captureAt(page, '아직 정산 내역이 없어요', 'payout-earnings-empty');
-  await click(page, '계좌 등록하기');
-  await click(page, '저장');
-  await captureAt(page, '은행을 골라 주세요.', 'payout-account-invalid');
-  await click(page, /은행 고르기/);
-  await captureAt(page, '카카오뱅크', 'payout-bank-sheet');
+  await captureWithText(page, 'payout-earnings-empty', '아직 정산 내역이 없어요');
+  await clickLast(page, '계좌 등록하기');
+  await clickLast(page, '저장');
+  await captureWithText(page, 'payout-account-invalid', '은행을 골라 주세요.');
+  await clickLast(page, /은행 고르기/);
+  await captureWithText(page, 'payout-bank-sheet', '카카오뱅크');
 });
 
 test('the operator resolves a dispute', async ({ page }) => {
   const operator = await controls.createUser('operator');
   await openApp(page, operator);
   await navigate(page, 'Tabs', { screen: 'Disputes' });
-  await captureAt(page, '처리할 분쟁이 없어요', 'job-disputes-empty');
+  await captureWithText(page, 'job-disputes-empty', '처리할 분쟁이 없어요');
   const { job } = await createJobFor(await createVerifiedPro(controls), 'disputed');
-  await captureAt(page, '1건 대기', 'job-disputes');
-  await click(page, /작업한 곳에 이상이 있어요/);
-  await captureAt(page, '영수증', 'job-dispute-detail');
+  await captureWithText(page, 'job-disputes', '1건 대기');
+  await clickLast(page, /작업한 곳에 이상이 있어요/);
+  await captureWithText(page, 'job-dispute-detail', '영수증');
   const reason = '사진과 채팅을 확인했고, 배선 연결이 불량해 환불해요.';
   await controls.call(operator, resolveDisputeContract, { job_id: job.id, outcome: 'refunded', reason });
-  await captureAt(page, reason, 'job-dispute-resolved');
+  await captureWithText(page, 'job-dispute-resolved', reason);
   await navigate(page, 'Tabs', { screen: 'Disputes' });
-  await click(page, '처리 완료', 'radio');
-  await captureAt(page, '취소·환불', 'job-disputes-resolved');
+  await clickLast(page, '처리 완료', 'radio');
+  await captureWithText(page, 'job-disputes-resolved', '취소·환불');
 });
 
 test('the operator records a transfer', async ({ page }) => {
   await openApp(page, await controls.createUser('operator'));
   await navigate(page, 'OperatorPayouts');
-  await captureAt(page, '보낼 정산이 없어요', 'payout-transfers-empty');
+  await captureWithText(page, 'payout-transfers-empty', '보낼 정산이 없어요');
   await saveSampleAccount(controls, (await createJobInStatus(controls, 'completed')).pro);
   await createJobFor(await createVerifiedPro(controls, { business_name: '한빛전기공사' }), 'completed', {
     extraLaborKrw: 9_000_000,
   });
-  await captureAt(page, '2건 대기', 'payout-transfers');
-  await click(page, '이체 기록하기');
-  await captureAt(page, '이체를 마쳤나요?', 'payout-transfer-sheet');
-  await click(page, '네, 보냈어요');
-  await click(page, '이체 완료', 'radio');
-  await captureAt(page, '밝은전기', 'payout-transfers-paid');
+  await captureWithText(page, 'payout-transfers', '2건 대기');
+  await clickLast(page, '이체 기록하기');
+  await captureWithText(page, 'payout-transfer-sheet', '이체를 마쳤나요?');
+  await clickLast(page, '네, 보냈어요');
+  await clickLast(page, '이체 완료', 'radio');
+  await captureWithText(page, 'payout-transfers-paid', '밝은전기');
 });
 
 const READING_SCREENS = [

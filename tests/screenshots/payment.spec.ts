@@ -6,14 +6,10 @@ import { placeSampleOrder } from '../../dev/scenarios/order';
 import { acceptSampleQuote, createAcceptedRequest, payForTarget } from '../../dev/scenarios/payment';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
 import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
+import { captureWithText } from '../support/pageActions';
 import { capture, captureStates } from '../support/screenshots';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
-
-async function captureWithText(page, name, text) {
-  await page.getByText(text).last().waitFor();
-  await capture(page, name);
-}
 
 async function createPicks() {
   const material = await createMaterial(controls);

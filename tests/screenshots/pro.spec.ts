@@ -18,26 +18,12 @@ import { applyAsPro, createVerifiedPro } from '../../dev/scenarios/pro';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../dev/scenarios/request';
 import { controls, navigate, openApp, test } from '../support/browser';
+import { captureWithText, clickLast, pickPhoto, waitForText } from '../support/pageActions';
 import { capture, captureStates } from '../support/screenshots';
 
 test.use({ geolocation: { latitude: 37.5556, longitude: 126.9104 }, permissions: ['geolocation'] });
 
-const press = (page, name, role = 'button') => page.getByRole(role, { name }).last().click();
 const fill = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
-const waitForText = (page, text) => page.getByText(text).last().waitFor();
-
-async function addPhoto(page) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, '앨범에서 고르기');
-  await (
-    await chooser
-  ).setFiles({
-    name: 'document.jpg',
-    mimeType: 'image/jpeg',
-    buffer: Buffer.from(SAMPLE_PHOTOS.document, 'base64'),
-  });
-  await waitForText(page, '올렸어요');
-}
 
 async function submitDetailedRequest() {
   const customer = await controls.createUser('customer');
@@ -61,28 +47,28 @@ test('onboarding', async ({ page }) => {
   await openApp(page, await controls.createUser('pro'));
   const steps = {
     name: () => fill(page, '이름', '박정호'),
-    'license-type': () => press(page, /전기공사업 등록/, 'radio'),
+    'license-type': () => clickLast(page, /전기공사업 등록/, 'radio'),
     'license-number': () => fill(page, '등록·자격 번호', '서울-04821'),
     business: () => fill(page, '상호', '밝은전기'),
-    'license-photo': () => addPhoto(page),
+    'license-photo': () => pickPhoto(page, SAMPLE_PHOTOS.document),
     'id-photo': async () => {
       await capture(page, 'pro-onboarding-id-photo-empty');
-      await addPhoto(page);
+      await pickPhoto(page, SAMPLE_PHOTOS.document);
     },
     area: async () => {
-      await press(page, /현재 위치로 찾기/);
+      await clickLast(page, /현재 위치로 찾기/);
       await waitForText(page, '반경 (km)');
     },
-    categories: () => press(page, /조명/, 'checkbox'),
+    categories: () => clickLast(page, /조명/, 'checkbox'),
     introduction: () => fill(page, '소개', '마포에서 15년째 조명과 누전 수리를 하고 있습니다.'),
   };
   for (const [name, answerQuestion] of Object.entries(steps)) {
     await answerQuestion();
     await capture(page, `pro-onboarding-${name}`);
-    await press(page, '다음');
+    await clickLast(page, '다음');
   }
   await capture(page, 'pro-onboarding-review');
-  await press(page, '닫기');
+  await clickLast(page, '닫기');
   await capture(page, 'pro-feed-not-applied');
 });
 
@@ -90,38 +76,32 @@ test('verification status', async ({ page }) => {
   const [pro, operator] = [await controls.createUser('pro'), await controls.createUser('operator')];
   const { submitted_at } = await applyAsPro(controls, pro);
   await openApp(page, pro);
-  await waitForText(page, '서류를 확인하고 있어요');
-  await capture(page, 'pro-feed-pending');
-  await press(page, '인증 상태 보기');
+  await captureWithText(page, 'pro-feed-pending', '서류를 확인하고 있어요');
+  await clickLast(page, '인증 상태 보기');
   await capture(page, 'pro-verification-pending');
 
   const reason = '등록증 사진이 흐려서 번호를 읽을 수 없어요. 밝은 곳에서 다시 찍어 주세요.';
   await controls.call(operator, rejectProContract, { pro_id: pro.id, submitted_at, reason });
-  await waitForText(page, reason);
-  await capture(page, 'pro-verification-rejected');
-  await press(page, '고쳐서 다시 신청하기');
+  await captureWithText(page, 'pro-verification-rejected', reason);
+  await clickLast(page, '고쳐서 다시 신청하기');
   await capture(page, 'pro-onboarding-resubmission');
-  await press(page, '닫기');
+  await clickLast(page, '닫기');
 
   await createVerifiedPro(controls, { user: pro, operator });
-  await waitForText(page, '인증이 끝났어요');
-  await capture(page, 'pro-verification-verified');
+  await captureWithText(page, 'pro-verification-verified', '인증이 끝났어요');
   await controls.call(operator, suspendProContract, {
     pro_id: pro.id,
     reason: '전기공사업 등록이 말소됐어요.',
   });
-  await waitForText(page, '정지 사유');
-  await capture(page, 'pro-verification-suspended');
+  await captureWithText(page, 'pro-verification-suspended', '정지 사유');
 });
 
 test('work profile', async ({ page }) => {
   await openApp(page, await createVerifiedPro(controls));
-  await waitForText(page, '근처에 요청이 없어요.');
-  await capture(page, 'pro-feed-empty');
+  await captureWithText(page, 'pro-feed-empty', '근처에 요청이 없어요.');
   await navigate(page, 'ProSettings');
-  await waitForText(page, '자격·상호 정보');
-  await capture(page, 'pro-settings');
-  await press(page, /활동 지역/);
+  await captureWithText(page, 'pro-settings', '자격·상호 정보');
+  await clickLast(page, /활동 지역/);
   await capture(page, 'pro-settings-area');
 });
 
@@ -146,13 +126,12 @@ test('feed', async ({ page }) => {
   });
   await controls.advanceClock(4 * MINUTE_MS);
   await openApp(page, pro);
-  await waitForText(page, /연남동/);
-  await capture(page, 'pro-feed');
-  await press(page, '10km 이내');
+  await captureWithText(page, 'pro-feed', /연남동/);
+  await clickLast(page, '10km 이내');
   await capture(page, 'pro-feed-radius');
-  await press(page, '닫기');
+  await clickLast(page, '닫기');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await press(page, '내 분야 전체');
+  await clickLast(page, '내 분야 전체');
   await capture(page, 'pro-feed-category');
 });
 
@@ -161,12 +140,10 @@ test('request and editor', async ({ page }) => {
   const request = await submitDetailedRequest();
   await openApp(page, pros[0]);
   await navigate(page, 'ProRequest', { requestId: request.id });
-  await waitForText(page, /자세한 주소/);
-  await capture(page, 'pro-request');
-  await press(page, '견적 쓰기');
-  await waitForText(page, /지난 금액 넣기/);
-  await capture(page, 'pro-editor-empty');
-  await press(page, /지난 금액 넣기 · 조명/);
+  await captureWithText(page, 'pro-request', /자세한 주소/);
+  await clickLast(page, '견적 쓰기');
+  await captureWithText(page, 'pro-editor-empty', /지난 금액 넣기/);
+  await clickLast(page, /지난 금액 넣기 · 조명/);
   await fill(page, '누전 점검, 자재비', '12000');
   await fill(page, '누전 점검, 인건비', '30000');
   await capture(page, 'pro-editor');
@@ -182,29 +159,25 @@ test('closed request', async ({ page }) => {
   await controls.call(customer, cancelRequestContract, { request_id: request.id });
   await openApp(page, await createVerifiedPro(controls));
   await navigate(page, 'ProRequest', { requestId: request.id });
-  await waitForText(page, '다른 요청 보기');
-  await capture(page, 'pro-request-closed');
+  await captureWithText(page, 'pro-request-closed', '다른 요청 보기');
 });
 
 test('own quote', async ({ page }) => {
   const { pros, quotes } = await createQuotedRequest(controls);
   await openApp(page, pros[0]);
   await navigate(page, 'ProQuote', { quoteId: quotes[0].id });
-  await waitForText(page, '견적 고치기');
-  await capture(page, 'pro-quote-sent');
-  await press(page, '견적 철회');
-  await press(page, '철회하기');
+  await captureWithText(page, 'pro-quote-sent', '견적 고치기');
+  await clickLast(page, '견적 철회');
+  await clickLast(page, '철회하기');
   await waitForText(page, '새 견적 보내기');
-  await press(page, /조명 3개/);
-  await waitForText(page, /자세한 주소/);
-  await capture(page, 'pro-request-quoted');
+  await clickLast(page, /조명 3개/);
+  await captureWithText(page, 'pro-request-quoted', /자세한 주소/);
 });
 
 test('verification queue', async ({ page }) => {
   const operator = await controls.createUser('operator');
   await openApp(page, operator);
-  await waitForText(page, '기다리는 신청이 없어요');
-  await capture(page, 'pro-queue-empty');
+  await captureWithText(page, 'pro-queue-empty', '기다리는 신청이 없어요');
   for (const overrides of [
     { business_name: '한빛전기공사' },
     {
@@ -218,12 +191,10 @@ test('verification queue', async ({ page }) => {
     await controls.advanceClock(9 * HOUR_MS);
   }
   await openApp(page, operator);
-  await waitForText(page, '새빛조명');
-  await capture(page, 'pro-queue');
-  await press(page, /한빛전기공사/);
-  await waitForText(page, '신분증 사진');
-  await capture(page, 'pro-queue-detail');
-  await press(page, '반려');
+  await captureWithText(page, 'pro-queue', '새빛조명');
+  await clickLast(page, /한빛전기공사/);
+  await captureWithText(page, 'pro-queue-detail', '신분증 사진');
+  await clickLast(page, '반려');
   await capture(page, 'pro-queue-reject');
 });
 

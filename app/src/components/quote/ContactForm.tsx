@@ -8,16 +8,19 @@ import {
 } from '@bulbit/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import type { QuoteAcceptance } from '../../hooks/quote/useAcceptQuote';
 import { getLanguage } from '../../lib/i18n';
 import { createContactFormSchema } from '../../lib/quote/contactForm';
-import { Amount, Button, Footnote, TextField } from '../ui';
+import { Amount, Button, Footnote, FormField } from '../ui';
 
-const FIELD_PROPS: Record<ContactField, Partial<ComponentProps<typeof TextField>>> = {
+const FIELD_PROPS: Record<
+  ContactField,
+  Pick<ComponentProps<typeof FormField>, 'autoComplete' | 'inputMode' | 'lengthLimit'>
+> = {
   street: { autoComplete: 'address-line1', lengthLimit: LIMITS.addressLength },
   unit: { autoComplete: 'address-line2', lengthLimit: LIMITS.addressLength },
   phone: { autoComplete: 'tel', inputMode: 'tel' },
@@ -45,22 +48,15 @@ export function ContactForm({ fields, address, spaceType, acceptance }: ContactF
     <>
       <Footnote icon="map-pin" text={formatAddress(address, getLanguage())} />
       {fields.map((name) => (
-        <Controller
+        <FormField
           key={name}
+          {...FIELD_PROPS[name]}
           control={control}
           name={name}
-          render={({ field, fieldState }) => (
-            <TextField
-              {...FIELD_PROPS[name]}
-              label={t(`quote.contact.${name}.label`)}
-              placeholder={t(`quote.contact.${name}.example`)}
-              isOptional={!isContactFieldRequired(name, spaceType)}
-              error={fieldState.invalid ? t(`quote.contact.${name}.error`) : undefined}
-              value={field.value}
-              onChangeText={field.onChange}
-              onBlur={field.onBlur}
-            />
-          )}
+          label={t(`quote.contact.${name}.label`)}
+          placeholder={t(`quote.contact.${name}.example`)}
+          isOptional={!isContactFieldRequired(name, spaceType)}
+          invalidMessage={t(`quote.contact.${name}.error`)}
         />
       ))}
       {!isOnline && <Footnote icon="wifi-off" text={t('quote.detail.offline')} />}

@@ -39,9 +39,6 @@ export const payout: typeof korean = {
     holderMissing: 'Enter the name on the account.',
     privacy: 'Only you and the team that sends payouts can see this account.',
     saved: 'Bank account saved',
-    discardTitle: 'Leave without saving?',
-    discardDescription: 'What you typed will be lost.',
-    discard: 'Leave',
   },
   transfer: {
     title: 'Payouts',

@@ -152,8 +152,6 @@ export const proVerification: typeof korean = {
     reverificationNote:
       "Changing these details starts a new verification. You can't send new quotes until it is done.",
     saved: 'Saved.',
-    discardTitle: 'Leave without saving?',
-    discard: 'Discard changes',
   },
   queue: {
     title: 'Verification',

@@ -37,9 +37,6 @@ export const payout = {
     holderMissing: '통장에 적힌 이름을 적어 주세요.',
     privacy: '계좌는 기사님과 정산을 맡은 운영팀만 볼 수 있어요.',
     saved: '정산 계좌를 저장했어요',
-    discardTitle: '저장하지 않고 나갈까요?',
-    discardDescription: '적은 내용이 사라져요.',
-    discard: '나가기',
   },
   transfer: {
     title: '기사님 정산',

@@ -148,8 +148,6 @@ export const proVerification = {
     licenseDetails: '자격·상호 정보',
     reverificationNote: '자격이나 상호 정보를 바꾸면 다시 심사를 받아요. 그동안은 새 견적을 보낼 수 없어요.',
     saved: '저장했어요.',
-    discardTitle: '저장하지 않고 나갈까요?',
-    discard: '저장하지 않고 나가기',
   },
   queue: {
     title: '기사님 인증',

@@ -11,12 +11,12 @@ import {
   Column,
   FieldError,
   Footnote,
+  FormField,
   FormSkeleton,
   Header,
   Question,
   Screen,
   Text,
-  TextField,
 } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { useProblemForm } from '../../hooks/job/useProblemForm';
@@ -61,21 +61,14 @@ function ReportProblemForm({ job }: { job: Job }): ReactElement {
               <CategoryChoices value={field.value} onChange={field.onChange} isInvalid={fieldState.invalid} />
             )}
           />
-          <Controller
+          <FormField
+            multiline
             control={form.control}
             name="text"
-            render={({ field, fieldState }) => (
-              <TextField
-                multiline
-                ref={field.ref}
-                label={t('job.problem.text')}
-                placeholder={t('job.problem.textPlaceholder')}
-                value={field.value}
-                onChangeText={field.onChange}
-                lengthLimit={LIMITS.noteLength}
-                error={fieldState.error && t('job.problem.textMissing')}
-              />
-            )}
+            label={t('job.problem.text')}
+            placeholder={t('job.problem.textPlaceholder')}
+            lengthLimit={LIMITS.noteLength}
+            invalidMessage={t('job.problem.textMissing')}
           />
           <Column gap="sm">
             <Text variant="secondaryStrong">{`${t('job.problem.photos')} ${t('common.optional')}`}</Text>

@@ -7,15 +7,15 @@ import { BankField } from '../../components/payout/BankField';
 import {
   Button,
   Column,
-  ConfirmSheet,
+  DiscardSheet,
   Footer,
   Footnote,
+  FormField,
   FormSkeleton,
   Header,
   Question,
   ResourceView,
   Screen,
-  TextField,
 } from '../../components/ui';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useUser } from '../../hooks/core/useUser';
@@ -49,50 +49,27 @@ function BankAccountForm({ account }: { account: BankAccount | null }): ReactEle
               <BankField bankCode={field.value} onChange={field.onChange} isInvalid={fieldState.invalid} />
             )}
           />
-          <Controller
+          <FormField
             control={control}
             name="account_no"
-            render={({ field, fieldState }) => (
-              <TextField
-                ref={field.ref}
-                label={t('payout.account.number')}
-                hint={t('payout.account.numberHint')}
-                inputMode="numeric"
-                autoComplete="off"
-                value={field.value}
-                onChangeText={field.onChange}
-                error={fieldState.error && t('payout.account.numberInvalid', ACCOUNT_NUMBER_LENGTH)}
-              />
-            )}
+            label={t('payout.account.number')}
+            hint={t('payout.account.numberHint')}
+            inputMode="numeric"
+            autoComplete="off"
+            invalidMessage={t('payout.account.numberInvalid', ACCOUNT_NUMBER_LENGTH)}
           />
-          <Controller
+          <FormField
             control={control}
             name="holder_name"
-            render={({ field, fieldState }) => (
-              <TextField
-                ref={field.ref}
-                label={t('payout.account.holder')}
-                autoComplete="name"
-                value={field.value}
-                onChangeText={field.onChange}
-                lengthLimit={LIMITS.nameLength}
-                error={fieldState.error && t('payout.account.holderMissing')}
-              />
-            )}
+            label={t('payout.account.holder')}
+            autoComplete="name"
+            lengthLimit={LIMITS.nameLength}
+            invalidMessage={t('payout.account.holderMissing')}
           />
           <Footnote icon="lock" text={t('payout.account.privacy')} />
         </Column>
       </Question>
-      {discard && (
-        <ConfirmSheet
-          isDestructive
-          title={t('payout.account.discardTitle')}
-          description={t('payout.account.discardDescription')}
-          confirmLabel={t('payout.account.discard')}
-          onConfirm={discard.confirm}
-          onClose={discard.cancel}
-        />
-      )}
+      {discard && <DiscardSheet onConfirm={discard.confirm} onClose={discard.cancel} />}
     </Screen>
   );
 }

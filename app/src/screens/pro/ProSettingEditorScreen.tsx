@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApplicationAnswer } from '../../components/pro/ApplicationAnswer';
 import { OwnRecordView } from '../../components/pro/OwnRecordView';
-import { Button, ConfirmSheet, Footer, FormSkeleton, Header, Question, Screen } from '../../components/ui';
+import { Button, DiscardSheet, Footer, FormSkeleton, Header, Question, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import type { ProSettingName } from '../../constants/routes/pro';
 import { getData } from '../../hooks/core/resource';
@@ -40,15 +40,7 @@ function SettingForm({ record, setting }: { record: ProRecord; setting: ProSetti
       >
         <ApplicationAnswer question={setting} draft={editor.draft} onChange={editor.updateDraft} />
       </Question>
-      {editor.discard && (
-        <ConfirmSheet
-          isDestructive
-          title={t('pro.settings.discardTitle')}
-          confirmLabel={t('pro.settings.discard')}
-          onConfirm={editor.discard.confirm}
-          onClose={editor.discard.cancel}
-        />
-      )}
+      {editor.discard && <DiscardSheet onConfirm={editor.discard.confirm} onClose={editor.discard.cancel} />}
     </Screen>
   );
 }
