@@ -2,7 +2,9 @@ import { paths } from '@bulbit/domain';
 
 import { seedCatalog } from '../../dev/seed/catalog';
 import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
+import { createSampleDraft } from '../support/sampleDraft';
 import { capture, captureStates } from '../support/screenshots';
+import { clickControl, resumeDraft } from '../support/wizardPage';
 
 const getButton = (page, name) => page.getByRole('button', { name }).last();
 
@@ -52,6 +54,23 @@ test('picker', async ({ page }) => {
   await setNetworkMode(page, 'offline');
   await page.getByRole('radio', { name: /^차단기/ }).click();
   await capture(page, 'material-picker-advice-offline');
+});
+
+test('states of the picker', async ({ page }) => {
+  await resumeDraft(page, await controls.createUser('customer'), createSampleDraft('materials'));
+  for (const [state, mode, text] of [
+    ['empty', 'online', '지금 고를 수 있는 자재가 없어요'],
+    ['failed', 'failing', '불러오지 못했어요'],
+    ['loading', 'stalled', '고른 작업에 맞는 자재'],
+  ]) {
+    await setNetworkMode(page, mode);
+    await clickControl(page, /직접 고를게요/, 'radio');
+    const sheet = page.getByRole('dialog');
+    await sheet.getByText(text).waitFor();
+    await capture(page, `material-picker-${state}`);
+    await clickControl(sheet, '닫기');
+    await sheet.waitFor({ state: 'detached' });
+  }
 });
 
 test('shop', async ({ page }) => {

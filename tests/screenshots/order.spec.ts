@@ -4,7 +4,7 @@ import { advanceJob } from '../../dev/scenarios/job';
 import { placeSampleOrder } from '../../dev/scenarios/order';
 import { createPaidJob, payForTarget } from '../../dev/scenarios/payment';
 import { seedCatalog } from '../../dev/seed/catalog';
-import { controls, navigate, openApp, test } from '../support/browser';
+import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
 import { capture, captureStates } from '../support/screenshots';
 
 const getButton = (page, name) => page.getByRole('button', { name }).last();
@@ -34,6 +34,9 @@ test('cart and checkout', async ({ page }) => {
   await getButton(page, /장바구니 3개/).click();
   await page.getByText('담은 자재에 바뀐 점이 있어요').waitFor();
   await capture(page, 'order-cart');
+  await setNetworkMode(page, 'offline');
+  await capture(page, 'order-cart-offline');
+  await setNetworkMode(page, 'online');
   await getButton(page, /주문하기/).click();
   await capture(page, 'order-checkout');
   await page.getByLabel('주소 직접 쓰기').fill('서울 마포구 망원동 월드컵로13길 22 101동 502호');
@@ -42,6 +45,9 @@ test('cart and checkout', async ({ page }) => {
   await getButton(page, /결제하러 가기/).click();
   await capture(page, 'order-checkout-invalid');
   await page.getByLabel('휴대폰 번호').fill('010-1234-5678');
+  await setNetworkMode(page, 'offline');
+  await capture(page, 'order-checkout-offline');
+  await setNetworkMode(page, 'online');
   await getButton(page, /결제하러 가기/).click();
   await page.waitForFunction(() => window.bulbit.getRouteName() === 'Payment');
   await navigate(page, 'Cart');

@@ -8,8 +8,8 @@ import { GUTTER, SPACE } from '../../constants/layout';
 import { getData } from '../../hooks/core/resource';
 import { usePickerItems } from '../../hooks/material/usePickerItems';
 import type { PickerStore } from '../../hooks/material/usePickerStore';
-import { CardsSkeleton, Column, Divider, EmptyState, Footnote, Notice, ResourceView } from '../ui';
-import { PickerRow } from './PickerRow';
+import { Column, Divider, EmptyState, Footnote, Notice, ResourceView } from '../ui';
+import { PickerRow, PickerRowsSkeleton } from './PickerRow';
 
 interface PickerListProps {
   store: PickerStore;
@@ -45,7 +45,7 @@ export function PickerList({ store, category, header, onOpen }: PickerListProps)
         </Column>
       }
       ListEmptyComponent={
-        <ResourceView resource={resource} skeleton={<CardsSkeleton cardCount={4} />}>
+        <ResourceView resource={resource} skeleton={<PickerRowsSkeleton rowCount={4} />}>
           {() => (
             <EmptyState
               illustration="leave_to_pro"
@@ -56,7 +56,7 @@ export function PickerList({ store, category, header, onOpen }: PickerListProps)
         </ResourceView>
       }
       ListFooterComponent={
-        nextPage && <ResourceView resource={nextPage} skeleton={<CardsSkeleton cardCount={1} />} />
+        nextPage && <ResourceView resource={nextPage} skeleton={<PickerRowsSkeleton rowCount={1} />} />
       }
       onEndReached={nextPage ? undefined : loadMore}
       contentContainerStyle={styles.content}

@@ -1,4 +1,5 @@
 import { createMaterialLine, getLineQuantity, type CatalogItem } from '@bulbit/domain';
+import { range } from 'es-toolkit/math/range';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -8,7 +9,17 @@ import { SPACE } from '../../constants/layout';
 import { addPickedItem, setPickedLine, type PickerStore } from '../../hooks/material/usePickerStore';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { localize } from '../../lib/i18n';
-import { AdaptiveCell, AdaptiveRow, Amount, Column, Row, Text, Touchable } from '../ui';
+import {
+  AdaptiveCell,
+  AdaptiveRow,
+  Amount,
+  Column,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+  Touchable,
+} from '../ui';
 import { MaterialPicture } from './MaterialPicture';
 import { QuantityControl } from './QuantityControl';
 import { StockBadge } from './StockBadge';
@@ -69,6 +80,24 @@ export const PickerRow = memo(function PickerRow({
     </AdaptiveRow>
   );
 });
+
+export function PickerRowsSkeleton({ rowCount }: { rowCount: number }): ReactElement {
+  return (
+    <Skeleton>
+      {range(rowCount).map((index) => (
+        <Row key={index} gap="md" align="flex-start" style={styles.row}>
+          <SkeletonBlock width={PICTURE_SIZES.regular} height={PICTURE_SIZES.regular} radius="tile" />
+          <Column grow gap="sm">
+            <SkeletonBlock width="70%" height={20} />
+            <SkeletonBlock width="90%" height={14} />
+            <SkeletonBlock width="80%" height={14} />
+            <SkeletonBlock width="35%" height={24} />
+          </Column>
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.md },

@@ -17,6 +17,8 @@ import {
   ResourceView,
   Row,
   Screen,
+  Skeleton,
+  SkeletonBlock,
   Stepper,
   Text,
 } from '../../components/ui';
@@ -27,6 +29,20 @@ import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { useCartItem } from '../../hooks/order/useCartItem';
 import { localize } from '../../lib/i18n';
 import { cacheHandedItem } from '../../stores/material/catalogCache';
+
+const PICTURE_HEIGHT = 200;
+
+function DetailSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={PICTURE_HEIGHT + 2 * SPACE.sm} radius="card" />
+      <SkeletonBlock width="60%" height={28} />
+      <SkeletonBlock width="30%" height={28} />
+      <SkeletonBlock width="85%" height={18} />
+      <SkeletonBlock height={120} radius="card" />
+    </Skeleton>
+  );
+}
 
 function PurchaseFooter({ item }: { item: CatalogItem }): ReactElement {
   const { t } = useTranslation();
@@ -78,11 +94,11 @@ export function MaterialDetailScreen({ route, navigation }: ScreenProps<'Materia
       header={<Header title={t('material.detail.title')} action={<CartIconButton />} />}
       footer={loadedItem && <PurchaseFooter item={loadedItem} />}
     >
-      <ResourceView resource={resource}>
+      <ResourceView resource={resource} skeleton={<DetailSkeleton />}>
         {(item) => (
           <>
             <Card style={{ padding: SPACE.sm }}>
-              <MaterialPicture material={item} width="100%" height={200} isFullSize />
+              <MaterialPicture material={item} width="100%" height={PICTURE_HEIGHT} isFullSize />
             </Card>
             <Column gap="xs">
               <Text role="heading" variant="heading">
