@@ -3,6 +3,8 @@ import { createSampleDraft } from '../support/sampleDraft';
 import { capture, captureTransient } from '../support/screenshots';
 import { clickControl, resumeDraft } from '../support/wizardPage';
 
+const SHEET_CLOSE_MS = 500;
+
 test('the crash screen and its recovery', async ({ page }) => {
   await openApp(page, await controls.createUser('customer'));
   // React logs the error that the boundary catches.
@@ -42,11 +44,13 @@ test('a sheet keeps typed text after a backdrop tap and under a pushed screen', 
   await clickControl(page, '이름 바꾸기');
   const nameInput = page.getByRole('textbox', { name: '이름' });
   await nameInput.fill('김순자');
+  await captureTransient(page, 'ui-sheet-typed');
   await page.mouse.click(195, 120);
+  await page.waitForTimeout(SHEET_CLOSE_MS);
+  await expect(nameInput).toBeVisible();
 
   await navigate(page, 'Help');
   await expect(page.getByRole('dialog')).toBeHidden();
   await clickControl(page, '뒤로');
   await expect(nameInput).toHaveValue('김순자');
-  await captureTransient(page, 'ui-sheet-typed');
 });

@@ -17,7 +17,7 @@ import { Text } from './Text';
 const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 /** A toast starts below the header, so that Back and Close stay reachable. */
-const HEADER_HEIGHT = SPACE.sm + TOUCH_TARGET + SPACE.md;
+const TOP_OFFSET = TOUCH_TARGET + 2 * SPACE.lg;
 const ICONS = {
   info: { name: 'info', color: 'text' },
   success: { name: 'check-circle', color: 'success' },
@@ -25,7 +25,14 @@ const ICONS = {
 } as const;
 
 function ToastEntrance({ children }: { children: ReactNode }): ReactElement {
-  return <Entrance fromY={-SPACE.lg}>{children}</Entrance>;
+  const insets = useSafeAreaInsets();
+  // The library applies the safe area on iOS only.
+  const marginTop = TOP_OFFSET + (Platform.OS === 'ios' ? 0 : insets.top);
+  return (
+    <Entrance fromY={-SPACE.lg} style={{ marginTop }}>
+      {children}
+    </Entrance>
+  );
 }
 
 /** The library removes a toast only when it has a presence component. */
@@ -43,17 +50,13 @@ function Toast({
   onClose: () => void;
 }): ReactElement {
   const palette = usePalette();
-  const insets = useSafeAreaInsets();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
-  // The library applies the safe area on iOS only.
-  const marginTop = HEADER_HEIGHT + (Platform.OS === 'ios' ? 0 : insets.top);
   return (
     <Row
       role="alert"
       gap="md"
       style={{
         width,
-        marginTop,
         minHeight: 56,
         paddingHorizontal: SPACE.lg,
         paddingVertical: SPACE.sm,

@@ -109,7 +109,7 @@ export const requestWizard = {
     anyDay: '아무 때나 괜찮아요',
     anyDayBody: '기사님이 가장 빠른 날을 알려 드려요',
     later: '다른 날짜 고르기',
-    limit: '날짜는 {{max}}개까지 고를 수 있어요. 하나를 먼저 빼 주세요.',
+    limit: '날짜는 {{max}}개까지 고를 수 있어요.\n하나를 먼저 빼 주세요.',
   },
   materials: {
     title: '자재는 어떻게 할까요?',
