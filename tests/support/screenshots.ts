@@ -8,6 +8,8 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const GAP = 16;
 const MAX_HEIGHT = 1500;
 const SETTLE_MS = 350;
+/** A change of size or preferences starts no animation, so it needs less time than a navigation. */
+const RELAYOUT_MS = 150;
 
 const KOREAN_LIGHT = { width: 390, height: 844, language: 'ko', theme: 'light', textSize: 'normal' };
 const VARIANTS = [
@@ -24,7 +26,8 @@ async function applyVariant(page, { width, height, language, theme, textSize }) 
     theme,
     textSize,
   });
-  await page.waitForTimeout(SETTLE_MS);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.waitForTimeout(RELAYOUT_MS);
 }
 
 function measureHiddenHeight() {
@@ -55,6 +58,7 @@ async function captureVariant(page, name, variant) {
 export async function capture(page, name, variants = VARIANTS) {
   const views = [];
   let left = GAP;
+  await page.waitForTimeout(SETTLE_MS - RELAYOUT_MS);
   for (const variant of variants) {
     const view = await captureVariant(page, name, variant);
     views.push({ ...view, left });
@@ -66,6 +70,7 @@ export async function capture(page, name, variants = VARIANTS) {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await sharp({ create: { width: left, height, channels: 3, background: '#CFCCC5' } })
     .composite(views.map((view) => ({ input: view.input, left: view.left, top: GAP })))
+    .png({ compressionLevel: 3 })
     .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
 }
 
