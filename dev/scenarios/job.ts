@@ -37,26 +37,26 @@ export async function advanceJob(
 
   const setVisit = (): Promise<null> =>
     controls.call(pro, setVisitTimeContract, { ...input, visit_at: getSeoulInstant(tomorrow, '10:00') });
-  const start = (): Promise<null> => controls.call(pro, startJobContract, input);
-  const finish = (): Promise<null> => controls.call(pro, finishJobContract, { ...input, photo_keys: [] });
-  const approve = (): Promise<null> => controls.call(customer, approveJobContract, input);
-  const report = (): Promise<null> =>
+  const startJob = (): Promise<null> => controls.call(pro, startJobContract, input);
+  const finishJob = (): Promise<null> => controls.call(pro, finishJobContract, { ...input, photo_keys: [] });
+  const approveJob = (): Promise<null> => controls.call(customer, approveJobContract, input);
+  const reportProblem = (): Promise<null> =>
     controls.call(customer, reportProblemContract, {
       ...input,
       category: 'defect',
       text: '새로 단 거실 등이 계속 깜빡여요. 스위치를 껐다 켜도 그대로예요.',
       photo_keys: [],
     });
-  const cancel = (): Promise<null> =>
+  const cancelJob = (): Promise<null> =>
     controls.call(customer, cancelJobContract, { ...input, reason: '이사 날짜가 바뀌었어요.' });
 
   const steps: Record<JobStatus, (() => Promise<null>)[]> = {
     scheduled: [setVisit],
-    in_progress: [start],
-    finished: [start, finish],
-    completed: [start, finish, approve],
-    disputed: [start, finish, report],
-    refunded: [cancel],
+    in_progress: [startJob],
+    finished: [startJob, finishJob],
+    completed: [startJob, finishJob, approveJob],
+    disputed: [startJob, finishJob, reportProblem],
+    refunded: [cancelJob],
   };
   for (const runStep of steps[status]) await runStep();
   return controls.get(paths.job(job.id));

@@ -33,8 +33,8 @@ export function createFunctions(
   const options = { region: FUNCTIONS_REGION, memory: '512MiB', secrets } as const;
   const functions: Record<string, unknown> = {};
 
-  for (const { contract, invoke } of CALLABLES) {
-    functions[contract.name] = onCall(options, (request) =>
+  for (const { contract, resources, invoke } of CALLABLES) {
+    functions[contract.name] = onCall({ ...options, ...resources }, (request) =>
       invoke(getDependencies(), getCaller(request), request.data).catch(throwHttpsError),
     );
   }

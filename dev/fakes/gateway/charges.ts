@@ -16,8 +16,8 @@ export const CHECKOUT_OUTCOMES = [
 export type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
 
 /** How long a timed-out charge stays `processing` on the gateway's clock. */
-export const TIMEOUT_DURATION_MS = 20 * SECOND_MS;
-export const LATE_CAPTURE_DELAY_MS = DURATIONS_MS.paymentWindow + 5 * MINUTE_MS;
+const TIMEOUT_DURATION_MS = 20 * SECOND_MS;
+const LATE_CAPTURE_DELAY_MS = DURATIONS_MS.paymentWindow + 5 * MINUTE_MS;
 
 export interface Charge extends CheckoutDetails {
   reference: string;
@@ -43,7 +43,7 @@ export function getChargeState(charge: Charge, now: EpochMs): GatewayPayment {
     capturedAt: confirmedAt,
     providerRef: `fake-${reference}`,
   } as const;
-  const resolveAfter = (delayMs: number, result: GatewayPayment): GatewayPayment =>
+  const getDelayedResult = (delayMs: number, result: GatewayPayment): GatewayPayment =>
     now < confirmedAt + delayMs ? { status: 'processing' } : result;
 
   switch (outcome) {
@@ -53,11 +53,11 @@ export function getChargeState(charge: Charge, now: EpochMs): GatewayPayment {
     case 'wrong_amount':
       return { ...capture, amountKrw: Math.ceil(amountKrw / 2) };
     case 'timeout_without_capture':
-      return resolveAfter(TIMEOUT_DURATION_MS, { status: 'declined', reason: 'timed_out' });
+      return getDelayedResult(TIMEOUT_DURATION_MS, { status: 'declined', reason: 'timed_out' });
     case 'timeout_with_capture':
-      return resolveAfter(TIMEOUT_DURATION_MS, capture);
+      return getDelayedResult(TIMEOUT_DURATION_MS, capture);
     case 'late_capture':
-      return resolveAfter(LATE_CAPTURE_DELAY_MS, {
+      return getDelayedResult(LATE_CAPTURE_DELAY_MS, {
         ...capture,
         capturedAt: confirmedAt + LATE_CAPTURE_DELAY_MS,
       });

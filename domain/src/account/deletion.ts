@@ -40,3 +40,8 @@ export function createBlockingJobsQuery(user: Pick<User, 'id' | 'role'>): Docume
 export function getErasureTime(requestedAt: EpochMs, delay: DeletionDelay | null): EpochMs {
   return requestedAt + (delay === null ? DURATIONS_MS.deletionGracePeriod : DURATIONS_MS.deletionDeadline);
 }
+
+/** Tells whether the account exists, and is neither suspended nor awaiting deletion. */
+export function isAccountActive(user: User | null): boolean {
+  return user !== null && user.suspended_at === null && user.deletion_requested_at === null;
+}

@@ -12,23 +12,23 @@ const OPEN_FACTS = {
   pro: { status: 'verified' },
 };
 
-const withRequest = (status, quoteStatus, expiresAt = NOW + 1) => ({
+const createRequestFacts = (status, quoteStatus, expiresAt = NOW + 1) => ({
   request: { status, expires_at: expiresAt },
   quote: { status: quoteStatus },
 });
-const withJob = (requestStatus, closesAt) => ({
+const createJobFacts = (requestStatus, closesAt) => ({
   ...withRequest(requestStatus, 'accepted', 0),
   job: { chat_closes_at: closesAt },
 });
 
 test.each([
   ['a sent quote', {}],
-  ['a withdrawn quote, which can be replaced', withRequest('quoted', 'withdrawn')],
-  ['an expired quote on an open request', withRequest('quoted', 'expired')],
-  ['an unpaid acceptance of another quote', withRequest('accepted', 'sent', 0)],
-  ['an active job', withJob('paid', null)],
-  ['the last millisecond after completion', withJob('completed', NOW + 1)],
-  ['a refunded job, whose request is cancelled', withJob('cancelled', NOW + 1)],
+  ['a withdrawn quote, which can be replaced', createRequestFacts('quoted', 'withdrawn')],
+  ['an expired quote on an open request', createRequestFacts('quoted', 'expired')],
+  ['an unpaid acceptance of another quote', createRequestFacts('accepted', 'sent', 0)],
+  ['an active job', createJobFacts('paid', null)],
+  ['the last millisecond after completion', createJobFacts('completed', NOW + 1)],
+  ['a refunded job, whose request is cancelled', createJobFacts('cancelled', NOW + 1)],
   [
     'the disputed job of a suspended professional',
     { ...withJob('paid', null), pro: { status: 'suspended' } },
@@ -39,12 +39,16 @@ test.each([
 });
 
 test.each([
-  ['chat_period_ended', 'the closing time of the job', withJob('completed', NOW)],
-  ['chat_request_cancelled', 'a cancelled request', withRequest('cancelled', 'declined')],
-  ['chat_request_expired', 'an expired request', withRequest('expired', 'expired')],
-  ['chat_request_expired', 'a deadline that the sweep has not reached', withRequest('quoted', 'sent', NOW)],
+  ['chat_period_ended', 'the closing time of the job', createJobFacts('completed', NOW)],
+  ['chat_request_cancelled', 'a cancelled request', createRequestFacts('cancelled', 'declined')],
+  ['chat_request_expired', 'an expired request', createRequestFacts('expired', 'expired')],
+  [
+    'chat_request_expired',
+    'a deadline that the sweep has not reached',
+    createRequestFacts('quoted', 'sent', NOW),
+  ],
   ['chat_quote_declined', 'a declined quote', { request: null, quote: { status: 'declined' } }],
-  ['chat_quote_declined', "a withdrawn quote beside another's job", withRequest('paid', 'withdrawn')],
+  ['chat_quote_declined', "a withdrawn quote beside another's job", createRequestFacts('paid', 'withdrawn')],
   ['chat_pro_suspended', 'a suspended professional', { pro: { status: 'suspended' } }],
   [
     'chat_blocked',

@@ -10,7 +10,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** Korea has no daylight saving time, so the offset is constant. */
-export const SEOUL_OFFSET_MS = 9 * HOUR_MS;
+const SEOUL_OFFSET_MS = 9 * HOUR_MS;
 
 export function getSeoulDate(epochMs: EpochMs): CalendarDate {
   return new Date(epochMs + SEOUL_OFFSET_MS).toISOString().slice(0, 10);

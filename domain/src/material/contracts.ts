@@ -11,7 +11,7 @@ export const saveMaterialContract = defineContract<Material>()({
   input: materialFieldsSchema.extend({ id: documentIdSchema, initial_stock: materialStockSchema }),
 });
 
-export const stockDeltaSchema = z
+const stockDeltaSchema = z
   .int()
   .min(-MATERIAL_LIMITS.stock)
   .max(MATERIAL_LIMITS.stock)

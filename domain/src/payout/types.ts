@@ -17,6 +17,8 @@ export interface Payout {
   /** When the job was completed. */
   eligible_at: EpochMs | null;
   paid_at: EpochMs | null;
+  /** The account that received the transfer. Null before it, and once the professional's account is erased. */
+  account: BankAccount | null;
 }
 
 /** Readable by its owner and by operators. */

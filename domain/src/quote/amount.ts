@@ -47,9 +47,9 @@ function parseNumeral(text: string): number | null {
 
 /** Reads an amount as people type it (`35,000원`, `₩35000`, `3만5천`), or names why it is not one. */
 export function readKrwAmount(text: string): KrwAmountReading {
-  const refuse = (problem: KrwAmountProblem): KrwAmountReading => ({ amountKrw: null, problem });
+  const createFailure = (problem: KrwAmountProblem): KrwAmountReading => ({ amountKrw: null, problem });
   const trimmed = text.normalize('NFKC').trim();
-  if (trimmed === '') return refuse('empty');
+  if (trimmed === '') return createFailure('empty');
 
   const numeral = trimmed
     .replace(/^(₩|\\|krw)\s*/i, '')
@@ -57,13 +57,13 @@ export function readKrwAmount(text: string): KrwAmountReading {
     .replace(/(\d)\s(?=\d{3}(?!\d))/g, '$1,')
     .replace(/\s*([만천백십])\s*/g, '$1')
     .replace(HANGUL_DIGIT_BEFORE_UNIT, (digit) => String(HANGUL_DIGITS.indexOf(digit) + 1));
-  if (/^[-−–]/.test(numeral)) return refuse('negative');
-  if (/\d\.|\.\d/.test(numeral) && !DECIMAL_TEN_THOUSANDS.test(numeral)) return refuse('fraction');
-  if (/^\d*억/.test(numeral)) return refuse('too_large');
+  if (/^[-−–]/.test(numeral)) return createFailure('negative');
+  if (/\d\.|\.\d/.test(numeral) && !DECIMAL_TEN_THOUSANDS.test(numeral)) return createFailure('fraction');
+  if (/^\d*억/.test(numeral)) return createFailure('too_large');
 
   const amountKrw = numeral === '' ? null : parseNumeral(numeral);
-  if (amountKrw === null) return refuse('not_a_number');
-  return amountKrw > LIMITS.amountKrw ? refuse('too_large') : { amountKrw, problem: null };
+  if (amountKrw === null) return createFailure('not_a_number');
+  return amountKrw > LIMITS.amountKrw ? createFailure('too_large') : { amountKrw, problem: null };
 }
 
 /** Returns an integer from 0 to `LIMITS.amountKrw`, or null. */

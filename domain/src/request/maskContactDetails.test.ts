@@ -81,3 +81,11 @@ test('no mobile number survives, whatever its separator', () => {
     { seed: 18 },
   );
 });
+
+test('a known text is masked with any spacing', () => {
+  expect(maskContactDetails('월드컵로 13길22 앞, 등 3개', ['월드컵로13길 22'])).toBe('*** 앞, 등 3개');
+});
+
+test('a known text of fewer than three characters masks nothing', () => {
+  expect(maskContactDetails('등 12개', ['12', ''])).toBe('등 12개');
+});

@@ -1,3 +1,5 @@
+import { escapeRegExp } from 'es-toolkit';
+
 const MASK = '***';
 
 const DIGIT = '[0-9０-９]';
@@ -33,7 +35,29 @@ const CONTACT_PATTERN = new RegExp(
   'gi',
 );
 
-/** Replaces phone numbers, e-mail addresses and unit numbers. Quantities, ratings and prices remain. */
-export function maskContactDetails(text: string): string {
-  return text.normalize('NFC').replace(CONTACT_PATTERN, MASK);
+/** A shorter text, such as an initial or a lot number, also occurs inside unrelated words and quantities. */
+const MIN_KNOWN_TEXT_LENGTH = 3;
+
+/** Matches `knownText` with any spaces and hyphens. Returns null for a text that is too short. */
+function createKnownTextPattern(knownText: string): RegExp | null {
+  const characters = Array.from(knownText.normalize('NFC').replace(/[\s-]/g, ''));
+  if (characters.length < MIN_KNOWN_TEXT_LENGTH) return null;
+  return new RegExp(characters.map(escapeRegExp).join('[\\s-]*'), 'gi');
+}
+
+/**
+ * Replaces phone numbers, e-mail addresses and unit numbers. Quantities, ratings and prices remain.
+ * `knownTexts` are further values to replace, such as a street or a name, which no pattern can recognize.
+ */
+export function maskContactDetails(text: string, knownTexts: readonly string[] = []): string {
+  const patterns = [...knownTexts.flatMap((known) => createKnownTextPattern(known) ?? []), CONTACT_PATTERN];
+  return patterns.reduce((masked, pattern) => masked.replace(pattern, MASK), text.normalize('NFC'));
+}
+
+/** Returns null for a missing or empty `text`. */
+export function maskOptionalText(
+  text: string | null | undefined,
+  knownTexts: readonly string[] = [],
+): string | null {
+  return text ? maskContactDetails(text, knownTexts) : null;
 }

@@ -1,6 +1,7 @@
-import { collections, LIMITS, type User } from '@bulbit/domain';
+import { collections, OPEN_REQUEST_STATUSES, paths, type User } from '@bulbit/domain';
 
 import type { Dependencies } from '../core/dependencies';
+import { forEachDocumentInSeries } from '../core/paging';
 import { runTransaction } from '../core/transaction';
 import { closeCustomerOrders } from '../order/closeCustomerOrders';
 import { revertUserAcceptances } from '../payment/closeUnpaid';
@@ -8,17 +9,22 @@ import { withdrawProQuotes } from '../quote/closeQuotes';
 import { closeRequest } from '../request/closeRequest';
 
 function cancelOpenRequests(dependencies: Dependencies, customerId: string): Promise<void> {
-  return runTransaction(dependencies, async (transaction) => {
-    const requests = await transaction.list({
+  return forEachDocumentInSeries(
+    dependencies.database,
+    {
       collection: collections.requests,
       where: [
         ['customer_id', '==', customerId],
-        ['status', 'in', ['open', 'quoted']],
+        ['status', 'in', OPEN_REQUEST_STATUSES],
       ],
-      limit: LIMITS.pageSize,
-    });
-    for (const request of requests) await closeRequest(transaction, request, 'cancel');
-  });
+    },
+    ({ id }) =>
+      runTransaction(dependencies, async (transaction) => {
+        const request = await transaction.get(paths.request(id));
+        if (OPEN_REQUEST_STATUSES.includes(request.status))
+          await closeRequest(transaction, request, 'cancel');
+      }),
+  );
 }
 
 /** Closes the user's unpaid acceptances, requests, quotes and unpaid orders. It can be repeated. */

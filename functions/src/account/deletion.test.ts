@@ -30,7 +30,7 @@ const cancelDeletion = (user) => controls.call(user, cancelDeletionContract, {})
 const findProfile = (user) => controls.find(paths.user(user.id));
 const getStatus = async (path) => (await controls.get(path)).status;
 
-async function sweepAfter(durationMs) {
+async function runSweepsAfter(durationMs) {
   await controls.advanceClock(durationMs);
   await controls.runSweeps();
 }
@@ -83,10 +83,10 @@ test('an operator cannot request deletion', async () => {
 test('the erasure comes 7 days after the first request, and not before', async () => {
   const customer = await controls.createUser('customer');
   await requestDeletion(customer);
-  await sweepAfter(deletionGracePeriod - HOUR_MS);
+  await runSweepsAfter(deletionGracePeriod - HOUR_MS);
   await requestDeletion(customer);
   expect(await findProfile(customer)).not.toBeNull();
-  await sweepAfter(HOUR_MS);
+  await runSweepsAfter(HOUR_MS);
   expect(await findProfile(customer)).toBeNull();
 });
 
@@ -94,7 +94,7 @@ test('a cancelled deletion erases nothing', async () => {
   const customer = await controls.createUser('customer');
   await requestDeletion(customer);
   await cancelDeletion(customer);
-  await sweepAfter(deletionDeadline);
+  await runSweepsAfter(deletionDeadline);
   expect(await findProfile(customer)).toEqual(customer);
 });
 
@@ -104,7 +104,7 @@ test('an undelivered order is flagged and delays the erasure until its delivery'
   const order = await placeSampleOrder(controls, customer, [await createMaterial(controls)]);
   await payForTarget(controls, customer, { kind: 'order', id: order.id });
   await requestDeletion(customer);
-  await sweepAfter(deletionGracePeriod);
+  await runSweepsAfter(deletionGracePeriod);
   expect((await findProfile(customer)).deletion_delay).toBe('undelivered_order');
 
   await controls.call(operator, shipOrderContract, {
@@ -117,13 +117,22 @@ test('an undelivered order is flagged and delays the erasure until its delivery'
   expect(await findProfile(customer)).toBeNull();
 });
 
+test('an order that has not shipped by day 30 is refunded', async () => {
+  const customer = await controls.createUser('customer');
+  const order = await placeSampleOrder(controls, customer, [await createMaterial(controls)]);
+  const payment = await payForTarget(controls, customer, { kind: 'order', id: order.id });
+  await requestDeletion(customer);
+  await runSweepsAfter(deletionDeadline);
+  expect((await controls.get(paths.payment(payment.id))).status).toBe('refunded');
+});
+
 test('an unpaid payout is flagged and delays the erasure to day 30 at the latest', async () => {
   const parties = await createPaidJob(controls);
   await advanceJob(controls, parties, 'completed');
   await requestDeletion(parties.pro);
-  await sweepAfter(deletionDeadline - HOUR_MS);
+  await runSweepsAfter(deletionDeadline - HOUR_MS);
   expect((await findProfile(parties.pro)).deletion_delay).toBe('unpaid_payout');
-  await sweepAfter(HOUR_MS);
+  await runSweepsAfter(HOUR_MS);
   expect(await findProfile(parties.pro)).toBeNull();
 });
 
@@ -131,7 +140,7 @@ test('an interrupted erasure cannot be cancelled, and the next sweep finishes it
   const customer = await controls.createUser('customer');
   await requestDeletion(customer);
   vi.spyOn(dependencies.auth, 'deleteUser').mockRejectedValueOnce(new Error('Auth is unavailable'));
-  await expect(sweepAfter(deletionGracePeriod)).rejects.toThrow('failedCount=1');
+  await expect(runSweepsAfter(deletionGracePeriod)).rejects.toThrow('failedCount=1');
   await expect(cancelDeletion(customer)).rejects.toMatchObject({ reason: 'deletion_started' });
   await controls.runSweeps();
   expect(await findProfile(customer)).toBeNull();

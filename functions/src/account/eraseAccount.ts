@@ -2,12 +2,13 @@ import { collections, paths, type User } from '@bulbit/domain';
 
 import { deleteAuthUser } from '../auth/authUser';
 import { eraseUserChat } from '../chat/eraseUserChat';
-import { forEachDocument } from '../chat/forEachDocument';
 import type { Dependencies } from '../core/dependencies';
+import { forEachDocument } from '../core/paging';
 import { deleteUserMedia } from '../media/deleteMedia';
 import { eraseUserModeration } from '../operator/eraseUserModeration';
 import { eraseCustomerData } from './eraseCustomerData';
 import { eraseProData } from './eraseProData';
+import { maskSharedText } from './maskSharedText';
 import { redactOperatorReasons } from './redaction';
 
 async function eraseModerationHistory(dependencies: Dependencies, userId: string): Promise<void> {
@@ -27,6 +28,7 @@ export async function eraseAccount(dependencies: Dependencies, user: User): Prom
   const { database, auth } = dependencies;
   const { firestore } = database;
 
+  await maskSharedText(dependencies, user);
   await (user.role === 'pro' ? eraseProData : eraseCustomerData)(dependencies, user.id);
   await eraseUserChat(dependencies, user);
   await eraseModerationHistory(dependencies, user.id);

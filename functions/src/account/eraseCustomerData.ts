@@ -1,8 +1,9 @@
 import { collections, paths, type RequestSummary } from '@bulbit/domain';
 import { round } from 'es-toolkit';
 
-import { forEachDocument } from '../chat/forEachDocument';
 import type { Dependencies } from '../core/dependencies';
+import { forEachDocument } from '../core/paging';
+import { refundUnshippedOrders } from '../order/closeCustomerOrders';
 import { redactDocument, redactOperatorReasons, redactSharedJobData } from './redaction';
 
 /** One decimal of a degree is about 10 km, which says less than the district does. */
@@ -45,6 +46,7 @@ export async function eraseCustomerData(dependencies: Dependencies, customerId: 
     }));
   });
 
+  await refundUnshippedOrders(dependencies, customerId);
   await forEachDocument(database, { collection: collections.orders, where }, async ({ id }) => {
     await redactOperatorReasons(dependencies, id);
     await redactDocument(dependencies, paths.order(id), ({ shipment, cancellation }) => ({

@@ -1,7 +1,7 @@
 import { collections, paths } from '@bulbit/domain';
 
-import { forEachDocument } from '../chat/forEachDocument';
 import type { Dependencies } from '../core/dependencies';
+import { forEachDocument } from '../core/paging';
 import { redactDocument, redactSharedJobData } from './redaction';
 
 /** Keeps the amounts of quotes, jobs and payouts, for the customers' histories and the payment records. */
@@ -22,6 +22,7 @@ export async function eraseProData(dependencies: Dependencies, proId: string): P
 
   await forEachDocument(database, { collection: collections.jobs, where }, async (job) => {
     await redactSharedJobData(dependencies, job);
+    await redactDocument(dependencies, paths.payout(job.id), () => ({ account: null }));
     await redactDocument(dependencies, paths.job(job.id), () => ({ pro_name: '' }));
     await redactDocument(dependencies, paths.request(job.request_id), ({ acceptance }) => ({
       acceptance: acceptance && { ...acceptance, pro_name: '' },

@@ -1,7 +1,7 @@
 import { collections, paths, type DocumentPath, type Job } from '@bulbit/domain';
 
-import { forEachDocument } from '../chat/forEachDocument';
 import type { Dependencies } from '../core/dependencies';
+import { forEachDocument } from '../core/paging';
 import { runTransaction } from '../core/transaction';
 import { deleteMedia } from '../media/deleteMedia';
 

@@ -76,17 +76,17 @@ describe('requestCode', () => {
   });
 
   test('limits one caller address across destinations, and no other address', async () => {
-    const requestFrom = (ipAddress, index) =>
+    const requestCodeFrom = (ipAddress, index) =>
       requestCodeCallable.invoke(
         dependencies,
         { uid: null, ipAddress },
         { contact: `user${index}@example.com`, language: 'ko' },
       );
-    for (const index of range(CODES_PER_ADDRESS_PER_HOUR)) await requestFrom('first-address', index);
-    await expect(requestFrom('first-address', 'next')).rejects.toMatchObject({
+    for (const index of range(CODES_PER_ADDRESS_PER_HOUR)) await requestCodeFrom('first-address', index);
+    await expect(requestCodeFrom('first-address', 'next')).rejects.toMatchObject({
       reason: 'code_limit_reached',
     });
-    await expect(requestFrom('second-address', 'next')).resolves.toBeNull();
+    await expect(requestCodeFrom('second-address', 'next')).resolves.toBeNull();
   });
 
   test('allows another request at once after a failed delivery', async () => {

@@ -1,10 +1,9 @@
 import { createHmac } from 'node:crypto';
 
-import { getDocumentPath, type CollectionPath, type Contact, type EpochMs } from '@bulbit/domain';
+import type { CollectionPath, Contact, EpochMs } from '@bulbit/domain';
 
 import type { Settings } from '../core/dependencies';
-import { defineSweep } from '../core/sweep';
-import { runTransaction } from '../core/transaction';
+import { defineExpirySweep } from '../core/sweep';
 
 /** Its id is the keyed hash of its destination, so a new code replaces the previous one. */
 export interface StoredCode {
@@ -26,15 +25,4 @@ export function computeCodeHash(settings: Settings, contact: Contact, code: stri
   return computeKeyedHash(settings, `${contact.value}:${code}`);
 }
 
-export const deleteExpiredCodes = defineSweep({
-  name: 'deleteExpiredCodes',
-  intervalMinutes: 60,
-  collection: SIGN_IN_CODES,
-  dueField: 'expires_at',
-  handle: ({ id }, dependencies) =>
-    runTransaction(dependencies, async (transaction) => {
-      const path = getDocumentPath(SIGN_IN_CODES, id);
-      const stored = await transaction.find(path);
-      if (stored && stored.expires_at <= transaction.now) transaction.delete(path);
-    }),
-});
+export const deleteExpiredCodes = defineExpirySweep('deleteExpiredCodes', SIGN_IN_CODES);

@@ -26,7 +26,8 @@ const { controls, dependencies } = setUpBackend();
 
 const CONTACT_TEXT = '010-1234-5678로 전화 주세요, 101동 502호, 등 12개 220V';
 
-const send = (user, threadId, body = '안녕하세요') => sendSampleMessage(controls, user, threadId, body);
+const sendMessage = (user, threadId, body = '안녕하세요') =>
+  sendSampleMessage(controls, user, threadId, body);
 const listMessages = (threadId) =>
   controls.list({ collection: collections.messages(threadId), orderBy: [['sequence', 'asc']] });
 const createInput = (threadId, changes) => ({
@@ -55,8 +56,8 @@ describe('sendMessage', () => {
 
   test('failure case 8: two messages with the same text both remain, under one notification', async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
-    await send(customer, threadId, '네');
-    await send(customer, threadId, '네');
+    await sendMessage(customer, threadId, '네');
+    await sendMessage(customer, threadId, '네');
 
     expect(await listMessages(threadId)).toMatchObject([{ sequence: 1 }, { sequence: 2 }]);
     expect(
@@ -66,7 +67,7 @@ describe('sendMessage', () => {
 
   test('messages of both parties at once get consecutive sequences and are each counted', async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
-    await Promise.all([send(customer, threadId), send(pro, threadId)]);
+    await Promise.all([sendMessage(customer, threadId), sendMessage(pro, threadId)]);
 
     expect(await listMessages(threadId)).toMatchObject([{ sequence: 1 }, { sequence: 2 }]);
     expect(await controls.get(paths.thread(threadId))).toMatchObject({
@@ -83,7 +84,7 @@ describe('sendMessage', () => {
       pros[1],
       await controls.createUser('operator'),
     ]) {
-      await expectRefusal(send(user, threadId), 'forbidden');
+      await expectRefusal(sendMessage(user, threadId), 'forbidden');
       await expectRefusal(
         controls.call(user, markThreadReadContract, { thread_id: threadId, sequence: 1 }),
         'forbidden',
@@ -97,7 +98,7 @@ describe('sendMessage', () => {
 
   test("the id of the other party's message is refused", async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
-    const { id } = await send(customer, threadId);
+    const { id } = await sendMessage(customer, threadId);
     await expectRefusal(
       controls.call(pro, sendMessageContract, createInput(threadId, { message_id: id })),
       'forbidden',
@@ -106,9 +107,9 @@ describe('sendMessage', () => {
 
   test('a body has 1 to 2,000 characters', async () => {
     const { customer, threadId } = await createSampleThread(controls);
-    await expectRefusal(send(customer, threadId, ' \n '), 'invalid_input');
-    await expectRefusal(send(customer, threadId, '가'.repeat(2001)), 'invalid_input');
-    expect((await send(customer, threadId, '가'.repeat(2000))).body).toHaveLength(2000);
+    await expectRefusal(sendMessage(customer, threadId, ' \n '), 'invalid_input');
+    await expectRefusal(sendMessage(customer, threadId, '가'.repeat(2001)), 'invalid_input');
+    expect((await sendMessage(customer, threadId, '가'.repeat(2000))).body).toHaveLength(2000);
   });
 
   test("a photo must be the sender's own", async () => {
@@ -127,7 +128,7 @@ describe('sendMessage', () => {
 describe('contact details', () => {
   test('before payment a thread holds no phone number, unit or full name', async () => {
     const { customer, threadId } = await createSampleThread(controls);
-    const message = await send(customer, threadId, CONTACT_TEXT);
+    const message = await sendMessage(customer, threadId, CONTACT_TEXT);
     const stored = JSON.stringify([await listMessages(threadId), await controls.get(paths.thread(threadId))]);
 
     expect(stored).not.toMatch(/1234-5678|502호|김서연/);
@@ -136,7 +137,7 @@ describe('contact details', () => {
 
   test('after payment a message is stored as typed and the name is whole', async () => {
     const { customer, threadId } = await createJobThread();
-    expect(await send(customer, threadId, CONTACT_TEXT)).toMatchObject({
+    expect(await sendMessage(customer, threadId, CONTACT_TEXT)).toMatchObject({
       body: CONTACT_TEXT,
       is_masked: false,
     });
@@ -149,7 +150,7 @@ describe('closing', () => {
     const { customer, pro, request } = await createJobThread({ quoteCount: 2 });
     const declinedId = request.quoted_pro_ids.find((id) => id !== pro.id);
     for (const user of [customer, { id: declinedId }]) {
-      await expectRefusal(send(user, getThreadId(request.id, declinedId)), 'chat_quote_declined');
+      await expectRefusal(sendMessage(user, getThreadId(request.id, declinedId)), 'chat_quote_declined');
     }
   });
 
@@ -159,7 +160,7 @@ describe('closing', () => {
     await controls.call(customer, sendMessageContract, input);
     await controls.call(customer, cancelRequestContract, { request_id: request.id });
 
-    await expectRefusal(send(customer, threadId), 'chat_request_cancelled');
+    await expectRefusal(sendMessage(customer, threadId), 'chat_request_cancelled');
     expect(await controls.call(customer, sendMessageContract, input)).toMatchObject({ sequence: 1 });
   });
 
@@ -167,15 +168,15 @@ describe('closing', () => {
     const parties = await createJobThread();
     await advanceJob(controls, parties, status);
     await controls.advanceClock(DURATIONS_MS.chatAfterJob - 60_000);
-    await send(parties.pro, parties.threadId);
+    await sendMessage(parties.pro, parties.threadId);
     await controls.advanceClock(60_000);
-    await expectRefusal(send(parties.pro, parties.threadId), 'chat_period_ended');
+    await expectRefusal(sendMessage(parties.pro, parties.threadId), 'chat_period_ended');
   });
 });
 
 test('a replacement quote keeps the thread and its messages', async () => {
   const { customer, pro, request, quote, threadId } = await createSampleThread(controls);
-  await send(customer, threadId);
+  await sendMessage(customer, threadId);
   await controls.call(pro, withdrawQuoteContract, { quote_id: quote.id });
   const replacement = await sendSampleQuote(controls, pro, request);
   expect(await controls.get(paths.thread(threadId))).toMatchObject({
@@ -197,7 +198,7 @@ test('job events appear in order and do not count as unread', async () => {
 describe('markThreadRead', () => {
   test('leaves a message that the reader has not seen, and their own, unread', async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
-    for (const sender of [customer, pro, pro]) await send(sender, threadId);
+    for (const sender of [customer, pro, pro]) await sendMessage(sender, threadId);
     await controls.call(customer, markThreadReadContract, { thread_id: threadId, sequence: 2 });
 
     expect((await listMessages(threadId)).map(({ read_at }) => read_at !== null)).toEqual([
@@ -213,7 +214,7 @@ describe('markThreadRead', () => {
 
   test("marks the thread's notification with the last unread message", async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
-    await send(pro, threadId);
+    await sendMessage(pro, threadId);
     await controls.call(customer, markThreadReadContract, { thread_id: threadId, sequence: 1 });
     const path = paths.notification(getNotificationId(customer.id, 'message_received', threadId));
     expect(await controls.get(path)).toMatchObject({ read: true });
@@ -222,8 +223,8 @@ describe('markThreadRead', () => {
 
 test("erasing a user leaves only the other party's messages, in a closed thread", async () => {
   const { customer, pro, threadId } = await createSampleThread(controls);
-  await send(pro, threadId);
-  await send(customer, threadId);
+  await sendMessage(pro, threadId);
+  await sendMessage(customer, threadId);
   await eraseUserChat(dependencies, customer);
 
   expect(await listMessages(threadId)).toMatchObject([{ sender_id: pro.id }]);
@@ -231,5 +232,5 @@ test("erasing a user leaves only the other party's messages, in a closed thread"
     customer_name: null,
     last_message: null,
   });
-  await expectRefusal(send(pro, threadId), 'chat_party_deleted');
+  await expectRefusal(sendMessage(pro, threadId), 'chat_party_deleted');
 });

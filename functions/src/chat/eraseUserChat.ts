@@ -1,8 +1,8 @@
 import { collections, getOtherParty, paths, type ChatParty, type User } from '@bulbit/domain';
 
 import type { Dependencies } from '../core/dependencies';
+import { forEachDocument } from '../core/paging';
 import { runTransaction } from '../core/transaction';
-import { forEachDocument } from './forEachDocument';
 
 function anonymizeThread(dependencies: Dependencies, threadId: string, party: ChatParty): Promise<void> {
   return runTransaction(dependencies, async (transaction) => {

@@ -10,20 +10,19 @@ import {
 } from '@bulbit/domain';
 
 import { defineCallable } from '../core/callable';
-import type { Reader } from '../core/database';
 import { findOwnedDocument } from '../core/ownership';
-import { runTransaction } from '../core/transaction';
+import { runTransaction, type Transaction } from '../core/transaction';
 import { attachMedia } from '../media/attachMedia';
 import { notifyUser } from '../notification/notifyUser';
 import { appendMessage } from './appendMessage';
 import { getOwnThread } from './getOwnThread';
 
-async function readChatFacts(reader: Reader, thread: Thread): Promise<ChatFacts> {
+async function readChatFacts(transaction: Transaction, thread: Thread): Promise<ChatFacts> {
   const [request, quote, job, pro] = await Promise.all([
-    reader.find(paths.request(thread.request_id)),
-    reader.find(paths.quote(thread.quote_id)),
-    reader.find(paths.job(thread.request_id)),
-    reader.find(paths.pro(thread.pro_id)),
+    transaction.find(paths.request(thread.request_id)),
+    transaction.find(paths.quote(thread.quote_id)),
+    transaction.find(paths.job(thread.request_id)),
+    transaction.find(paths.pro(thread.pro_id)),
   ]);
   return { thread, request, quote, pro, job: job?.pro_id === thread.pro_id ? job : null };
 }
@@ -31,9 +30,10 @@ async function readChatFacts(reader: Reader, thread: Thread): Promise<ChatFacts>
 export const sendMessage = defineCallable(sendMessageContract, (input, context) =>
   runTransaction(context, async (transaction) => {
     const { user } = context;
+    const messagePath = paths.message(input.thread_id, input.message_id);
+    await transaction.prefetch([paths.thread(input.thread_id), messagePath]);
     const { thread, party } = await getOwnThread(transaction, input.thread_id, user);
     // A repeat succeeds even if the thread has closed since the first call.
-    const messagePath = paths.message(thread.id, input.message_id);
     const existing = await findOwnedDocument(transaction, messagePath, 'sender_id', user);
     if (existing) return existing;
 

@@ -7,6 +7,7 @@ import {
   type Role,
   type User,
 } from '@bulbit/domain';
+import type { CallableOptions } from 'firebase-functions/https';
 
 import type { Dependencies } from './dependencies';
 
@@ -26,6 +27,8 @@ export type CallContext<C extends Contract> = Dependencies & { ipAddress: string
 
 export interface Callable {
   contract: Contract;
+  /** Replaces the default memory and the number of concurrent calls on one instance. */
+  resources?: Pick<CallableOptions, 'memory' | 'concurrency'>;
   invoke(dependencies: Dependencies, caller: Caller, data: unknown): Promise<unknown>;
 }
 

@@ -1,7 +1,14 @@
-import { getDocumentPath, Refusal, SECOND_MS, type CollectionPath, type EpochMs } from '@bulbit/domain';
+import {
+  getDocumentPath,
+  Refusal,
+  SECOND_MS,
+  type CollectionPath,
+  type DocumentPath,
+  type EpochMs,
+} from '@bulbit/domain';
 
-import { defineSweep } from './sweep';
-import { runTransaction, type Transaction } from './transaction';
+import { defineExpirySweep } from './sweep';
+import type { Transaction } from './transaction';
 
 interface RateLimit {
   id: string;
@@ -18,10 +25,14 @@ interface RateLimitRule {
   reason?: Refusal['reason'];
 }
 
+export function getRateLimitPath(key: string): DocumentPath<RateLimit> {
+  return getDocumentPath(RATE_LIMITS, key);
+}
+
 /** Records one use of `key`, or refuses with `retry_after_seconds` when the sliding window is full. */
 export async function consumeRateLimit(transaction: Transaction, rule: RateLimitRule): Promise<void> {
   const { now } = transaction;
-  const path = getDocumentPath(RATE_LIMITS, rule.key);
+  const path = getRateLimitPath(rule.key);
   const recentUses = ((await transaction.find(path))?.used_at ?? []).filter(
     (time) => time > now - rule.windowMs,
   );
@@ -34,15 +45,4 @@ export async function consumeRateLimit(transaction: Transaction, rule: RateLimit
   transaction.set(path, { id: rule.key, used_at: [...recentUses, now], expires_at: now + rule.windowMs });
 }
 
-export const deleteExpiredRateLimits = defineSweep({
-  name: 'deleteExpiredRateLimits',
-  intervalMinutes: 60,
-  collection: RATE_LIMITS,
-  dueField: 'expires_at',
-  handle: ({ id }, dependencies) =>
-    runTransaction(dependencies, async (transaction) => {
-      const path = getDocumentPath(RATE_LIMITS, id);
-      const rateLimit = await transaction.find(path);
-      if (rateLimit && rateLimit.expires_at <= transaction.now) transaction.delete(path);
-    }),
-});
+export const deleteExpiredRateLimits = defineExpirySweep('deleteExpiredRateLimits', RATE_LIMITS);

@@ -1,9 +1,9 @@
-import type { CollectionPath, DocumentQuery, EpochMs } from '@bulbit/domain';
+import { getDocumentPath, type CollectionPath, type DocumentQuery, type EpochMs } from '@bulbit/domain';
 import * as logger from 'firebase-functions/logger';
 
 import type { Dependencies } from './dependencies';
-
-const PAGE_SIZE = 50;
+import { forEachDocumentInSeries } from './paging';
+import { runTransaction } from './transaction';
 
 export interface SweepResult {
   handledCount: number;
@@ -50,24 +50,32 @@ export function defineSweep<T extends { id: string }>(definition: SweepDefinitio
       }
     }
 
-    let page: T[] = [];
-    do {
-      const last = page.at(-1);
-      page = await dependencies.database.list<T>({
-        collection,
-        where: [...where, [dueField, '<=', cutoff]],
-        orderBy: [
-          [dueField, 'asc'],
-          ['__name__', 'asc'],
-        ],
-        startAfter: last && [last[dueField], last.id],
-        limit: PAGE_SIZE,
-      });
-      // Due documents can share a parent, and concurrent transactions on one parent wait for each other.
-      for (const document of page) await handleDocument(document);
-    } while (page.length === PAGE_SIZE);
+    await forEachDocumentInSeries<T>(
+      dependencies.database,
+      { collection, where: [...where, [dueField, '<=', cutoff]], sortFields: [dueField] },
+      handleDocument,
+    );
     return result;
   }
 
   return { name, intervalMinutes, run };
+}
+
+/** Defines an hourly sweep that deletes each document of `collection` once its `expires_at` has passed. */
+export function defineExpirySweep(
+  name: string,
+  collection: CollectionPath<{ id: string; expires_at: EpochMs }>,
+): Sweep {
+  return defineSweep({
+    name,
+    intervalMinutes: 60,
+    collection,
+    dueField: 'expires_at',
+    handle: ({ id }, dependencies) =>
+      runTransaction(dependencies, async (transaction) => {
+        const path = getDocumentPath(collection, id);
+        const document = await transaction.find(path);
+        if (document && document.expires_at <= transaction.now) transaction.delete(path);
+      }),
+  });
 }

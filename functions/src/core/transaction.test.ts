@@ -32,3 +32,14 @@ test('a failed deferred task does not fail the action', async () => {
   });
   expect(await controls.find('counters/a')).toEqual({ count: 1 });
 });
+
+test('a prefetched document is read once', async () => {
+  await controls.write({ 'counters/a': { count: 1 } });
+  const initialReadCount = await controls.getReadCount();
+  const counters = await runTransaction(dependencies, async (transaction) => {
+    await transaction.prefetch(['counters/a', 'counters/b', 'counters/a']);
+    return [await transaction.find('counters/a'), await transaction.find('counters/b')];
+  });
+  expect(counters).toEqual([{ count: 1 }, null]);
+  expect((await controls.getReadCount()) - initialReadCount).toBe(2);
+});

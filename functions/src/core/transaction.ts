@@ -1,5 +1,5 @@
 import type { DocumentPath, EpochMs, UntypedQuery } from '@bulbit/domain';
-import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
+import type { QuerySnapshot, Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { buildQuery, createReader, type Database, type Reader } from './database';
@@ -14,6 +14,8 @@ type CommitTask = (dependencies: Dependencies) => Promise<void>;
  */
 export interface Transaction extends Reader {
   now: EpochMs;
+  /** Reads the documents in one round trip. Later reads of them in this transaction cost none. */
+  prefetch(paths: DocumentPath<unknown>[]): Promise<void>;
   set<T extends object>(path: DocumentPath<T>, document: NoInfer<T>): void;
   /** Replaces the given top-level fields of an existing document. */
   update<T extends object>(path: DocumentPath<T>, changes: Partial<NoInfer<T>>): void;
@@ -34,24 +36,38 @@ function createTransactionReader(
   { firestore, onRead }: Database,
   transaction: FirestoreTransaction,
   writes: Map<string, HeldWrite>,
-): Reader {
+): Reader & Pick<Transaction, 'prefetch'> {
+  // A transaction locks what it reads, so a repeated read has the same result.
   const storedByPath = new Map<string, object | undefined>();
-  return createReader(
+  const snapshotsByQuery = new Map<string, QuerySnapshot>();
+
+  async function prefetch(paths: string[]): Promise<void> {
+    const unreadPaths = [...new Set(paths)].filter((path) => !storedByPath.has(path));
+    if (unreadPaths.length === 0) return;
+    for (const path of unreadPaths) onRead(path, 1);
+    const snapshots = await transaction.getAll(...unreadPaths.map((path) => firestore.doc(path)));
+    for (const snapshot of snapshots) storedByPath.set(snapshot.ref.path, snapshot.data());
+  }
+
+  const reader = createReader(
     async (path) => {
-      if (!storedByPath.has(path)) {
-        onRead(path, 1);
-        storedByPath.set(path, (await transaction.get(firestore.doc(path))).data());
-      }
+      await prefetch([path]);
       return applyWrite(storedByPath.get(path), writes.get(path));
     },
     async (query) => {
-      const snapshot = await transaction.get(buildQuery(firestore, query));
-      onRead(query as UntypedQuery, Math.max(1, snapshot.size));
+      const key = JSON.stringify(query);
+      let snapshot = snapshotsByQuery.get(key);
+      if (!snapshot) {
+        snapshot = await transaction.get(buildQuery(firestore, query));
+        snapshotsByQuery.set(key, snapshot);
+        onRead(query as UntypedQuery, Math.max(1, snapshot.size));
+      }
       return snapshot.docs.flatMap(
         (document) => applyWrite(document.data(), writes.get(document.ref.path)) ?? [],
       );
     },
   );
+  return { ...reader, prefetch };
 }
 
 /** Runs `work` atomically. `work` runs again after contention, so it must have no other side effect. */

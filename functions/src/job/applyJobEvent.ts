@@ -1,6 +1,7 @@
 import {
   DURATIONS_MS,
   getJobRefundKey,
+  getThreadId,
   jobMachine,
   paths,
   requestMachine,
@@ -84,6 +85,10 @@ export async function applyJobEvent(
   { event, actor, changes }: { event: JobEvent; actor: Actor; changes?: Partial<Job> },
 ): Promise<void> {
   const status = jobMachine.getNextStatus(job.status, event, actor);
+  await transaction.prefetch([
+    paths.request(job.request_id),
+    paths.thread(getThreadId(job.request_id, job.pro_id)),
+  ]);
   const entry = await enterStatus(transaction, job, status, actor);
   const updated: Job = { ...job, reminder_due_at: null, ...changes, ...entry, status };
   transaction.set(paths.job(job.id), updated);

@@ -1,4 +1,4 @@
-import { paths, type Job, type User } from '@bulbit/domain';
+import { getPartyField, paths, type Job, type User } from '@bulbit/domain';
 
 import type { Dependencies } from '../core/dependencies';
 import { getOwnedDocument } from '../core/ownership';
@@ -10,7 +10,7 @@ export function changeOwnJob(
   jobId: string,
   change: (transaction: Transaction, job: Job) => Promise<void>,
 ): Promise<null> {
-  const ownerField = context.user.role === 'pro' ? 'pro_id' : 'customer_id';
+  const ownerField = getPartyField(context.user);
   return runTransaction(context, async (transaction) => {
     await change(
       transaction,

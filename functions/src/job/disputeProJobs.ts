@@ -1,14 +1,7 @@
-import {
-  collections,
-  jobMachine,
-  LIMITS,
-  paths,
-  REPORTABLE_JOB_STATUSES,
-  type Job,
-  type JobDispute,
-} from '@bulbit/domain';
+import { collections, jobMachine, paths, REPORTABLE_JOB_STATUSES, type JobDispute } from '@bulbit/domain';
 
 import type { Dependencies } from '../core/dependencies';
+import { forEachDocumentInSeries } from '../core/paging';
 import { runTransaction } from '../core/transaction';
 import { applyJobEvent } from './applyJobEvent';
 
@@ -27,18 +20,16 @@ function disputeJob(dependencies: Dependencies, jobId: string): Promise<void> {
 }
 
 /** Hands the active jobs of a suspended professional to the operators. */
-export async function disputeProJobs(dependencies: Dependencies, proId: string): Promise<void> {
-  let page: Job[];
-  // A disputed job leaves the query, so each page starts from the beginning.
-  do {
-    page = await dependencies.database.list({
+export function disputeProJobs(dependencies: Dependencies, proId: string): Promise<void> {
+  return forEachDocumentInSeries(
+    dependencies.database,
+    {
       collection: collections.jobs,
       where: [
         ['pro_id', '==', proId],
         ['status', 'in', REPORTABLE_JOB_STATUSES],
       ],
-      limit: LIMITS.pageSize,
-    });
-    for (const job of page) await disputeJob(dependencies, job.id);
-  } while (page.length === LIMITS.pageSize);
+    },
+    ({ id }) => disputeJob(dependencies, id),
+  );
 }

@@ -3,8 +3,10 @@ import {
   isMaterialAvailable,
   paths,
   Refusal,
+  type DocumentPath,
   type Material,
   type MaterialLine,
+  type MaterialPick,
   type RefusalDetails,
 } from '@bulbit/domain';
 
@@ -28,8 +30,13 @@ export function setStock(transaction: Transaction, material: Material, stock: nu
   });
 }
 
+export function getMaterialPaths(picks: MaterialPick[]): DocumentPath<Material>[] {
+  return picks.map(({ material_id }) => paths.material(material_id));
+}
+
 /** Subtracts `lines` from the stock, or refuses as `assertInStock` does. */
 export async function reserveStock(transaction: Transaction, lines: MaterialLine[]): Promise<void> {
+  await transaction.prefetch(getMaterialPaths(lines));
   for (const { material_id, quantity } of lines) {
     const material = await transaction.get(paths.material(material_id));
     assertInStock(material, quantity);
@@ -38,6 +45,7 @@ export async function reserveStock(transaction: Transaction, lines: MaterialLine
 }
 
 export async function releaseStock(transaction: Transaction, lines: MaterialLine[]): Promise<void> {
+  await transaction.prefetch(getMaterialPaths(lines));
   for (const { material_id, quantity } of lines) {
     const material = await transaction.get(paths.material(material_id));
     setStock(transaction, material, material.stock + quantity);

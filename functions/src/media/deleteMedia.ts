@@ -1,12 +1,11 @@
 import { MEDIA_KINDS, MEDIA_VARIANTS, type MediaKey } from '@bulbit/domain';
 
 import type { Dependencies } from '../core/dependencies';
+import { forEachDocument } from '../core/paging';
 import { defineSweep } from '../core/sweep';
-import { runTransaction } from '../core/transaction';
+import { runTransaction, type Transaction } from '../core/transaction';
 import { createBlobStorage } from './blobStorage';
-import { getBlobName, getMediaPath, MEDIA_RECORDS, type MediaRecord } from './mediaRecord';
-
-const PAGE_SIZE = 20;
+import { getBlobName, getMediaPath, MEDIA_RECORDS } from './mediaRecord';
 
 /** A catalog picture belongs to the catalog, and outlives the operator who uploaded it. */
 const PERSONAL_KINDS = MEDIA_KINDS.filter((kind) => kind !== 'material');
@@ -22,20 +21,27 @@ export async function deleteMedia({ database }: Dependencies, keys: MediaKey[]):
   );
 }
 
-export async function deleteUserMedia(dependencies: Dependencies, userId: string): Promise<void> {
-  let page: MediaRecord[];
-  do {
-    page = await dependencies.database.list({
+/** Marks the photos as expired first, so that the sweep deletes them if the deletion after the commit fails. */
+export async function deleteMediaAfterCommit(transaction: Transaction, keys: MediaKey[]): Promise<void> {
+  for (const path of keys.map(getMediaPath)) {
+    if (await transaction.find(path))
+      transaction.update(path, { is_stored: false, expires_at: transaction.now });
+  }
+  transaction.afterCommit((dependencies) => deleteMedia(dependencies, keys));
+}
+
+export function deleteUserMedia(dependencies: Dependencies, userId: string): Promise<void> {
+  return forEachDocument(
+    dependencies.database,
+    {
       collection: MEDIA_RECORDS,
       where: [
         ['owner_id', '==', userId],
         ['kind', 'in', PERSONAL_KINDS],
       ],
-      limit: PAGE_SIZE,
-    });
-    const keys = page.map((record) => record.id);
-    await deleteMedia(dependencies, keys);
-  } while (page.length === PAGE_SIZE);
+    },
+    ({ id }) => deleteMedia(dependencies, [id]),
+  );
 }
 
 export const deleteUnattachedMedia = defineSweep({

@@ -23,7 +23,7 @@ export async function renderVariants(
   if (header.width * header.height > LIMITS.photoPixelCount) throw new Refusal('photo_dimensions_exceeded');
   const isTransparent = kind === 'material' && header.hasAlpha;
 
-  async function render(source: Buffer, maxSide: number): Promise<StoredBlob> {
+  async function renderVariant(source: Buffer, maxSide: number): Promise<StoredBlob> {
     const image = sharp(source, { failOn: 'error' })
       .autoOrient()
       .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true });
@@ -36,6 +36,6 @@ export async function renderVariants(
     };
   }
 
-  const full = await render(bytes, isTransparent ? MAX_PNG_SIDE : MAX_JPEG_SIDE);
-  return { full, thumbnail: await render(full.bytes, THUMBNAIL_SIDE) };
+  const full = await renderVariant(bytes, isTransparent ? MAX_PNG_SIDE : MAX_JPEG_SIDE);
+  return { full, thumbnail: await renderVariant(full.bytes, THUMBNAIL_SIDE) };
 }

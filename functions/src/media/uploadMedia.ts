@@ -11,7 +11,7 @@ import {
 } from '@bulbit/domain';
 
 import { defineCallable } from '../core/callable';
-import { consumeRateLimit } from '../core/rateLimit';
+import { consumeRateLimit, getRateLimitPath } from '../core/rateLimit';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { createBlobStorage } from './blobStorage';
 import { getBlobName, getMediaPath, type MediaRecord } from './mediaRecord';
@@ -22,11 +22,13 @@ type MediaIdentity = Pick<MediaRecord, 'id' | 'owner_id' | 'kind'>;
 
 /** Creates the record, or restarts the lifetime of an unattached one, which an old draft relies on. */
 async function reserveRecord(transaction: Transaction, identity: MediaIdentity): Promise<MediaRecord> {
+  const rateLimitKey = `upload:${identity.owner_id}`;
+  await transaction.prefetch([getMediaPath(identity.id), getRateLimitPath(rateLimitKey)]);
   const existing = await transaction.find(getMediaPath(identity.id));
   if (existing?.expires_at === null) return existing;
   if (!existing?.is_stored) {
     await consumeRateLimit(transaction, {
-      key: `upload:${identity.owner_id}`,
+      key: rateLimitKey,
       maxCount: LIMITS.uploadsPerDay,
       windowMs: DAY_MS,
       reason: 'upload_limit_reached',

@@ -1,7 +1,7 @@
 import { collections, markAllNotificationsReadContract, paths } from '@bulbit/domain';
 
-import { forEachDocument } from '../chat/forEachDocument';
 import { defineCallable } from '../core/callable';
+import { forEachDocument } from '../core/paging';
 
 export const markAllNotificationsRead = defineCallable(
   markAllNotificationsReadContract,

@@ -31,7 +31,7 @@ async function createRegisteredUser(token = 'token', overrides) {
   return user;
 }
 
-function notify(user, event, overrides) {
+function sendNotification(user, event, overrides) {
   return runTransaction({ ...dependencies, ...overrides }, (transaction) =>
     notifyUser(transaction, { userId: user.id, event, refId: 'ref' }),
   );
@@ -56,7 +56,7 @@ test.each([
   const events = ['message_received', 'quote_received', 'job_started'];
   const user = await createRegisteredUser();
   await controls.write({ [paths.user(user.id)]: { notification_preferences: { [toggle]: false } } });
-  for (const event of events) await notify(user, event);
+  for (const event of events) await sendNotification(user, event);
 
   const pushedEvents = (await controls.listPushes()).map(({ reference }) => reference.event);
   expect(pushedEvents).toEqual(events.filter((event) => event !== mutedEvent));
@@ -79,7 +79,7 @@ test.each([
   ['a push sender that never answers', { send: () => new Promise(() => {}) }],
 ])('with %s the action ends and the list has the entry', async (_name, pushSender) => {
   const user = await createRegisteredUser();
-  await notify(user, 'quote_received', { pushSender });
+  await sendNotification(user, 'quote_received', { pushSender });
   expect(await listUnread(user)).toHaveLength(1);
 });
 
@@ -103,7 +103,7 @@ test("marking all as read covers several pages and no other user's entries", asy
     for (const index of range(105))
       notifyUser(transaction, { userId: user.id, event: 'job_started', refId: `${index}` });
   });
-  await notify(other, 'job_started');
+  await sendNotification(other, 'job_started');
   await controls.call(user, markAllNotificationsReadContract, {});
   expect([(await listUnread(user)).length, (await listUnread(other)).length]).toEqual([0, 1]);
 });

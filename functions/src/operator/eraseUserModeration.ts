@@ -1,7 +1,7 @@
 import { collections, getDocumentPath, paths } from '@bulbit/domain';
 
-import { forEachDocument } from '../chat/forEachDocument';
 import type { Dependencies } from '../core/dependencies';
+import { forEachDocument } from '../core/paging';
 import { runTransaction } from '../core/transaction';
 import { getBlockersCollection } from './blocks';
 

@@ -26,12 +26,12 @@ const { controls, dependencies } = setUpBackend();
 const REASON = '운영 정책 위반';
 
 const expectRefusal = (promise, reason) => expect(promise).rejects.toMatchObject({ reason });
-const send = (user, threadId) => sendSampleMessage(controls, user, threadId, '현금으로 주세요');
+const sendMessage = (user, threadId) => sendSampleMessage(controls, user, threadId, '현금으로 주세요');
 const setBlock = (user, other, isBlocked) =>
   controls.call(user, setUserBlockContract, { user_id: other.id, is_blocked: isBlocked });
 const getProfileTarget = (user) => ({ kind: 'profile', user_id: user.id });
 
-async function report(user, target, changes) {
+async function reportContent(user, target, changes) {
   const input = {
     report_id: randomUUID(),
     target,
@@ -44,7 +44,7 @@ async function report(user, target, changes) {
   return input.report_id;
 }
 
-async function resolve(reportId, decision) {
+async function resolveReport(reportId, decision) {
   const operator = await controls.createUser('operator');
   await controls.call(operator, resolveReportContract, { report_id: reportId, decision, reason: REASON });
 }
@@ -59,15 +59,15 @@ async function listLoggedKinds() {
 
 async function createReportedMessage(changes) {
   const thread = await createSampleThread(controls);
-  const message = await send(thread.pro, thread.threadId);
+  const message = await sendMessage(thread.pro, thread.threadId);
   const target = { kind: 'message', thread_id: thread.threadId, message_id: message.id };
-  return { ...thread, target, reportId: await report(thread.customer, target, changes) };
+  return { ...thread, target, reportId: await reportContent(thread.customer, target, changes) };
 }
 
 describe('reportContent', () => {
   test('a repeat keeps one report, with a snapshot of the message', async () => {
     const { customer, pro, target, reportId } = await createReportedMessage();
-    await report(customer, target, { report_id: reportId });
+    await reportContent(customer, target, { report_id: reportId });
     expect(await controls.list({ collection: collections.reports })).toMatchObject([
       { reported_user_id: pro.id, status: 'open', snapshot: { text: '현금으로 주세요' } },
     ]);
@@ -75,20 +75,20 @@ describe('reportContent', () => {
 
   test('neither its author nor a user outside the thread can report a message', async () => {
     const { pro, target } = await createReportedMessage();
-    await expectRefusal(report(pro, target), 'report_own_content');
-    await expectRefusal(report(await controls.createUser('customer'), target), 'forbidden');
+    await expectRefusal(reportContent(pro, target), 'report_own_content');
+    await expectRefusal(reportContent(await controls.createUser('customer'), target), 'forbidden');
   });
 
   test('a report can also block the author', async () => {
     const { pro, threadId } = await createReportedMessage({ should_block: true });
-    await expectRefusal(send(pro, threadId), 'chat_blocked');
+    await expectRefusal(sendMessage(pro, threadId), 'chat_blocked');
   });
 
   test('a user has a daily limit of reports', async () => {
     const [reporter, other] = [await controls.createUser('pro'), await controls.createUser('customer')];
     for (let count = 0; count < MAX_REPORTS_PER_DAY; count += 1)
-      await report(reporter, getProfileTarget(other));
-    await expectRefusal(report(reporter, getProfileTarget(other)), 'report_limit_reached');
+      await reportContent(reporter, getProfileTarget(other));
+    await expectRefusal(reportContent(reporter, getProfileTarget(other)), 'report_limit_reached');
   });
 });
 
@@ -97,10 +97,10 @@ describe('setUserBlock', () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
     await setBlock(customer, pro, true);
     await setBlock(pro, customer, false);
-    for (const user of [customer, pro]) await expectRefusal(send(user, threadId), 'chat_blocked');
+    for (const user of [customer, pro]) await expectRefusal(sendMessage(user, threadId), 'chat_blocked');
 
     await setBlock(customer, pro, false);
-    expect(await send(pro, threadId)).toMatchObject({ sequence: 1 });
+    expect(await sendMessage(pro, threadId)).toMatchObject({ sequence: 1 });
   });
 
   test('a later thread of the same two users starts blocked', async () => {
@@ -108,7 +108,7 @@ describe('setUserBlock', () => {
     await setBlock(pro, customer, true);
     const request = await submitSampleRequest(controls, customer);
     await sendSampleQuote(controls, pro, request);
-    await expectRefusal(send(customer, getThreadId(request.id, pro.id)), 'chat_blocked');
+    await expectRefusal(sendMessage(customer, getThreadId(request.id, pro.id)), 'chat_blocked');
   });
 
   test("a block does not reveal a customer's name before payment", async () => {
@@ -127,8 +127,8 @@ describe('setUserBlock', () => {
 describe('resolveReport', () => {
   test('hiding a message removes its text from the thread and is logged once', async () => {
     const { threadId, target, reportId } = await createReportedMessage();
-    await resolve(reportId, 'hide');
-    await resolve(reportId, 'hide');
+    await resolveReport(reportId, 'hide');
+    await resolveReport(reportId, 'hide');
 
     const hidden = { body: '', is_hidden: true };
     expect(await controls.get(paths.message(threadId, target.message_id))).toMatchObject(hidden);
@@ -146,32 +146,39 @@ describe('resolveReport', () => {
       stars: 1,
       text: '광고',
     });
-    await resolve(await report(pro, { kind: 'review', review_id: job.id }), 'hide');
+    await resolveReport(await reportContent(pro, { kind: 'review', review_id: job.id }), 'hide');
     expect(await controls.get(paths.pro(pro.id))).toMatchObject({ rating_count: 0 });
   });
 
   test('suspending a professional hides the message and closes their unpaid chats', async () => {
     const { pro, threadId, reportId } = await createReportedMessage();
-    await resolve(reportId, 'suspend');
-    await expectRefusal(send(pro, threadId), 'chat_pro_suspended');
+    await resolveReport(reportId, 'suspend');
+    await expectRefusal(sendMessage(pro, threadId), 'chat_pro_suspended');
     expect(await listLoggedKinds()).toEqual(['hide_content', 'suspend_pro']);
+  });
+
+  test('a repeat finishes a suspension that was interrupted', async () => {
+    const { pro, quote, reportId } = await createReportedMessage();
+    await controls.write({ [paths.pro(pro.id)]: { status: 'suspended' } });
+    await resolveReport(reportId, 'suspend');
+    expect((await controls.get(paths.quote(quote.id))).status).toBe('withdrawn');
   });
 
   test('a suspended customer is refused until an operator restores them', async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
-    await resolve(await report(pro, getProfileTarget(customer)), 'suspend');
-    await expectRefusal(send(customer, threadId), 'account_suspended');
+    await resolveReport(await reportContent(pro, getProfileTarget(customer)), 'suspend');
+    await expectRefusal(sendMessage(customer, threadId), 'account_suspended');
 
     const operator = await controls.createUser('operator');
     await controls.call(operator, restoreCustomerContract, { user_id: customer.id, reason: REASON });
-    expect(await send(customer, threadId)).toMatchObject({ sequence: 1 });
+    expect(await sendMessage(customer, threadId)).toMatchObject({ sequence: 1 });
     expect(await listLoggedKinds()).toEqual(['restore_user', 'suspend_user']);
   });
 
   test('a dismissed report cannot lead to a suspension', async () => {
     const { pro, reportId } = await createReportedMessage();
-    await resolve(reportId, 'dismiss');
-    await expectRefusal(resolve(reportId, 'suspend'), 'invalid_status');
+    await resolveReport(reportId, 'dismiss');
+    await expectRefusal(resolveReport(reportId, 'suspend'), 'invalid_status');
     expect(await controls.get(paths.pro(pro.id))).toMatchObject({ status: 'verified' });
     expect(await listLoggedKinds()).toEqual(['dismiss_report']);
   });

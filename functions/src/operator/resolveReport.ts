@@ -32,9 +32,7 @@ async function suspendAuthor(
     await suspendCustomer(dependencies, { ...action, customerId: reported_user_id });
     return;
   }
-  // An earlier report about the same professional can already have led to the suspension.
-  const profile = await dependencies.database.get(paths.pro(reported_user_id));
-  if (profile.status !== 'suspended') await suspendPro(dependencies, { ...action, proId: reported_user_id });
+  await suspendPro(dependencies, { ...action, proId: reported_user_id });
 }
 
 export const resolveReport = defineCallable(

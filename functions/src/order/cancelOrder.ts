@@ -10,11 +10,11 @@ import { defineCallable } from '../core/callable';
 import { getOwnedDocument } from '../core/ownership';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { logOperatorAction } from '../operator/logOperatorAction';
-import { settleOrderPayment } from '../payment/closeUnpaid';
+import { reconcileLatestPayment } from '../payment/reconcilePayment';
 import { startRefund } from '../payment/startRefund';
 import { closeOrder } from './closeOrder';
 
-async function cancelAndRefund(
+export async function cancelAndRefund(
   transaction: Transaction,
   order: MaterialOrder,
   cause: 'customer' | 'operator',
@@ -33,7 +33,9 @@ async function cancelAndRefund(
 export const cancelOrder = defineCallable(cancelOrderContract, async ({ order_id }, context) => {
   const path = paths.order(order_id);
   const { status } = await getOwnedDocument(context.database, path, 'customer_id', context.user);
-  if (status === 'pending_payment') await settleOrderPayment(context, order_id);
+  if (status === 'pending_payment') {
+    await reconcileLatestPayment(context, context.user.id, { kind: 'order', id: order_id });
+  }
   return runTransaction(context, async (transaction) => {
     const order = await transaction.get(path);
     if (order.status !== 'cancelled') await cancelAndRefund(transaction, order, 'customer');

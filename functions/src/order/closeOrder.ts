@@ -10,6 +10,7 @@ import {
 import type { Transaction } from '../core/transaction';
 import { releaseStock } from '../material/stock';
 import { notifyUser } from '../notification/notifyUser';
+import { abandonPendingPayment } from '../payment/targets';
 
 type Cause = OrderCancellation['cause'];
 
@@ -20,7 +21,7 @@ const TRIGGERS: Record<Cause, [OrderEvent, Actor]> = {
   job_refund: ['cancel', 'system'],
 };
 
-/** Cancels `order` and releases its stock. The caller refunds a paid one. */
+/** Cancels `order`, gives up its pending payment and releases its stock. The caller refunds a paid one. */
 export async function closeOrder(
   transaction: Transaction,
   order: MaterialOrder,
@@ -31,6 +32,9 @@ export async function closeOrder(
     status: orderMachine.getNextStatus(order.status, ...TRIGGERS[cause]),
     cancellation: { cause, reason, cancelled_at: transaction.now },
   });
+  if (order.status === 'pending_payment') {
+    await abandonPendingPayment(transaction, order.customer_id, { kind: 'order', id: order.id });
+  }
   await releaseStock(transaction, order.items);
   if (cause !== 'customer') {
     notifyUser(transaction, { userId: order.customer_id, event: 'order_cancelled', refId: order.id });

@@ -1,29 +1,29 @@
-import { abandonOrderContract, collections, paths } from '@bulbit/domain';
+import { abandonOrderContract, collections, paths, type MaterialOrder } from '@bulbit/domain';
 
 import { defineCallable } from '../core/callable';
 import type { Dependencies } from '../core/dependencies';
 import { getOwnedDocument } from '../core/ownership';
 import { defineSweep } from '../core/sweep';
 import { runTransaction } from '../core/transaction';
-import { settleOrderPayment } from '../payment/closeUnpaid';
+import { reconcileLatestPayment } from '../payment/reconcilePayment';
 import { closeOrder } from './closeOrder';
 
-/** Settles the payment first, so that a capture that was made in time keeps the order. */
+/** Reconciles the payment first, so that a capture that was made in time keeps the order. */
 export async function closeUnpaidOrder(
   dependencies: Dependencies,
-  orderId: string,
+  { id, customer_id }: Pick<MaterialOrder, 'id' | 'customer_id'>,
   cause: 'customer' | 'payment_timeout',
 ): Promise<void> {
-  await settleOrderPayment(dependencies, orderId);
+  await reconcileLatestPayment(dependencies, customer_id, { kind: 'order', id });
   await runTransaction(dependencies, async (transaction) => {
-    const order = await transaction.get(paths.order(orderId));
+    const order = await transaction.get(paths.order(id));
     if (order.status === 'pending_payment') await closeOrder(transaction, order, cause);
   });
 }
 
 export const abandonOrder = defineCallable(abandonOrderContract, async ({ order_id }, context) => {
-  await getOwnedDocument(context.database, paths.order(order_id), 'customer_id', context.user);
-  await closeUnpaidOrder(context, order_id, 'customer');
+  const order = await getOwnedDocument(context.database, paths.order(order_id), 'customer_id', context.user);
+  await closeUnpaidOrder(context, order, 'customer');
   return null;
 });
 
@@ -33,5 +33,5 @@ export const expireUnpaidOrders = defineSweep({
   collection: collections.orders,
   where: [['status', '==', 'pending_payment']],
   dueField: 'payment_due_at',
-  handle: (order, dependencies) => closeUnpaidOrder(dependencies, order.id, 'payment_timeout'),
+  handle: (order, dependencies) => closeUnpaidOrder(dependencies, order, 'payment_timeout'),
 });

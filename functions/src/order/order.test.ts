@@ -17,7 +17,7 @@ import { advanceJob } from '../../../dev/scenarios/job';
 import { SAMPLE_ADDRESS } from '../../../dev/scenarios/location';
 import { createMaterial } from '../../../dev/scenarios/material';
 import { placeSampleOrder } from '../../../dev/scenarios/order';
-import { createPaidJob, payForTarget } from '../../../dev/scenarios/payment';
+import { createPaidJob, payForTarget, startSamplePayment } from '../../../dev/scenarios/payment';
 import { setUpBackend } from '../../../tests/support/functions';
 
 const { controls } = setUpBackend();
@@ -133,7 +133,7 @@ describe('an unpaid order', () => {
     order = await placeSampleOrder(controls, customer, [{ ...material, quantity: 2 }]);
   });
   /** The gateway captures the payment, and its reply times out. */
-  async function captureUnseen() {
+  async function captureWithTimeout() {
     await payForTarget(controls, customer, { kind: 'order', id: order.id }, 'timeout_with_capture');
     await controls.advanceClock(MINUTE_MS);
   }
@@ -153,22 +153,31 @@ describe('an unpaid order', () => {
   });
 
   test('does not expire when its payment was captured in time', async () => {
-    await captureUnseen();
+    await captureWithTimeout();
     await controls.advanceClock(31 * MINUTE_MS);
     await controls.runSweeps();
     expect((await getOrder()).status).toBe('paid');
   });
 
   test('is not abandoned when its payment has just been captured', async () => {
-    await captureUnseen();
+    await captureWithTimeout();
     await callOnOrder(customer, abandonOrderContract);
     expect((await getOrder()).status).toBe('paid');
   });
 
   test('is refunded when it is cancelled just after a capture', async () => {
-    await captureUnseen();
+    await captureWithTimeout();
     await callOnOrder(customer, cancelOrderContract);
     expect(await getRefundedKrw()).toBe(50_000);
+  });
+
+  test('gives up its pending payment when it is abandoned', async () => {
+    const paymentId = await startSamplePayment(controls, customer, { kind: 'order', id: order.id });
+    await callOnOrder(customer, abandonOrderContract);
+    expect(await controls.get(paths.payment(paymentId))).toMatchObject({
+      status: 'failed',
+      failure_reason: 'abandoned',
+    });
   });
 
   test('cannot be shipped', () => expectRefusal(shipOrder(), 'invalid_status'));

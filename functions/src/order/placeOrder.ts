@@ -4,13 +4,14 @@ import { defineCallable } from '../core/callable';
 import { findOwnedDocument } from '../core/ownership';
 import { runTransaction } from '../core/transaction';
 import { priceMaterials } from '../material/priceMaterials';
-import { reserveStock } from '../material/stock';
+import { getMaterialPaths, reserveStock } from '../material/stock';
 import { createOrder } from './createOrder';
 import { listUnpaidOrders } from './listUnpaidOrders';
 
 export const placeOrder = defineCallable(placeOrderContract, (input, context) =>
   runTransaction(context, async (transaction) => {
     const { user, paymentGateway } = context;
+    await transaction.prefetch([paths.order(input.id), ...getMaterialPaths(input.items)]);
     const existing = await findOwnedDocument(transaction, paths.order(input.id), 'customer_id', user);
     if (existing) return existing;
 

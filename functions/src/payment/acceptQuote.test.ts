@@ -20,7 +20,7 @@ const { controls, dependencies, clock } = setUpBackend();
 
 afterEach(() => vi.restoreAllMocks());
 
-function accept({ customer, quotes }, overrides = {}) {
+function acceptQuote({ customer, quotes }, overrides = {}) {
   const input = { quote_id: quotes[0].id, amount_krw: quotes[0].total_krw, dropped_material_ids: [] };
   return controls.call(customer, acceptQuoteContract, { ...input, ...overrides });
 }
@@ -47,8 +47,8 @@ describe('acceptQuote', () => {
 
   test('reserves stock once when it is repeated', async () => {
     const scenario = await createRequestWithMaterial();
-    await accept(scenario, { amount_krw: 187_000 });
-    await accept(scenario, { amount_krw: 187_000 });
+    await acceptQuote(scenario, { amount_krw: 187_000 });
+    await acceptQuote(scenario, { amount_krw: 187_000 });
     expect(await getStock(scenario.material)).toBe(3);
   });
 
@@ -56,17 +56,17 @@ describe('acceptQuote', () => {
     const { material, ...scenario } = await createRequestWithMaterial();
     await controls.write({ [paths.material(material.id)]: { stock: 1 } });
 
-    await expect(accept(scenario, { amount_krw: 187_000 })).rejects.toMatchObject({
+    await expect(acceptQuote(scenario, { amount_krw: 187_000 })).rejects.toMatchObject({
       reason: 'material_unavailable',
       details: { material_id: material.id },
     });
-    await accept(scenario, { dropped_material_ids: [material.id] });
+    await acceptQuote(scenario, { dropped_material_ids: [material.id] });
     expect((await getRequest(scenario.request)).acceptance.materials).toEqual([]);
   });
 
   test('refuses an amount that differs from the total', async () => {
     const scenario = await createQuotedRequest(controls);
-    await expect(accept(scenario, { amount_krw: 1000 })).rejects.toMatchObject({
+    await expect(acceptQuote(scenario, { amount_krw: 1000 })).rejects.toMatchObject({
       reason: 'payment_amount_changed',
     });
   });
@@ -74,14 +74,14 @@ describe('acceptQuote', () => {
   test('refuses everyone but the customer of the request', async () => {
     const { quotes, pros } = await createQuotedRequest(controls);
     for (const customer of [pros[0], await controls.createUser('customer')]) {
-      await expect(accept({ customer, quotes })).rejects.toMatchObject({ reason: 'forbidden' });
+      await expect(acceptQuote({ customer, quotes })).rejects.toMatchObject({ reason: 'forbidden' });
     }
   });
 
   test('refuses a professional who is no longer verified', async () => {
     const scenario = await createQuotedRequest(controls);
     await controls.write({ [paths.pro(scenario.pros[0].id)]: { status: 'pending' } });
-    await expect(accept(scenario)).rejects.toMatchObject({ reason: 'acceptance_pro_unavailable' });
+    await expect(acceptQuote(scenario)).rejects.toMatchObject({ reason: 'acceptance_pro_unavailable' });
   });
 
   test('requires the missing contact details, and stores them without replacing the others', async () => {
@@ -91,11 +91,11 @@ describe('acceptQuote', () => {
     const contactPath = paths.requestContact(scenario.request.id);
     await controls.write({ [contactPath]: { phone: null } });
 
-    await expect(accept(scenario, { unit: '502호' })).rejects.toMatchObject({
+    await expect(acceptQuote(scenario, { unit: '502호' })).rejects.toMatchObject({
       reason: 'acceptance_contact_missing',
       details: { field: 'phone' },
     });
-    await accept(scenario, { street: '다른로 1', unit: ' 502호 ', phone: '010 1234 5678' });
+    await acceptQuote(scenario, { street: '다른로 1', unit: ' 502호 ', phone: '010 1234 5678' });
     expect(await controls.get(contactPath)).toMatchObject({
       address: { street: SAMPLE_ADDRESS.street, unit: '502호' },
       phone: '+821012345678',
@@ -108,14 +108,16 @@ describe('acceptQuote', () => {
     expect(scenario.quotes[0].valid_until).toBe('2027-01-14');
 
     const getTime = vi.spyOn(clock, 'getTime').mockReturnValue(Date.parse('2027-01-14T15:00:00Z'));
-    await expect(accept(scenario)).rejects.toMatchObject({ reason: 'acceptance_quote_expired' });
+    await expect(acceptQuote(scenario)).rejects.toMatchObject({ reason: 'acceptance_quote_expired' });
     getTime.mockReturnValue(Date.parse('2027-01-14T14:59:59Z'));
-    await expect(accept(scenario)).resolves.toBeNull();
+    await expect(acceptQuote(scenario)).resolves.toBeNull();
   });
 
   test('failure case 14: quotes A and B accepted together give one acceptance', async () => {
     const { customer, quotes } = await createQuotedRequest(controls, { quoteCount: 2 });
-    const results = await Promise.allSettled(quotes.map((quote) => accept({ customer, quotes: [quote] })));
+    const results = await Promise.allSettled(
+      quotes.map((quote) => acceptQuote({ customer, quotes: [quote] })),
+    );
 
     expect(results.flatMap((result) => result.reason?.reason ?? [])).toEqual(['acceptance_exists']);
     expect((await Promise.all(quotes.map(getQuoteStatus))).sort()).toEqual(['accepted', 'sent']);

@@ -4,6 +4,7 @@ import {
   getAcceptanceObstacle,
   getAcceptanceTotal,
   getMissingContactFields,
+  isAccountActive,
   isContactFieldRequired,
   isRequestListed,
   paths,
@@ -27,8 +28,8 @@ async function assertProAvailable(transaction: Transaction, proId: string): Prom
     transaction.find(paths.pro(proId)),
     transaction.find(paths.user(proId)),
   ]);
-  const isActive = user !== null && user.suspended_at === null && user.deletion_requested_at === null;
-  if (profile?.status !== 'verified' || !isActive) throw new Refusal('acceptance_pro_unavailable');
+  if (profile?.status !== 'verified' || !isAccountActive(user))
+    throw new Refusal('acceptance_pro_unavailable');
 }
 
 async function completeContact(
@@ -61,6 +62,12 @@ export const acceptQuote = defineCallable(acceptQuoteContract, (input, context) 
       'customer_id',
       context.user,
     );
+    await transaction.prefetch([
+      paths.request(quote.request_id),
+      paths.requestContact(quote.request_id),
+      paths.pro(quote.pro_id),
+      paths.user(quote.pro_id),
+    ]);
     const request = await transaction.get(paths.request(quote.request_id));
 
     const isRepeated = request.acceptance?.quote_id === quote.id;

@@ -1,8 +1,7 @@
 import {
+  getPartyField,
   isRequestListed,
-  LIMITS,
   paths,
-  paymentMachine,
   quoteMachine,
   Refusal,
   requestMachine,
@@ -14,28 +13,15 @@ import {
 import { defineCallable } from '../core/callable';
 import type { Dependencies } from '../core/dependencies';
 import { getOwnedDocument } from '../core/ownership';
+import { forEachDocumentInSeries } from '../core/paging';
 import { defineSweep } from '../core/sweep';
-import { runTransaction, type Transaction } from '../core/transaction';
+import { runTransaction } from '../core/transaction';
 import { releaseStock } from '../material/stock';
 import { notifyUser } from '../notification/notifyUser';
 import { closeRequest } from '../request/closeRequest';
 import { getPaymentWindowPath, PAYMENT_WINDOWS, type PaymentWindow } from './paymentWindows';
 import { reconcileLatestPayment } from './reconcilePayment';
-import { findLatestPayment } from './targets';
-
-/** The payment keeps its `next_check_at`, so the sweep still finds a late capture and refunds it. */
-async function abandonPendingPayment(
-  transaction: Transaction,
-  customerId: string,
-  target: PaymentTarget,
-): Promise<void> {
-  const payment = await findLatestPayment(transaction, customerId, target);
-  if (payment?.status !== 'pending') return;
-  transaction.update(paths.payment(payment.id), {
-    status: paymentMachine.getNextStatus(payment.status, 'abandon', 'system'),
-    failure_reason: 'abandoned',
-  });
-}
+import { abandonPendingPayment } from './targets';
 
 /** Reconciles first, so a capture made in time is honoured. A later acceptance of the request is kept. */
 export async function revertAcceptance(
@@ -96,28 +82,13 @@ export const revertOverdueAcceptances = defineSweep({
 });
 
 /** Reconciles, then reverts, each unpaid acceptance in which the user is the customer or the professional. */
-export async function revertUserAcceptances(
+export function revertUserAcceptances(
   dependencies: Dependencies,
   user: Pick<User, 'id' | 'role'>,
 ): Promise<void> {
-  let page: PaymentWindow[];
-  // A handled window is deleted, so each query returns the next page.
-  do {
-    page = await dependencies.database.list({
-      collection: PAYMENT_WINDOWS,
-      where: [[user.role === 'pro' ? 'pro_id' : 'customer_id', '==', user.id]],
-      limit: LIMITS.pageSize,
-    });
-    for (const paymentWindow of page) await revertAcceptance(dependencies, paymentWindow, 'system');
-  } while (page.length === LIMITS.pageSize);
-}
-
-/** Reconciles the order's pending payment, and gives it up as failed if it is still unknown. */
-export async function settleOrderPayment(dependencies: Dependencies, orderId: string): Promise<void> {
-  const target: PaymentTarget = { kind: 'order', id: orderId };
-  const { customer_id } = await dependencies.database.get(paths.order(orderId));
-  await reconcileLatestPayment(dependencies, customer_id, target);
-  await runTransaction(dependencies, (transaction) =>
-    abandonPendingPayment(transaction, customer_id, target),
+  return forEachDocumentInSeries(
+    dependencies.database,
+    { collection: PAYMENT_WINDOWS, where: [[getPartyField(user), '==', user.id]] },
+    (paymentWindow) => revertAcceptance(dependencies, paymentWindow, 'system'),
   );
 }

@@ -1,4 +1,7 @@
-import type { DeclineReason, EpochMs } from '@bulbit/domain';
+import { SECOND_MS, type DeclineReason, type EpochMs } from '@bulbit/domain';
+import { withTimeout } from 'es-toolkit';
+
+const GATEWAY_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface GatewayCapture {
   status: 'captured';
@@ -41,4 +44,9 @@ export interface PaymentGateway {
   getPayment(reference: string): Promise<GatewayPayment>;
   /** Resolves once the refund is made. It never refunds a key twice, or more than was captured. */
   refundPayment(reference: string, amountKrw: number, idempotencyKey: string): Promise<void>;
+}
+
+/** Rejects when the gateway does not reply in time, so that one stalled call cannot use up a sweep's run. */
+export function callGateway<Result>(call: () => Promise<Result>): Promise<Result> {
+  return withTimeout(call, GATEWAY_TIMEOUT_MS);
 }

@@ -32,7 +32,8 @@ afterEach(() => vi.restoreAllMocks());
 const listPayments = () => controls.list({ collection: collections.payments });
 const listJobs = () => controls.list({ collection: collections.jobs });
 const listRefunds = () => controls.list({ collection: collections.refunds });
-const reconcile = ({ customer, target }) => controls.call(customer, reconcilePaymentContract, { target });
+const reconcilePayment = ({ customer, target }) =>
+  controls.call(customer, reconcilePaymentContract, { target });
 
 async function runSweepsAfter(durationMs) {
   await controls.advanceClock(durationMs);
@@ -47,7 +48,7 @@ async function createUnpaidOrder() {
 }
 
 /** Lets the gateway complete `method` once, then fails the transaction that would record the result. */
-function interruptAfter(method) {
+function failAfterGatewayCall(method) {
   const callGateway = fakeGateway.gateway[method];
   vi.spyOn(fakeGateway.gateway, method).mockImplementationOnce(async (...parameters) => {
     const result = await callGateway(...parameters);
@@ -123,7 +124,7 @@ describe('reconcilePayment', () => {
   test('failure case 14: two confirmations give one capture and one job', async () => {
     const scenario = await createAcceptedRequest(controls);
     await beginCheckout(controls, scenario.customer, scenario.target);
-    await Promise.all([reconcile(scenario), reconcile(scenario)]);
+    await Promise.all([reconcilePayment(scenario), reconcilePayment(scenario)]);
 
     expect(await listJobs()).toHaveLength(1);
     expect(await controls.listCharges()).toMatchObject([{ capturedKrw: 137_000, refundedKrw: 0 }]);
@@ -132,8 +133,8 @@ describe('reconcilePayment', () => {
   test('the sweep creates the job once after an interruption between the capture and the transaction', async () => {
     const scenario = await createAcceptedRequest(controls);
     await beginCheckout(controls, scenario.customer, scenario.target);
-    interruptAfter('confirm');
-    await expect(reconcile(scenario)).rejects.toThrow('Interrupted');
+    failAfterGatewayCall('confirm');
+    await expect(reconcilePayment(scenario)).rejects.toThrow('Interrupted');
     expect(await controls.listCharges()).toMatchObject([{ capturedKrw: 137_000 }]);
     expect(await listJobs()).toEqual([]);
 
@@ -162,7 +163,7 @@ describe('reconcilePayment', () => {
     const paymentId = await startSamplePayment(controls, scenario.customer, scenario.target);
     await controls.advanceClock(30 * MINUTE_MS);
     await controls.completeCheckout(paymentId, 'success');
-    await reconcile(scenario);
+    await reconcilePayment(scenario);
 
     expect(await controls.listCharges()).toMatchObject([{ capturedKrw: 0 }]);
     expect((await controls.get(paths.order(scenario.order.id))).status).toBe('cancelled');
@@ -241,7 +242,7 @@ describe('refunds', () => {
   });
 
   test('the sweep records a refund once after an interruption between the gateway and the transaction', async () => {
-    const { refund } = await cancelPaidOrder(() => interruptAfter('refundPayment'));
+    const { refund } = await cancelPaidOrder(() => failAfterGatewayCall('refundPayment'));
     expect(refund.status).toBe('pending');
     expect(await controls.listCharges()).toMatchObject([{ refundedKrw: 25_000 }]);
 
@@ -268,9 +269,9 @@ describe('refunds', () => {
 
   test('only an operator can retry a refund, and the retry is logged', async () => {
     const { customer, refund } = await cancelPaidOrder(() => controls.setGatewayFault('refund_failure'));
-    const retryAs = (user) => controls.call(user, retryRefundContract, { refund_id: refund.id });
-    await expect(retryAs(customer)).rejects.toMatchObject({ reason: 'forbidden' });
-    await expect(retryAs(await controls.createUser('operator'))).rejects.toMatchObject({
+    const retryRefund = (user) => controls.call(user, retryRefundContract, { refund_id: refund.id });
+    await expect(retryRefund(customer)).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(retryRefund(await controls.createUser('operator'))).rejects.toMatchObject({
       reason: 'refund_failed_again',
     });
 

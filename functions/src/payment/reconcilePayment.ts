@@ -13,7 +13,7 @@ import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '../core/dependencies';
 import { defineSweep } from '../core/sweep';
 import { runTransaction } from '../core/transaction';
-import type { GatewayCapture, GatewayPayment } from './gateway';
+import { callGateway, type GatewayCapture, type GatewayPayment } from './gateway';
 import { recordCapture } from './recordCapture';
 import { findLatestPayment } from './targets';
 
@@ -26,9 +26,11 @@ async function fetchResult(
 ): Promise<GatewayPayment> {
   if (!paymentGateway) return { status: 'processing' };
   try {
-    const result = await paymentGateway.getPayment(payment.id);
+    const result = await callGateway(() => paymentGateway.getPayment(payment.id));
     const canCharge = payment.status === 'pending' && clock.getTime() < payment.due_at;
-    return result.status === 'authorized' && canCharge ? await paymentGateway.confirm(payment.id) : result;
+    return result.status === 'authorized' && canCharge
+      ? await callGateway(() => paymentGateway.confirm(payment.id))
+      : result;
   } catch (error) {
     logger.warn(`The gateway gave no result for reference=${payment.id}`, error);
     return { status: 'processing' };
@@ -60,7 +62,8 @@ function getUncapturedChanges(
 }
 
 /** Applies the gateway's result to a payment. Any number of calls, concurrent ones included, apply it once. */
-async function reconcilePayment(dependencies: Dependencies, stored: Payment): Promise<void> {
+export async function reconcilePayment(dependencies: Dependencies, stored: Payment): Promise<void> {
+  if (stored.next_check_at === null) return;
   const result = await fetchResult(dependencies, stored);
   await runTransaction(dependencies, async (transaction) => {
     const path = paths.payment(stored.id);
@@ -80,7 +83,7 @@ export async function reconcileLatestPayment(
   target: PaymentTarget,
 ): Promise<void> {
   const payment = await findLatestPayment(dependencies.database, customerId, target);
-  if (payment && payment.next_check_at !== null) await reconcilePayment(dependencies, payment);
+  if (payment) await reconcilePayment(dependencies, payment);
 }
 
 export const reconcileOpenPayments = defineSweep({

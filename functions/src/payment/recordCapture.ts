@@ -1,5 +1,7 @@
 import {
+  getEarningsPath,
   getPaymentTarget,
+  getThreadId,
   paths,
   paymentMachine,
   requestMachine,
@@ -28,17 +30,24 @@ async function getRejectionReason(
 }
 
 async function markRequestPaid(transaction: Transaction, requestId: string, payment: Payment): Promise<void> {
-  if (payment.quote_id === null) throw new Error(`Payment id=${payment.id} of a request has no quote_id`);
-  const [request, contact, quote] = await Promise.all([
-    transaction.get(paths.request(requestId)),
-    transaction.get(paths.requestContact(requestId)),
-    transaction.get(paths.quote(payment.quote_id)),
+  const request = await transaction.get(paths.request(requestId));
+  if (!request.acceptance) throw new Error(`Request id=${requestId} has no acceptance`);
+  const { quote_id, pro_id } = request.acceptance;
+  await transaction.prefetch([
+    paths.requestContact(requestId),
+    paths.quote(quote_id),
+    paths.user(request.customer_id),
+    paths.thread(getThreadId(requestId, pro_id)),
+    getEarningsPath(pro_id),
   ]);
+  const contact = await transaction.get(paths.requestContact(requestId));
+  const quote = await transaction.get(paths.quote(quote_id));
   transaction.update(paths.request(requestId), {
     status: requestMachine.getNextStatus(request.status, 'capture_payment', 'system'),
   });
   transaction.delete(getPaymentWindowPath(requestId));
-  await closeSentQuotes(transaction, requestId, 'decline');
+  // `quote_count` includes the accepted quote.
+  if (request.quote_count > 1) await closeSentQuotes(transaction, requestId, 'decline');
   const orderId = createLinkedOrder(transaction, { request, contact, paymentId: payment.id });
   await createJob(transaction, { request, quote, paymentId: payment.id, orderId });
   transaction.update(paths.payment(payment.id), { job_id: requestId, order_id: orderId });

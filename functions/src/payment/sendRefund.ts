@@ -12,6 +12,7 @@ import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '../core/dependencies';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { notifyUser } from '../notification/notifyUser';
+import { callGateway } from './gateway';
 
 const FIRST_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
@@ -19,7 +20,7 @@ const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
 async function requestRefund({ paymentGateway }: Dependencies, refund: Refund): Promise<boolean> {
   if (!paymentGateway) return false;
   try {
-    await paymentGateway.refundPayment(refund.payment_id, refund.amount_krw, refund.id);
+    await callGateway(() => paymentGateway.refundPayment(refund.payment_id, refund.amount_krw, refund.id));
     return true;
   } catch (error) {
     logger.error(`refundPayment failed for idempotencyKey=${refund.id}`, error);

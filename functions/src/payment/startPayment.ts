@@ -12,8 +12,9 @@ import * as logger from 'firebase-functions/logger';
 
 import { defineCallable } from '../core/callable';
 import { runTransaction, type Transaction } from '../core/transaction';
+import { callGateway } from './gateway';
 import { reconcileLatestPayment } from './reconcilePayment';
-import { findLatestPayment, getPayableState } from './targets';
+import { findLatestPayment, getPayableState, getPaymentId } from './targets';
 
 function getCheckoutTitle({ quote, materials }: Payable, language: Language): string {
   const [first, ...others] = [
@@ -29,6 +30,10 @@ async function openAttempt(
   { target, amount_krw }: ParsedInput<typeof startPaymentContract>,
 ): Promise<{ payment: Payment; payable: Payable }> {
   const { now } = transaction;
+  await transaction.prefetch([
+    target.kind === 'request' ? paths.request(target.id) : paths.order(target.id),
+    paths.payment(getPaymentId(target, 1)),
+  ]);
   const state = await getPayableState(transaction, customerId, target);
   if (state.status === 'paid') throw new Refusal('payment_already_made');
   if (state.status === 'closed' || state.payable.dueAt <= now) throw new Refusal('payment_window_closed');
@@ -43,8 +48,8 @@ async function openAttempt(
 
   // Concurrent calls derive the same id, so they contend for one document.
   const attemptNumber = (latest?.attempt_number ?? 0) + 1;
-  const id = `${target.kind}-${target.id}-${attemptNumber}`;
-  const payment: Payment = (await transaction.find(paths.payment(id))) ?? {
+  const id = getPaymentId(target, attemptNumber);
+  const payment: Payment = {
     id,
     customer_id: customerId,
     request_id: target.kind === 'request' ? target.id : null,
@@ -78,10 +83,12 @@ export const startPayment = defineCallable(startPaymentContract, async (input, c
   );
 
   try {
-    const { checkoutUrl } = await paymentGateway.createPayment(payment.amount_krw, payment.id, {
-      title: getCheckoutTitle(payable, user.language),
-      returnUrl: CHECKOUT_RETURN_URL,
-    });
+    const { checkoutUrl } = await callGateway(() =>
+      paymentGateway.createPayment(payment.amount_krw, payment.id, {
+        title: getCheckoutTitle(payable, user.language),
+        returnUrl: CHECKOUT_RETURN_URL,
+      }),
+    );
     return { payment_id: payment.id, checkout_url: checkoutUrl };
   } catch (error) {
     logger.warn(`createPayment failed for reference=${payment.id}`, error);

@@ -1,8 +1,8 @@
 import {
-  getLatestPaymentQuery,
   getOrderPayableState,
   getRequestPayableState,
   paths,
+  paymentMachine,
   type PayableState,
   type Payment,
   type PaymentTarget,
@@ -10,6 +10,7 @@ import {
 
 import type { Reader } from '../core/database';
 import { findOwnedDocument } from '../core/ownership';
+import type { Transaction } from '../core/transaction';
 
 /** Returns `closed` for a missing target, and refuses another customer's. */
 export async function getPayableState(
@@ -27,11 +28,36 @@ export async function getPayableState(
   return order ? getOrderPayableState(order) : { status: 'closed' };
 }
 
+export function getPaymentId(target: PaymentTarget, attemptNumber: number): string {
+  return `${target.kind}-${target.id}-${attemptNumber}`;
+}
+
+/** Attempts are numbered without gaps, and a pending one is the last. Refuses another customer's. */
 export async function findLatestPayment(
   reader: Reader,
   customerId: string,
   target: PaymentTarget,
 ): Promise<Payment | null> {
-  const [payment] = await reader.list(getLatestPaymentQuery(customerId, target));
-  return payment ?? null;
+  let latest: Payment | null = null;
+  for (let attemptNumber = 1; latest?.status !== 'pending'; attemptNumber += 1) {
+    const path = paths.payment(getPaymentId(target, attemptNumber));
+    const payment = await findOwnedDocument(reader, path, 'customer_id', { id: customerId });
+    if (!payment) break;
+    latest = payment;
+  }
+  return latest;
+}
+
+/** The payment keeps its `next_check_at`, so the sweep still finds a late capture and refunds it. */
+export async function abandonPendingPayment(
+  transaction: Transaction,
+  customerId: string,
+  target: PaymentTarget,
+): Promise<void> {
+  const payment = await findLatestPayment(transaction, customerId, target);
+  if (payment?.status !== 'pending') return;
+  transaction.update(paths.payment(payment.id), {
+    status: paymentMachine.getNextStatus(payment.status, 'abandon', 'system'),
+    failure_reason: 'abandoned',
+  });
 }

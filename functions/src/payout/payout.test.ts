@@ -7,6 +7,7 @@ import {
 } from '@bulbit/domain';
 import { expect, test } from 'vitest';
 
+import { eraseSampleAccount } from '../../../dev/scenarios/account';
 import { createJobInStatus } from '../../../dev/scenarios/job';
 import { saveSampleAccount } from '../../../dev/scenarios/payout';
 import { setUpBackend } from '../../../tests/support/functions';
@@ -16,8 +17,8 @@ const { controls } = setUpBackend();
 async function createPayout(jobStatus) {
   const parties = await createJobInStatus(controls, jobStatus);
   const operator = await controls.createUser('operator');
-  const record = () => controls.call(operator, recordPayoutContract, { payout_id: parties.job.id });
-  return { ...parties, record };
+  const recordPayout = () => controls.call(operator, recordPayoutContract, { payout_id: parties.job.id });
+  return { ...parties, recordPayout };
 }
 
 test('a quote of 137,000 is held as a fee of 13,700 and a net of 123,300', async () => {
@@ -31,9 +32,9 @@ test('a quote of 137,000 is held as a fee of 13,700 and a net of 123,300', async
 });
 
 test('two concurrent records of a transfer count and log it once', { timeout: 30_000 }, async () => {
-  const { pro, record } = await createPayout('completed');
+  const { pro, recordPayout } = await createPayout('completed');
   await saveSampleAccount(controls, pro);
-  await Promise.all([record(), record()]);
+  await Promise.all([recordPayout(), recordPayout()]);
   const earnings = await controls.get(getEarningsPath(pro.id));
   expect(earnings.net_krw_by_status).toEqual({ held: 0, eligible: 0, paid: 123_300, cancelled: 0 });
   expect(Object.values(earnings.months)).toEqual([{ net_krw: 123_300, job_count: 1 }]);
@@ -46,15 +47,41 @@ test('two concurrent records of a transfer count and log it once', { timeout: 30
 });
 
 test('the payout of a job that is not completed cannot be transferred', async () => {
-  const { pro, record } = await createPayout('finished');
+  const { pro, recordPayout } = await createPayout('finished');
   await saveSampleAccount(controls, pro);
-  await expect(record()).rejects.toMatchObject({ reason: 'invalid_status' });
+  await expect(recordPayout()).rejects.toMatchObject({ reason: 'invalid_status' });
 });
 
 test('a transfer needs a bank account', async () => {
-  const { job, record } = await createPayout('completed');
-  await expect(record()).rejects.toMatchObject({ reason: 'bank_account_missing' });
+  const { job, recordPayout } = await createPayout('completed');
+  await expect(recordPayout()).rejects.toMatchObject({ reason: 'bank_account_missing' });
   expect((await controls.get(paths.payout(job.id))).status).toBe('eligible');
+});
+
+test('a transfer names the account that received it, until the professional is erased', async () => {
+  const { pro, job, recordPayout } = await createPayout('completed');
+  await saveSampleAccount(controls, pro);
+  await recordPayout();
+  await saveSampleAccount(controls, { ...pro, display_name: '다른예금주' });
+  expect((await controls.get(paths.payout(job.id))).account).toEqual({
+    bank_code: '088',
+    account_no: '110123456789',
+    holder_name: pro.display_name,
+  });
+
+  await eraseSampleAccount(controls, pro);
+  expect((await controls.get(paths.payout(job.id))).account).toBeNull();
+});
+
+test('the payout of an erased professional can be recorded, and restores none of their data', async () => {
+  const { pro, job, recordPayout } = await createPayout('completed');
+  await eraseSampleAccount(controls, pro);
+  await recordPayout();
+  expect(await controls.get(paths.payout(job.id))).toMatchObject({ status: 'paid', account: null });
+  expect(await controls.find(getEarningsPath(pro.id))).toBeNull();
+  expect(
+    await controls.list({ collection: collections.notifications, where: [['user_id', '==', pro.id]] }),
+  ).toEqual([]);
 });
 
 test('a professional cannot record a transfer', async () => {

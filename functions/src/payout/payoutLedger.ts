@@ -13,16 +13,18 @@ import {
 
 import type { Transaction } from '../core/transaction';
 
-/** The only writer of payouts, which keeps the professional's totals equal to their sum. */
+/** The only writer of a payout's status, which keeps the professional's totals equal to their sum. */
 async function savePayout(
   transaction: Transaction,
   payout: Payout,
   previousStatus: PayoutStatus | null,
 ): Promise<void> {
-  const earningsPath = getEarningsPath(payout.pro_id);
-  const earnings = (await transaction.find(earningsPath)) ?? EMPTY_EARNINGS;
-  transaction.set(earningsPath, applyPayoutToEarnings(earnings, payout, previousStatus));
   transaction.set(paths.payout(payout.id), payout);
+  const earningsPath = getEarningsPath(payout.pro_id);
+  const earnings = await transaction.find(earningsPath);
+  // The totals of an erased professional stay deleted.
+  if (!earnings && previousStatus !== null) return;
+  transaction.set(earningsPath, applyPayoutToEarnings(earnings ?? EMPTY_EARNINGS, payout, previousStatus));
 }
 
 export async function createHeldPayout(transaction: Transaction, job: Job, feeKrw: number): Promise<void> {
@@ -37,6 +39,7 @@ export async function createHeldPayout(transaction: Transaction, job: Job, feeKr
     created_at: transaction.now,
     eligible_at: null,
     paid_at: null,
+    account: null,
   };
   await savePayout(transaction, payout, null);
 }

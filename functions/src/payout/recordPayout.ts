@@ -12,9 +12,13 @@ export const recordPayout = defineCallable(recordPayoutContract, (input, context
     if (payout.status === 'paid') return null;
 
     await applyPayoutEvent(transaction, payout.id, 'record_transfer', 'operator');
-    if (!(await transaction.find(paths.bankAccount(payout.pro_id))))
-      throw new Refusal('bank_account_missing');
     logOperatorAction(transaction, context.user, { kind: 'record_payout', targetId: payout.id });
+    // The debt to an erased professional remains, and the operator settles it without a stored account.
+    if (!(await transaction.find(paths.user(payout.pro_id)))) return null;
+
+    const account = await transaction.find(paths.bankAccount(payout.pro_id));
+    if (!account) throw new Refusal('bank_account_missing');
+    transaction.update(paths.payout(payout.id), { account });
     notifyUser(transaction, {
       userId: payout.pro_id,
       event: 'payout_paid',

@@ -1,6 +1,6 @@
 import {
   getBoundingBox,
-  maskContactDetails,
+  maskOptionalText,
   paths,
   proMachine,
   submitProApplicationContract,
@@ -11,7 +11,7 @@ import {
 import { defineCallable } from '../core/callable';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { attachMedia } from '../media/attachMedia';
-import { deleteMedia } from '../media/deleteMedia';
+import { deleteMediaAfterCommit } from '../media/deleteMedia';
 
 function saveServiceArea(transaction: Transaction, proId: string, area: ServiceAreaInput): void {
   transaction.set(paths.serviceArea(proId), {
@@ -22,10 +22,6 @@ function saveServiceArea(transaction: Transaction, proId: string, area: ServiceA
     district: area.district,
     ...getBoundingBox(area, area.radius_km),
   });
-}
-
-function maskIntroduction(text: string | null | undefined): string | null {
-  return text ? maskContactDetails(text) : null;
 }
 
 export const submitProApplication = defineCallable(submitProApplicationContract, (input, context) =>
@@ -48,7 +44,7 @@ export const submitProApplication = defineCallable(submitProApplicationContract,
       business_name: input.business_name,
       license_type: input.license_type,
       registration_no: input.registration_no ?? null,
-      introduction: maskIntroduction(input.introduction),
+      introduction: maskOptionalText(input.introduction),
       categories: input.categories,
       submitted_at: transaction.now,
       decided_at: null,
@@ -66,7 +62,7 @@ export const submitProApplication = defineCallable(submitProApplicationContract,
     const replacedKeys = [previousCredentials?.license_doc_key, previousCredentials?.id_doc_key]
       .filter((key) => typeof key === 'string')
       .filter((key) => key !== input.license_doc_key && key !== input.id_doc_key);
-    transaction.afterCommit((dependencies) => deleteMedia(dependencies, replacedKeys));
+    await deleteMediaAfterCommit(transaction, replacedKeys);
     return null;
   }),
 );
@@ -78,7 +74,7 @@ export const updateProSettings = defineCallable(updateProSettingsContract, (inpu
       categories: input.categories ?? profile.categories,
       // A callable turns an omitted field into null, so only the empty string clears the introduction.
       introduction:
-        typeof input.introduction === 'string' ? maskIntroduction(input.introduction) : profile.introduction,
+        typeof input.introduction === 'string' ? maskOptionalText(input.introduction) : profile.introduction,
     });
     if (input.area) saveServiceArea(transaction, profile.id, input.area);
     return null;

@@ -9,7 +9,7 @@ import {
 } from '@bulbit/domain';
 
 import type { Transaction } from '../core/transaction';
-import { deleteMedia } from '../media/deleteMedia';
+import { deleteMediaAfterCommit } from '../media/deleteMedia';
 import { notifyUser } from '../notification/notifyUser';
 import { logOperatorAction } from '../operator/logOperatorAction';
 
@@ -42,7 +42,7 @@ export async function applyDecision(
     is_license_approved: is_license_approved || event === 'approve',
     reject_reason: reason,
   });
-  if (id_doc_key) transaction.afterCommit((dependencies) => deleteMedia(dependencies, [id_doc_key]));
+  if (id_doc_key) await deleteMediaAfterCommit(transaction, [id_doc_key]);
 
   notifyUser(transaction, { userId: profile.id, event: EFFECTS[event].notification, refId: profile.id });
   logOperatorAction(transaction, operator, { kind: EFFECTS[event].action, targetId: profile.id, reason });

@@ -16,11 +16,14 @@ import {
 } from '@bulbit/domain';
 
 import { defineCallable } from '../core/callable';
+import { getBlockersCollection } from '../operator/blocks';
 import { findObstacleOrBlock, getCoverage } from './coverage';
 
 /** A circle covers π/4 of its bounding box, so this many candidates give one row on average. */
 const CANDIDATES_PER_ROW = 4 / Math.PI;
 const MIN_BATCH_SIZE = 5;
+/** Past this number a blocker's request is listed, and `getNearbyRequest` still refuses it. */
+const MAX_BLOCKER_COUNT = 100;
 
 /** Selects the newest listed requests in the area's bounding box. */
 function getCandidateQuery(
@@ -52,7 +55,10 @@ function getCandidateQuery(
 }
 
 export const listFeed = defineCallable(listFeedContract, async (input, { database, clock, user }) => {
-  const coverage = await getCoverage(database, user.id);
+  const [coverage, blockers] = await Promise.all([
+    getCoverage(database, user.id),
+    database.list({ collection: getBlockersCollection(user.id), limit: MAX_BLOCKER_COUNT }),
+  ]);
   if (coverage.profile.status !== 'verified') throw new Refusal('pro_not_verified');
   const categories = coverage.profile.categories.filter(
     (category) => !input.category || category === input.category,
@@ -68,8 +74,10 @@ export const listFeed = defineCallable(listFeedContract, async (input, { databas
     const candidates = await database.list(getCandidateQuery(coverage.area, categories, cursor, batchSize));
     for (const candidate of candidates) {
       cursor = { created_at: candidate.created_at, id: candidate.id };
-      if (findQuoteObstacle(coverage, candidate, now) === null)
+      const isBlocked = blockers.some(({ id }) => id === candidate.customer_id);
+      if (!isBlocked && findQuoteObstacle(coverage, candidate, now) === null) {
         requests.push(toNearbyRequest(coverage, candidate));
+      }
       if (requests.length === LIMITS.pageSize) return { requests, next_cursor: cursor };
     }
     if (candidates.length < batchSize) return { requests, next_cursor: null };

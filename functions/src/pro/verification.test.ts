@@ -23,7 +23,8 @@ beforeEach(async () => {
   operator = await controls.createUser('operator');
 });
 
-const suspend = (pro) => controls.call(operator, suspendProContract, { pro_id: pro.id, reason: '자격 정지' });
+const suspendPro = (pro) =>
+  controls.call(operator, suspendProContract, { pro_id: pro.id, reason: '자격 정지' });
 
 describe('an application', () => {
   let pro;
@@ -36,11 +37,11 @@ describe('an application', () => {
 
   const getProfile = () => controls.get(paths.pro(pro.id));
   const getCredentials = () => controls.get(paths.proCredentials(pro.id));
-  const approve = (caller = operator) => controls.call(caller, approveProContract, decision);
+  const approvePro = (caller = operator) => controls.call(caller, approveProContract, decision);
 
   test('a repeated approval verifies, notifies and logs once', async () => {
-    await approve();
-    await approve();
+    await approvePro();
+    await approvePro();
     expect(await getProfile()).toMatchObject({ status: 'verified', was_verified: true });
     expect(await controls.list({ collection: collections.notifications })).toMatchObject([
       { user_id: pro.id, event: 'pro_verified' },
@@ -52,7 +53,7 @@ describe('an application', () => {
 
   test('the decision deletes the ID photo and keeps the license photo', async () => {
     const { id_doc_key, license_doc_key } = await getCredentials();
-    await approve();
+    await approvePro();
     const call = applyAsPro(controls, pro, { id_doc_key, license_doc_key });
     await expect(call).rejects.toMatchObject({ reason: 'photo_unavailable' });
     expect(await applyAsPro(controls, pro, { license_doc_key })).toMatchObject({ status: 'pending' });
@@ -72,12 +73,12 @@ describe('an application', () => {
   });
 
   test('a professional cannot approve', async () => {
-    await expect(approve(pro)).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(approvePro(pro)).rejects.toMatchObject({ reason: 'forbidden' });
   });
 
   test('an approval of an application that has since changed is refused', async () => {
     await applyAsPro(controls, pro, { license_no: '서울-99999' });
-    await expect(approve()).rejects.toMatchObject({ reason: 'application_changed' });
+    await expect(approvePro()).rejects.toMatchObject({ reason: 'application_changed' });
   });
 
   test('a rejection needs a reason', async () => {
@@ -86,14 +87,14 @@ describe('an application', () => {
   });
 
   test('a license change returns the status to pending and keeps the rating', async () => {
-    await approve();
+    await approvePro();
     await controls.write({ [paths.pro(pro.id)]: { rating_avg: 4.5, rating_count: 2 } });
     const profile = await applyAsPro(controls, pro, { license_no: '서울-99999' });
     expect(profile).toMatchObject({ status: 'pending', was_verified: true, rating_avg: 4.5 });
   });
 
   test('a change of area keeps the verification and the introduction', async () => {
-    await approve();
+    await approvePro();
     const before = await getProfile();
     await controls.call(pro, updateProSettingsContract, { area: { ...SAMPLE_AREA, radius_km: 50 } });
     expect(await getProfile()).toEqual(before);
@@ -117,27 +118,34 @@ describe('an application', () => {
   });
 
   test('a suspended professional cannot resubmit', async () => {
-    await suspend(pro);
+    await suspendPro(pro);
     await expect(applyAsPro(controls, pro)).rejects.toMatchObject({ reason: 'invalid_status' });
   });
 
   test('restoring a professional who was never approved does not verify them', async () => {
-    await suspend(pro);
+    await suspendPro(pro);
     await controls.call(operator, restoreProContract, { pro_id: pro.id });
     expect(await getProfile()).toMatchObject({ status: 'rejected', was_verified: false });
   });
 });
 
+test('the rejection of a changed license reverts an unpaid acceptance', async () => {
+  const { pro, quote } = await createAcceptedRequest(controls);
+  const { submitted_at } = await applyAsPro(controls, pro);
+  await controls.call(operator, rejectProContract, { pro_id: pro.id, submitted_at, reason: '만료된 자격증' });
+  expect((await controls.get(paths.quote(quote.id))).status).toBe('withdrawn');
+});
+
 describe('a suspension', () => {
   test('withdraws the sent quotes', async () => {
     const { pros, quotes } = await createQuotedRequest(controls);
-    await suspend(pros[0]);
+    await suspendPro(pros[0]);
     expect((await controls.get(paths.quote(quotes[0].id))).status).toBe('withdrawn');
   });
 
   test('reverts an unpaid acceptance and withdraws its quote', async () => {
     const { pro, request, quote } = await createAcceptedRequest(controls);
-    await suspend(pro);
+    await suspendPro(pro);
     expect(await controls.get(paths.request(request.id))).toMatchObject({
       status: 'quoted',
       acceptance: null,
@@ -148,7 +156,7 @@ describe('a suspension', () => {
 
   test('moves an active job to disputed', async () => {
     const { pro, job } = await createPaidJob(controls);
-    await suspend(pro);
+    await suspendPro(pro);
     expect((await controls.get(paths.job(job.id))).status).toBe('disputed');
   });
 });

@@ -2,7 +2,6 @@ import {
   addDays,
   collections,
   getSeoulDate,
-  LIMITS,
   paths,
   quoteMachine,
   withdrawQuoteContract,
@@ -13,6 +12,7 @@ import {
 import { defineCallable } from '../core/callable';
 import type { Dependencies } from '../core/dependencies';
 import { getOwnedDocument } from '../core/ownership';
+import { forEachDocumentInSeries } from '../core/paging';
 import { defineSweep } from '../core/sweep';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { notifyUser } from '../notification/notifyUser';
@@ -54,20 +54,19 @@ export async function closeSentQuotes(
   await refreshQuoteSummary(transaction, requestId);
 }
 
-/** Withdraws every sent quote of the professional. A withdrawn quote leaves the query, so it needs no cursor. */
-export async function withdrawProQuotes(dependencies: Dependencies, proId: string): Promise<void> {
-  let quotes: Quote[];
-  do {
-    quotes = await dependencies.database.list({
+/** Withdraws every sent quote of the professional. */
+export function withdrawProQuotes(dependencies: Dependencies, proId: string): Promise<void> {
+  return forEachDocumentInSeries(
+    dependencies.database,
+    {
       collection: collections.quotes,
       where: [
         ['pro_id', '==', proId],
         ['status', '==', 'sent'],
       ],
-      limit: LIMITS.pageSize,
-    });
-    for (const { id } of quotes) await closeIfSent(dependencies, id, 'withdraw');
-  } while (quotes.length === LIMITS.pageSize);
+    },
+    ({ id }) => closeIfSent(dependencies, id, 'withdraw'),
+  );
 }
 
 export const withdrawQuote = defineCallable(withdrawQuoteContract, (input, context) =>

@@ -2,11 +2,12 @@ import {
   getPlatformFee,
   getQuoteTotal,
   getRequestSummary,
+  getThreadId,
   HOUR_MS,
   isQuoteDateAllowed,
   isQuoteValid,
   isRequestListed,
-  maskContactDetails,
+  maskOptionalText,
   paths,
   Refusal,
   requestMachine,
@@ -53,10 +54,12 @@ async function closePreviousQuote(transaction: Transaction, input: Input, proId:
   else throw new Refusal('quote_already_sent');
 }
 
-function takeQuoteSlot(transaction: Transaction, request: WorkRequest, proId: string): void {
+function takeQuoteSlot(transaction: Transaction, request: WorkRequest, quote: Quote): void {
   const changes = {
     status: requestMachine.getNextStatus(request.status, 'receive_quote', 'pro'),
-    quoted_pro_ids: [...request.quoted_pro_ids, proId],
+    quoted_pro_ids: [...request.quoted_pro_ids, quote.pro_id],
+    quote_count: request.quote_count + 1,
+    lowest_quote_krw: Math.min(request.lowest_quote_krw ?? Infinity, quote.total_krw),
   };
   transaction.update(paths.request(request.id), { ...changes, is_listed: isRequestListed(changes) });
 }
@@ -64,11 +67,23 @@ function takeQuoteSlot(transaction: Transaction, request: WorkRequest, proId: st
 export const sendQuote = defineCallable(sendQuoteContract, (input, context) =>
   runTransaction(context, async (transaction) => {
     const { user, settings } = context;
+    await transaction.prefetch([
+      paths.quote(input.id),
+      paths.pro(user.id),
+      paths.serviceArea(user.id),
+      paths.request(input.request_id),
+      paths.thread(getThreadId(input.request_id, user.id)),
+    ]);
     const existing = await findOwnedDocument(transaction, paths.quote(input.id), 'pro_id', user);
     if (existing) return existing;
 
     const coverage = await getCoverage(transaction, user.id);
     const request = await transaction.get(paths.request(input.request_id));
+    await transaction.prefetch([
+      paths.user(request.customer_id),
+      paths.block(request.customer_id, user.id),
+      paths.block(user.id, request.customer_id),
+    ]);
     const obstacle = await findObstacleOrBlock(transaction, coverage, request, transaction.now);
     if (obstacle) throw new Refusal(obstacle);
     if (
@@ -87,7 +102,7 @@ export const sendQuote = defineCallable(sendQuoteContract, (input, context) =>
       pro_id: user.id,
       status: 'sent',
       lines,
-      note: input.note ? maskContactDetails(input.note) : null,
+      note: maskOptionalText(input.note),
       earliest_visit: input.earliest_visit,
       valid_until: input.valid_until,
       total_krw: totalKrw,
@@ -97,10 +112,13 @@ export const sendQuote = defineCallable(sendQuoteContract, (input, context) =>
       created_at: transaction.now,
     };
 
-    if (request.quoted_pro_ids.includes(user.id)) await closePreviousQuote(transaction, input, user.id);
-    else takeQuoteSlot(transaction, request, user.id);
+    if (request.quoted_pro_ids.includes(user.id)) {
+      await closePreviousQuote(transaction, input, user.id);
+      await refreshQuoteSummary(transaction, request.id, quote);
+    } else {
+      takeQuoteSlot(transaction, request, quote);
+    }
     transaction.set(paths.quote(quote.id), quote);
-    await refreshQuoteSummary(transaction, request.id, quote);
     await openThread(transaction, request, quote);
     notifyUser(transaction, {
       userId: request.customer_id,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   DURATIONS_MS,
-  maskContactDetails,
+  maskOptionalText,
   snapToGrid,
   type District,
   type EpochMs,
@@ -22,29 +22,26 @@ interface RequestSource {
   now: EpochMs;
 }
 
-function maskOptionalText(text: string | null | undefined): string | null {
-  return text ? maskContactDetails(text) : null;
-}
-
 /** Splits a submission into what professionals may see before payment, and the private rest. */
 export function buildRequestDocuments({ input, customer, district, materials, now }: RequestSource): {
   request: WorkRequest;
   contact: RequestContact;
 } {
   const tasks = input.tasks.map((task) => ({ ...task, id: randomUUID() }));
+  const knownTexts = [input.address.street];
   return {
     request: {
       id: input.request_id,
       customer_id: customer.id,
       status: 'open',
       space_type: input.space_type,
-      tasks: tasks.map((task) => ({ ...task, detail: maskOptionalText(task.detail) })),
+      tasks: tasks.map((task) => ({ ...task, detail: maskOptionalText(task.detail, knownTexts) })),
       categories: tasks.map(({ category }) => category),
       symptom_codes: input.symptom_codes,
       materials,
       photo_keys: input.photo_keys,
       preferred_dates: [...input.preferred_dates].sort(),
-      note: maskOptionalText(input.note),
+      note: maskOptionalText(input.note, knownTexts),
       district,
       ...snapToGrid(input.address),
       is_listed: true,

@@ -28,7 +28,7 @@ beforeEach(async () => {
   customer = await controls.createUser('customer');
 });
 
-const submit = (overrides) => submitSampleRequest(controls, customer, overrides);
+const submitRequest = (overrides) => submitSampleRequest(controls, customer, overrides);
 const listRequests = () => controls.list({ collection: collections.requests });
 const pickMaterial = ({ id, price_krw }) => [{ material_id: id, quantity: 2, price_krw }];
 
@@ -40,7 +40,7 @@ function writeOpenRequests(count, expiresAt) {
 }
 
 test('a new request is open and listed for 7 days', async () => {
-  const request = await submit();
+  const request = await submitRequest();
   expect(request).toMatchObject({
     status: 'open',
     is_listed: true,
@@ -50,16 +50,20 @@ test('a new request is open and listed for 7 days', async () => {
 });
 
 test('the public position is on the grid, and the exact address is private', async () => {
-  const request = await submit();
+  const request = await submitRequest();
   expect(request).toMatchObject(snapToGrid(SAMPLE_ADDRESS));
   expect(getDistanceKm(request, SAMPLE_ADDRESS)).toBeGreaterThan(0);
   expect(JSON.stringify(request)).not.toMatch(/월드컵로|502호/);
   expect((await controls.get(paths.requestContact(request.id))).address).toEqual(SAMPLE_ADDRESS);
 });
 
+test('the street is masked when the note repeats it', async () => {
+  expect((await submitRequest({ note: `${SAMPLE_ADDRESS.street} 정문이에요` })).note).toBe('*** 정문이에요');
+});
+
 test('failure case 18: free text is stored masked, with the originals in the private document', async () => {
   const note = '010-1234-5678로 전화 주세요, 101동 502호, 등 12개 220V';
-  const request = await submit({
+  const request = await submitRequest({
     note,
     tasks: [{ category: 'other', quantity: 1, detail: '환풍기 kim@example.com' }],
   });
@@ -76,7 +80,7 @@ test('failure case 18: free text is stored masked, with the originals in the pri
 
 test("the district's name comes from its code and not from the caller", async () => {
   const name = { ko: '010-1234-5678', en: 'Call me' };
-  const request = await submit({
+  const request = await submitRequest({
     address: { ...SAMPLE_ADDRESS, district: { ...SAMPLE_ADDRESS.district, name } },
   });
   expect(request.district).toEqual(SAMPLE_ADDRESS.district);
@@ -84,7 +88,7 @@ test("the district's name comes from its code and not from the caller", async ()
 
 test('concurrent calls with one id create one request', async () => {
   const request_id = randomUUID();
-  await Promise.all([submit({ request_id }), submit({ request_id })]);
+  await Promise.all([submitRequest({ request_id }), submitRequest({ request_id })]);
   expect(await listRequests()).toHaveLength(1);
 });
 
@@ -93,23 +97,23 @@ test('a repeated call succeeds even after its preferred date has passed', async 
     request_id: randomUUID(),
     preferred_dates: [addDays(getSeoulDate(await controls.getTime()), 1)],
   };
-  const request = await submit(input);
+  const request = await submitRequest(input);
   await controls.advanceClock(3 * DAY_MS);
-  expect(await submit(input)).toEqual(request);
+  expect(await submitRequest(input)).toEqual(request);
 });
 
 test('a matching professional is notified once, also when the call is repeated', async () => {
   const { lat, lng, district } = SAMPLE_ADDRESS;
   const pro = await createVerifiedPro(controls, { area: { lat, lng, district, radius_km: 10 } });
   await controls.write({ [paths.user(pro.id)]: { push_token: 'token' } });
-  const { id } = await submit();
-  await submit({ request_id: id });
+  const { id } = await submitRequest();
+  await submitRequest({ request_id: id });
   expect(await controls.listPushes()).toHaveLength(1);
 });
 
 test("another customer's id is refused", async () => {
   const { id } = await submitSampleRequest(controls, await controls.createUser('customer'));
-  await expect(submit({ request_id: id })).rejects.toMatchObject({ reason: 'forbidden' });
+  await expect(submitRequest({ request_id: id })).rejects.toMatchObject({ reason: 'forbidden' });
 });
 
 test('a professional cannot submit', async () => {
@@ -119,12 +123,12 @@ test('a professional cannot submit', async () => {
 
 test("another customer's photo is refused", async () => {
   const key = await uploadSamplePhoto(controls, await controls.createUser('customer'), 'request');
-  await expect(submit({ photo_keys: [key] })).rejects.toMatchObject({ reason: 'forbidden' });
+  await expect(submitRequest({ photo_keys: [key] })).rejects.toMatchObject({ reason: 'forbidden' });
 });
 
 test("a material's price stays as it was at submission", async () => {
   const material = await createMaterial(controls);
-  const { id } = await submit({ materials: pickMaterial(material) });
+  const { id } = await submitRequest({ materials: pickMaterial(material) });
   await controls.write({ [paths.material(material.id)]: { price_krw: 30_000 } });
   expect((await controls.get(paths.request(id))).materials).toMatchObject([
     { quantity: 2, price_krw: 25_000 },
@@ -133,12 +137,12 @@ test("a material's price stays as it was at submission", async () => {
 
 test('a price that the customer did not see is refused', async () => {
   const materials = pickMaterial({ ...(await createMaterial(controls)), price_krw: 24_000 });
-  await expect(submit({ materials })).rejects.toMatchObject({ reason: 'material_price_changed' });
+  await expect(submitRequest({ materials })).rejects.toMatchObject({ reason: 'material_price_changed' });
 });
 
 test('a material of another task is refused', async () => {
   const materials = pickMaterial(await createMaterial(controls, { category: 'outlet_switch' }));
-  await expect(submit({ materials })).rejects.toMatchObject({ reason: 'material_outside_tasks' });
+  await expect(submitRequest({ materials })).rejects.toMatchObject({ reason: 'material_outside_tasks' });
 });
 
 const LIGHT = { category: 'lighting', quantity: 1 };
@@ -158,12 +162,12 @@ test.each([
     'request_district_unknown',
   ],
 ])('a request with %s is refused', async (_, overrides, reason) => {
-  await expect(submit(overrides)).rejects.toMatchObject({ reason });
+  await expect(submitRequest(overrides)).rejects.toMatchObject({ reason });
 });
 
 test('of three submissions one below the open-request limit, one succeeds', async () => {
   await writeOpenRequests(LIMITS.openRequestCount - 1, (await controls.getTime()) + DAY_MS);
-  const results = await Promise.allSettled([submit(), submit(), submit()]);
+  const results = await Promise.allSettled([submitRequest(), submitRequest(), submitRequest()]);
 
   expect(results.flatMap(({ reason: error }) => error?.reason ?? [])).toEqual(
     Array(2).fill('too_many_open_requests'),
@@ -173,14 +177,14 @@ test('of three submissions one below the open-request limit, one succeeds', asyn
 
 test('overdue requests do not count as open', async () => {
   await writeOpenRequests(LIMITS.openRequestCount, (await controls.getTime()) - 1);
-  expect((await submit()).status).toBe('open');
+  expect((await submitRequest()).status).toBe('open');
 });
 
 test('the 21st request of a day is refused until a day has passed', async () => {
   for (let index = 0; index < LIMITS.requestsPerDay; index += 1) {
-    await controls.call(customer, cancelRequestContract, { request_id: (await submit()).id });
+    await controls.call(customer, cancelRequestContract, { request_id: (await submitRequest()).id });
   }
-  await expect(submit()).rejects.toMatchObject({ reason: 'daily_request_limit' });
+  await expect(submitRequest()).rejects.toMatchObject({ reason: 'daily_request_limit' });
   await controls.advanceClock(DAY_MS);
-  expect((await submit()).status).toBe('open');
+  expect((await submitRequest()).status).toBe('open');
 });

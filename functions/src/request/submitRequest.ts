@@ -12,10 +12,12 @@ import {
 
 import { defineCallable } from '../core/callable';
 import { findOwnedDocument } from '../core/ownership';
-import { consumeRateLimit } from '../core/rateLimit';
+import { consumeRateLimit, getRateLimitPath } from '../core/rateLimit';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { priceMaterials } from '../material/priceMaterials';
+import { getMaterialPaths } from '../material/stock';
 import { attachMedia } from '../media/attachMedia';
+import { getMediaPath } from '../media/mediaRecord';
 import { notifyMatchingPros } from '../pro/notifyMatchingPros';
 import { buildRequestDocuments } from './buildRequestDocuments';
 
@@ -27,10 +29,14 @@ async function lookUpDistrict(code: string): Promise<District> {
   return option.district;
 }
 
+function getRateLimitKey(customerId: string): string {
+  return `request:${customerId}`;
+}
+
 /** Every submission writes the customer's rate-limit document, which serializes the open-request count. */
 async function enforceRequestLimits(transaction: Transaction, customerId: string): Promise<void> {
   await consumeRateLimit(transaction, {
-    key: `request:${customerId}`,
+    key: getRateLimitKey(customerId),
     maxCount: LIMITS.requestsPerDay,
     windowMs: DAY_MS,
     reason: 'daily_request_limit',
@@ -56,6 +62,12 @@ export const submitRequest = defineCallable(submitRequestContract, async (input,
 
   await runTransaction(context, async (transaction) => {
     const { now } = transaction;
+    await transaction.prefetch([
+      paths.request(request_id),
+      getRateLimitPath(getRateLimitKey(customer.id)),
+      ...getMaterialPaths(input.materials),
+      ...input.photo_keys.map(getMediaPath),
+    ]);
     if (await findOwnedDocument(transaction, paths.request(request_id), 'customer_id', customer)) return;
 
     if (!input.preferred_dates.every((date) => isPreferredDateAllowed(date, now))) {

@@ -1,7 +1,7 @@
 import {
   addToRating,
   maskAuthorName,
-  maskContactDetails,
+  maskOptionalText,
   paths,
   Refusal,
   submitReviewContract,
@@ -26,7 +26,7 @@ export const submitReview = defineCallable(submitReviewContract, (input, context
       pro_id: job.pro_id,
       author_name: maskAuthorName(context.user.display_name),
       stars: input.stars,
-      text: maskContactDetails(input.text) || null,
+      text: maskOptionalText(input.text),
       is_hidden: false,
       created_at: transaction.now,
     });
