@@ -20,6 +20,10 @@ const importZones = [
 
 const restrictedImports = [
   { name: 'expo-haptics', message: 'Use playHaptic from lib/haptics.' },
+  {
+    name: 'es-toolkit',
+    message: 'Import one function, such as es-toolkit/array/range: Metro bundles the whole index.',
+  },
   { name: '@expo/vector-icons', message: 'Use Icon from components/ui.' },
   { name: '@gluestack-ui/toast', message: 'Use showToast from lib/toast.' },
   { name: 'react-native-reanimated', importNames: ['withSpring', 'withTiming'], message: 'Use lib/motion.' },

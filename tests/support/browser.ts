@@ -51,6 +51,7 @@ export function setNetworkMode(page, mode) {
 
 export async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     // These assume a web page: a phone scrolls by touch, and a stack keeps its covered screens mounted.
     .disableRules(['scrollable-region-focusable', 'aria-hidden-focus'])
