@@ -4,11 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatKrw } from '../../lib/format';
-import { getBankName } from '../../lib/payout/bankName';
+import { formatMaskedAccount } from '../../lib/payout/bankName';
 import { Button, CountingAmount, HeroCard, HeroCardFooter, ListGroup, ListRow, Notice, Text } from '../ui';
 import { EarningsChart } from './EarningsChart';
-
-const SHOWN_DIGIT_COUNT = 4;
 
 export function EarningsOverview({
   earnings,
@@ -44,7 +42,7 @@ export function EarningsOverview({
           <ListRow
             icon="credit-card"
             title={t('payout.account.title')}
-            description={`${getBankName(account.bank_code)} ••••${account.account_no.slice(-SHOWN_DIGIT_COUNT)}`}
+            description={formatMaskedAccount(account)}
             onPress={openAccount}
           />
         </ListGroup>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate, formatKrw } from '../../lib/format';
+import { formatMaskedAccount } from '../../lib/payout/bankName';
 import { Amount, Column, Divider, Row, Text, ValueRow } from '../ui';
 import { PayoutStatusBadge } from './PayoutStatusBadge';
 
@@ -19,6 +20,9 @@ export function PayoutBreakdown({ payout }: { payout: Payout }): ReactElement {
         label={t('payout.net')}
         value={<Amount krw={payout.status === 'cancelled' ? 0 : payout.net_krw} />}
       />
+      {payout.account && (
+        <ValueRow label={t('payout.account.title')} value={formatMaskedAccount(payout.account)} />
+      )}
       <Row wrap>
         <PayoutStatusBadge status={payout.status} />
         <Text variant="secondary" color="textSecondary">

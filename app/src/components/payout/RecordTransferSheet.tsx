@@ -33,10 +33,14 @@ export function RecordTransferSheet({
       onClose={onClose}
     >
       <Card>
-        <ValueRow label={t('payout.account.bank')} value={getBankName(account.bank_code)} />
-        <ValueRow label={t('payout.account.number')} value={account.account_no} />
-        <ValueRow label={t('payout.account.holder')} value={account.holder_name} />
-        <Divider />
+        {account && (
+          <>
+            <ValueRow label={t('payout.account.bank')} value={getBankName(account.bank_code)} />
+            <ValueRow label={t('payout.account.number')} value={account.account_no} />
+            <ValueRow label={t('payout.account.holder')} value={account.holder_name} />
+            <Divider />
+          </>
+        )}
         <ValueRow isStrong label={t('payout.transfer.amount')} value={<Amount krw={payout.net_krw} />} />
       </Card>
     </ConfirmSheet>

@@ -2,7 +2,7 @@ import { paths, type BankAccount, type EpochMs, type Payout } from '@bulbit/doma
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { mapResource } from '../../hooks/core/resource';
+import { combineResources } from '../../hooks/core/resource';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { useBankAccount } from '../../hooks/payout/usePayouts';
@@ -28,7 +28,8 @@ import {
 
 export interface Transfer {
   payout: Payout;
-  account: BankAccount;
+  /** Null for a professional whose account is erased. */
+  account: BankAccount | null;
 }
 
 interface TransferCardProps {
@@ -37,41 +38,57 @@ interface TransferCardProps {
   onRecord: (transfer: Transfer) => void;
 }
 
+function AccountRow({ account }: { account: BankAccount }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Column grow gap="xxs">
+        <Text variant="secondary" color="textSecondary">
+          {joinParts([getBankName(account.bank_code), account.holder_name])}
+        </Text>
+        <Text selectable variant="numeralSmall">
+          {account.account_no}
+        </Text>
+      </Column>
+      <IconButton
+        icon="copy"
+        label={t('payout.transfer.copy')}
+        onPress={() => copyText(account.account_no, t('payout.transfer.copied'))}
+      />
+    </Row>
+  );
+}
+
 function TransferControls({
-  account,
+  transfer,
   onRecord,
-}: {
-  account: BankAccount;
-  onRecord: () => void;
-}): ReactElement {
+}: Pick<TransferCardProps, 'onRecord'> & { transfer: Transfer }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
     <>
-      <Row>
-        <Column grow gap="xxs">
-          <Text variant="secondary" color="textSecondary">
-            {joinParts([getBankName(account.bank_code), account.holder_name])}
-          </Text>
-          <Text selectable variant="numeralSmall">
-            {account.account_no}
-          </Text>
-        </Column>
-        <IconButton
-          icon="copy"
-          label={t('payout.transfer.copy')}
-          onPress={() => copyText(account.account_no, t('payout.transfer.copied'))}
-        />
-      </Row>
-      <Button size="small" label={t('payout.transfer.record')} isDisabled={!isOnline} onPress={onRecord} />
+      {transfer.account ? (
+        <AccountRow account={transfer.account} />
+      ) : (
+        <Footnote icon="user-x" text={t('payout.transfer.proDeleted')} />
+      )}
+      <Button
+        size="small"
+        label={t('payout.transfer.record')}
+        isDisabled={!isOnline}
+        onPress={() => onRecord(transfer)}
+      />
       {!isOnline && <Footnote icon="wifi-off" text={t('common.offline.action')} />}
     </>
   );
 }
 
-function TransferDestination({ payout, onRecord }: Omit<TransferCardProps, 'now'>): ReactElement {
+function PendingTransfer({ payout, onRecord }: Omit<TransferCardProps, 'now'>): ReactElement {
   const { t } = useTranslation();
-  const resource = mapResource(useBankAccount(payout.pro_id), (account) => ({ account }));
+  const resource = combineResources({
+    account: useBankAccount(payout.pro_id),
+    pro: useLiveDocument(paths.user(payout.pro_id)),
+  });
   const skeleton = (
     <Skeleton>
       <SkeletonBlock height={104} radius="tile" />
@@ -79,11 +96,11 @@ function TransferDestination({ payout, onRecord }: Omit<TransferCardProps, 'now'
   );
   return (
     <ResourceView resource={resource} skeleton={skeleton}>
-      {({ account }) =>
-        account ? (
-          <TransferControls account={account} onRecord={() => onRecord({ payout, account })} />
-        ) : (
+      {({ account, pro }) =>
+        pro && !account ? (
           <Footnote icon="alert-triangle" text={t('errors.bank_account_missing')} />
+        ) : (
+          <TransferControls transfer={{ payout, account }} onRecord={onRecord} />
         )
       }
     </ResourceView>
@@ -109,7 +126,13 @@ export function TransferCard({ payout, now, onRecord }: TransferCardProps): Reac
       {payout.status === 'eligible' && (
         <>
           <Divider />
-          <TransferDestination payout={payout} onRecord={onRecord} />
+          <PendingTransfer payout={payout} onRecord={onRecord} />
+        </>
+      )}
+      {payout.account && (
+        <>
+          <Divider />
+          <AccountRow account={payout.account} />
         </>
       )}
     </Card>

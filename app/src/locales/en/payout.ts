@@ -46,6 +46,7 @@ export const payout: typeof korean = {
     paid: 'Transferred',
     copy: 'Copy the account number',
     copied: 'Account number copied',
+    proDeleted: 'This electrician deleted their account. Settle the payout another way, then record it.',
     record: 'Record the transfer',
     amount: 'Amount sent',
     confirmTitle: 'Have you sent the money?',

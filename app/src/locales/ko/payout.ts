@@ -44,6 +44,7 @@ export const payout = {
     paid: '이체 완료',
     copy: '계좌번호 복사',
     copied: '계좌번호를 복사했어요',
+    proDeleted: '탈퇴한 기사님이라 계좌 정보가 없어요. 다른 방법으로 정산한 뒤에 기록해 주세요.',
     record: '이체 기록하기',
     amount: '보낸 금액',
     confirmTitle: '이체를 마쳤나요?',
