@@ -83,9 +83,11 @@ export async function createQuotedRequest(
   controls: Controls,
   { quoteCount = 1, request: inputOverrides }: QuotedRequestOptions = {},
 ): Promise<QuotedRequest> {
-  const customer = await controls.createUser('customer');
+  const [customer, operator] = await Promise.all([
+    controls.createUser('customer'),
+    controls.createUser('operator'),
+  ]);
   const request = await submitSampleRequest(controls, customer, inputOverrides);
-  const operator = await controls.createUser('operator');
   const area = { lat: request.lat, lng: request.lng + 0.02, district: request.district, radius_km: 10 };
   const pros = await Promise.all(
     BUSINESS_NAMES.slice(0, quoteCount).map((business_name) =>

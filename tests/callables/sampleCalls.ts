@@ -91,6 +91,7 @@ export async function createSampleCalls(controls) {
       recipient_phone: '010-2345-6789',
       address: SAMPLE_ADDRESS,
     },
+    abandonOrder: { order_id },
     cancelOrder: { order_id },
     deliverOrder: { order_id },
     sendMessage: { thread_id, message_id: randomUUID(), body: '네' },

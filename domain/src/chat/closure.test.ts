@@ -17,7 +17,7 @@ const createRequestFacts = (status, quoteStatus, expiresAt = NOW + 1) => ({
   quote: { status: quoteStatus },
 });
 const createJobFacts = (requestStatus, closesAt) => ({
-  ...withRequest(requestStatus, 'accepted', 0),
+  ...createRequestFacts(requestStatus, 'accepted', 0),
   job: { chat_closes_at: closesAt },
 });
 
@@ -31,7 +31,7 @@ test.each([
   ['a refunded job, whose request is cancelled', createJobFacts('cancelled', NOW + 1)],
   [
     'the disputed job of a suspended professional',
-    { ...withJob('paid', null), pro: { status: 'suspended' } },
+    { ...createJobFacts('paid', null), pro: { status: 'suspended' } },
   ],
   ['documents that have not loaded', { request: null, quote: null, pro: null }],
 ])('a thread is writable with %s', (_name, changes) => {
@@ -53,7 +53,7 @@ test.each([
   [
     'chat_blocked',
     'a block during a job',
-    { ...withJob('paid', null), thread: { ...THREAD, blocker_ids: ['a'] } },
+    { ...createJobFacts('paid', null), thread: { ...THREAD, blocker_ids: ['a'] } },
   ],
   ['chat_party_deleted', 'a deleted account', { thread: { ...THREAD, customer_name: null } }],
 ])('a thread is read-only with %s after %s', (closure, _name, changes) => {

@@ -83,9 +83,19 @@ test('no mobile number survives, whatever its separator', () => {
 });
 
 test('a known text is masked with any spacing', () => {
-  expect(maskContactDetails('월드컵로 13길22 앞, 등 3개', ['월드컵로13길 22'])).toBe('*** 앞, 등 3개');
+  expect(maskContactDetails('망원로57 앞, 등 3개', ['망원로 57'])).toBe('*** 앞, 등 3개');
 });
 
 test('a known text of fewer than three characters masks nothing', () => {
   expect(maskContactDetails('등 12개', ['12', ''])).toBe('등 12개');
+});
+
+test.each([
+  ['월드컵로13길 22 앞이에요', '*** 앞이에요'],
+  ['판교역로 192번길 14-1', '***'],
+  ['망원동 412-3번지', '망원동 ***'],
+  ['엘이디로 3개, 전선 길이 5m', '엘이디로 3개, 전선 길이 5m'],
+  ['긴 것으로 2 길이 5m', '긴 것으로 2 길이 5m'],
+])('the street in %j gives %j', (text, expected) => {
+  expect(maskContactDetails(text)).toBe(expected);
 });

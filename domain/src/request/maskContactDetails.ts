@@ -30,8 +30,13 @@ const BUILDING_AND_UNIT = `${BUILDING}(?: ?${DIGIT}{3,4}${NUMBER_END}(?: ?호)?)
 const ENGLISH_UNIT =
   '(?:\\b(?:apt|apartment|unit|suite|room|bldg|building)\\.? ?#?|#)[a-z]?(?:\\d+-)?\\d{3,4}\\b';
 
+/** Only a numbered side road or a lot, because a plain `로` is also a particle: 엘이디로 3개. */
+const STREET =
+  `(?:[가-힣]{1,10}로 ?${DIGIT}{1,4}[가-라]?번?길 ?${DIGIT}{1,4}(?:-${DIGIT}{1,3})?` +
+  `|${NUMBER_START}${DIGIT}{1,4}(?:-${DIGIT}{1,4})? ?번지)`;
+
 const CONTACT_PATTERN = new RegExp(
-  [EMAIL, PHONE, SPELLED_PHONE, SHORT_PHONE, BUILDING_AND_UNIT, UNIT, ENGLISH_UNIT].join('|'),
+  [EMAIL, STREET, PHONE, SPELLED_PHONE, SHORT_PHONE, BUILDING_AND_UNIT, UNIT, ENGLISH_UNIT].join('|'),
   'gi',
 );
 
@@ -46,7 +51,7 @@ function createKnownTextPattern(knownText: string): RegExp | null {
 }
 
 /**
- * Replaces phone numbers, e-mail addresses and unit numbers. Quantities, ratings and prices remain.
+ * Replaces phone numbers, e-mail addresses, street and unit numbers. Quantities, ratings and prices remain.
  * `knownTexts` are further values to replace, such as a street or a name, which no pattern can recognize.
  */
 export function maskContactDetails(text: string, knownTexts: readonly string[] = []): string {

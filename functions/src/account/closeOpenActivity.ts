@@ -28,7 +28,10 @@ function cancelOpenRequests(dependencies: Dependencies, customerId: string): Pro
 }
 
 /** Closes the user's unpaid acceptances, requests, quotes and unpaid orders. It can be repeated. */
-export async function closeOpenActivity(dependencies: Dependencies, user: User): Promise<void> {
+export async function closeOpenActivity(
+  dependencies: Dependencies,
+  user: Pick<User, 'id' | 'role'>,
+): Promise<void> {
   // A reverted acceptance reopens its request and its quote, so the reversion goes first.
   await revertUserAcceptances(dependencies, user);
   if (user.role === 'pro') {

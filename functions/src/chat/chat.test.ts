@@ -8,6 +8,7 @@ import {
   getNotificationId,
   getThreadId,
   markThreadReadContract,
+  MINUTE_MS,
   paths,
   sendMessageContract,
   withdrawQuoteContract,
@@ -20,7 +21,9 @@ import { uploadSamplePhoto } from '../../../dev/scenarios/media';
 import { createPaidJob } from '../../../dev/scenarios/payment';
 import { createQuotedRequest, sendSampleQuote } from '../../../dev/scenarios/quote';
 import { setUpBackend } from '../../../tests/support/functions';
+import { getRateLimitPath } from '../core/rateLimit';
 import { eraseUserChat } from './eraseUserChat';
+import { MESSAGES_PER_MINUTE } from './sendMessage';
 
 const { controls, dependencies } = setUpBackend();
 
@@ -172,6 +175,15 @@ describe('closing', () => {
     await controls.advanceClock(60_000);
     await expectRefusal(sendMessage(parties.pro, parties.threadId), 'chat_period_ended');
   });
+});
+
+test('a sender at the limit of messages is refused until the minute has passed', async () => {
+  const { customer, threadId } = await createSampleThread(controls);
+  const used_at = Array(MESSAGES_PER_MINUTE).fill(await controls.getTime());
+  await controls.write({ [getRateLimitPath(`message:${customer.id}`)]: { used_at } });
+  await expectRefusal(sendMessage(customer, threadId), 'rate_limited');
+  await controls.advanceClock(MINUTE_MS);
+  expect(await sendMessage(customer, threadId)).toMatchObject({ sequence: 1 });
 });
 
 test('a replacement quote keeps the thread and its messages', async () => {

@@ -2,6 +2,7 @@ import {
   getChatClosure,
   getOtherParty,
   maskContactDetails,
+  MINUTE_MS,
   paths,
   Refusal,
   sendMessageContract,
@@ -11,11 +12,15 @@ import {
 
 import { defineCallable } from '../core/callable';
 import { findOwnedDocument } from '../core/ownership';
+import { consumeRateLimit, getRateLimitPath } from '../core/rateLimit';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { attachMedia } from '../media/attachMedia';
 import { notifyUser } from '../notification/notifyUser';
 import { appendMessage } from './appendMessage';
 import { getOwnThread } from './getOwnThread';
+
+/** Far above typing speed, so that a queue that was written offline still goes through. */
+export const MESSAGES_PER_MINUTE = 100;
 
 async function readChatFacts(transaction: Transaction, thread: Thread): Promise<ChatFacts> {
   const [request, quote, job, pro] = await Promise.all([
@@ -31,7 +36,8 @@ export const sendMessage = defineCallable(sendMessageContract, (input, context) 
   runTransaction(context, async (transaction) => {
     const { user } = context;
     const messagePath = paths.message(input.thread_id, input.message_id);
-    await transaction.prefetch([paths.thread(input.thread_id), messagePath]);
+    const rateLimit = { key: `message:${user.id}`, maxCount: MESSAGES_PER_MINUTE, windowMs: MINUTE_MS };
+    await transaction.prefetch([paths.thread(input.thread_id), messagePath, getRateLimitPath(rateLimit.key)]);
     const { thread, party } = await getOwnThread(transaction, input.thread_id, user);
     // A repeat succeeds even if the thread has closed since the first call.
     const existing = await findOwnedDocument(transaction, messagePath, 'sender_id', user);
@@ -40,6 +46,7 @@ export const sendMessage = defineCallable(sendMessageContract, (input, context) 
     const facts = await readChatFacts(transaction, thread);
     const closure = getChatClosure(facts, transaction.now);
     if (closure) throw new Refusal(closure);
+    await consumeRateLimit(transaction, rateLimit);
     if (input.image_key) {
       await attachMedia(transaction, { keys: [input.image_key], ownerId: user.id, kind: 'chat' });
     }

@@ -23,10 +23,10 @@ function applyCapture(transaction: Transaction, order: MaterialOrder, paymentId:
 }
 
 /** Creates the paid order of `request.acceptance.materials`, and returns its id, or null without materials. */
-export function createLinkedOrder(
+export async function createLinkedOrder(
   transaction: Transaction,
   { request, contact, paymentId }: { request: WorkRequest; contact: RequestContact; paymentId: string },
-): string | null {
+): Promise<string | null> {
   const items = request.acceptance?.materials ?? [];
   if (items.length === 0) return null;
   const source = {
@@ -37,7 +37,8 @@ export function createLinkedOrder(
     recipient_phone: contact.phone ?? '',
     address: contact.address,
   };
-  applyCapture(transaction, { ...createOrder(source, transaction.now), job_id: request.id }, paymentId);
+  const order = await createOrder(source, transaction.now);
+  applyCapture(transaction, { ...order, job_id: request.id }, paymentId);
   return source.id;
 }
 

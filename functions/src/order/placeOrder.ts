@@ -22,7 +22,7 @@ export const placeOrder = defineCallable(placeOrderContract, (input, context) =>
 
     const items = await priceMaterials(transaction, input.items);
     await reserveStock(transaction, items);
-    const order = createOrder({ ...input, items, customer_id: user.id }, transaction.now);
+    const order = await createOrder({ ...input, items, customer_id: user.id }, transaction.now);
     transaction.set(paths.order(order.id), order);
     return order;
   }),

@@ -48,7 +48,7 @@ async function markRequestPaid(transaction: Transaction, requestId: string, paym
   transaction.delete(getPaymentWindowPath(requestId));
   // `quote_count` includes the accepted quote.
   if (request.quote_count > 1) await closeSentQuotes(transaction, requestId, 'decline');
-  const orderId = createLinkedOrder(transaction, { request, contact, paymentId: payment.id });
+  const orderId = await createLinkedOrder(transaction, { request, contact, paymentId: payment.id });
   await createJob(transaction, { request, quote, paymentId: payment.id, orderId });
   transaction.update(paths.payment(payment.id), { job_id: requestId, order_id: orderId });
 }
