@@ -61,6 +61,9 @@ function Toast({
         paddingHorizontal: SPACE.lg,
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.card,
+        // The border separates the toast from a dark card behind it.
+        borderWidth: 1,
+        borderColor: palette.outline,
         backgroundColor: palette.text,
       }}
     >

@@ -129,7 +129,7 @@ export const request = {
     next: {
       sent: '요청을 보냈어요',
       quotes: '근처 기사님들이 견적을 보내요',
-      quotesBody: '{{date}}까지 최대 {{max}}개를 받아요. 도착하면 알려 드려요.',
+      quotesBody: '{{date}}까지 최대 {{max}}개를 받아요.\n도착하면 알려 드려요.',
       choose: '비교하고 골라서 결제해요',
       chooseBody: '마음에 드는 견적이 없으면 고르지 않아도 돼요.',
       visit: '기사님이 방문해요',

@@ -45,7 +45,7 @@ function LoadedRequest({ request }: { request: WorkRequest }): ReactElement {
   }
 
   return (
-    <Screen header={<Header title={t('request.detail.title')} />} footer={renderFooter()}>
+    <Screen header={<Header title={t('request.detail.title')} />} footer={renderFooter()} scrollKey={stage}>
       <RequestHero request={request} progress={progress} />
       {(stage === 'quoted' || stage === 'accepted') && <QuoteList request={request} />}
       {isTakingQuotes && <PushPermissionCard reason="quotes" />}
