@@ -67,7 +67,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['app/src/**'],
+    files: ['app/src/**', 'domain/src/**'],
     ignores: [...TEST_FILES, 'app/src/components/ui/**', 'app/src/lib/{haptics,motion}.ts'],
     rules: { 'no-restricted-imports': ['error', { paths: restrictedImports }] },
   },

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@bulbit/domain';
+import { DAY_MS, HOUR_MS, markAllNotificationsReadContract } from '@bulbit/domain';
 
 import type { Controls } from '../functions/controls';
 import { seedApplicants } from './applicants';
@@ -20,6 +20,8 @@ export async function seedMarketplace(controls: Controls): Promise<void> {
   await controls.setTime(now - 7 * HOUR_MS);
   await seedApplicants(context);
   await seedActiveJobs(context);
+  for (const user of [context.customer, context.pro])
+    await controls.call(user, markAllNotificationsReadContract, {});
   await controls.setTime(now - 2 * HOUR_MS);
   await seedOpenRequests(context);
 

@@ -4,6 +4,7 @@ import {
   DAY_MS,
   getThreadId,
   HOUR_MS,
+  markThreadReadContract,
   MINUTE_MS,
   recordPayoutContract,
   reportContentContract,
@@ -193,6 +194,12 @@ export async function seedActiveJobs(context: SeedContext): Promise<void> {
   ] as const;
   for (const [sender, body] of conversation) {
     await controls.advanceClock(2 * MINUTE_MS);
-    await sendSampleMessage(controls, sender, getThreadId(scheduledJob.id, pro.id), body);
+    const { thread_id, sequence } = await sendSampleMessage(
+      controls,
+      sender,
+      getThreadId(scheduledJob.id, pro.id),
+      body,
+    );
+    await controls.call(sender, markThreadReadContract, { thread_id, sequence });
   }
 }
