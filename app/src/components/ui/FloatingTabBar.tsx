@@ -37,7 +37,8 @@ export function FloatingTabBar({
   }));
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom: bottom }]}>
+      <View style={styles.mask} />
       <View style={styles.bar}>
         <View
           role="tablist"
@@ -81,7 +82,23 @@ export function FloatingTabBar({
 }
 
 const useStyles = createStylesHook((palette) => ({
-  container: { position: 'absolute', left: SPACE.md, right: SPACE.md, pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+  // Hides scrolling content from the bar's widest line down, where it would show again above the home bar.
+  mask: {
+    position: 'absolute',
+    top: TAB_BAR_HEIGHT / 2,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: palette.page,
+  },
   bar: {
     ...CONTENT_COLUMN,
     height: TAB_BAR_HEIGHT,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BUTTON_HEIGHT, RADIUS, SPACE } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/ui/theme';
+import { useIsStacked } from '../../hooks/ui/typography';
 import { formatNumber } from '../../lib/format';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -51,6 +52,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // With large text the icon and part of the padding give way, so that a phone number still fits.
+  const isStacked = useIsStacked();
   const [isFocused, setIsFocused] = useState(false);
 
   const length = inputProps.value?.trim().length ?? 0;
@@ -67,8 +70,15 @@ export function TextField({
           {isOptional && <Text variant="secondary" color="textSecondary">{` ${t('common.optional')}`}</Text>}
         </Text>
       )}
-      <Row style={[styles.frame, isFocused && styles.focused, Boolean(message) && styles.invalid]}>
-        {icon && <Icon name={icon} color="textSecondary" />}
+      <Row
+        style={[
+          styles.frame,
+          isStacked && styles.narrowFrame,
+          isFocused && styles.focused,
+          Boolean(message) && styles.invalid,
+        ]}
+      >
+        {icon && !isStacked && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
           onFocus={(event) => {
@@ -108,6 +118,7 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
+  narrowFrame: { paddingHorizontal: SPACE.sm },
   focused: { borderColor: palette.text, boxShadow: `inset 0 0 0 1px ${palette.text}` },
   invalid: { borderColor: palette.danger, boxShadow: `inset 0 0 0 1px ${palette.danger}` },
   input: { flex: 1, minHeight: BUTTON_HEIGHT - 2, paddingVertical: SPACE.sm },
