@@ -294,6 +294,13 @@ describe('notifications', () => {
     expect(await devicePush.receive(createMessagePush(customer, 'other:thread'))).toBe(true);
   });
 
+  test('an APNs push with its reference at the top level shows a banner', async () => {
+    const customer = await controls.createUser('customer');
+    await launchApp({ user: customer });
+    const payload = { aps: { alert: 'Hello' }, ...createMessagePush(customer, 'other:thread') };
+    expect(await devicePush.receiveApnsPayload(payload)).toBe(true);
+  });
+
   test('the push that launches the app opens its thread', async () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
     await sendSampleMessage(controls, pro, threadId, 'Hello');

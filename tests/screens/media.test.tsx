@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { LIMITS, parseMediaKey } from '@bulbit/domain';
+import { LIMITS, parseMediaKey, Refusal } from '@bulbit/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
@@ -30,7 +30,7 @@ beforeEach(async () => {
 });
 
 async function openPhotosStep(photoIds = []) {
-  await launchApp({ user: customer });
+  const services = await launchApp({ user: customer });
   await useDraftStore.saveState({
     draft: {
       ...createDraft(randomUUID()),
@@ -42,6 +42,7 @@ async function openPhotosStep(photoIds = []) {
     },
   });
   await navigate('RequestWizard', { isResuming: true });
+  return services;
 }
 
 async function restartApp() {
@@ -146,17 +147,26 @@ test('a photo that is picked offline is uploaded on reconnection', async () => {
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
 });
 
-test('a retry after a lost reply stores one photo', async () => {
+test('the timed retry after a lost reply stores one photo', async () => {
   await openPhotosStep();
   await setNetworkMode('losing_replies');
   await press('Choose from library');
   await screen.findByText(/A photo wasn't uploaded/);
 
   await setNetworkMode('online');
-  await press('Upload Photo 1 again');
 
   await screen.findByText('Uploaded');
   expect(await controls.list({ collection: MEDIA_RECORDS })).toHaveLength(1);
+});
+
+test('an upload above the limit is retried by a tap', async () => {
+  const { media } = await openPhotosStep();
+  jest.spyOn(media.store, 'upload').mockRejectedValueOnce(new Refusal('upload_limit_reached'));
+  await press('Choose from library');
+
+  await press('Upload Photo 1 again');
+
+  expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
 });
 
 test('an upload that a restart interrupts resumes at launch', async () => {

@@ -45,7 +45,7 @@ jest.mock('expo-notifications', () => {
 
 beforeEach(() => void Object.assign(mockPush, createInitialState()));
 
-const createNotification = (data) => ({ request: { content: { data } } });
+const createNotification = (data) => ({ request: { content: { data }, trigger: { type: 'push' } } });
 
 /** The phone's side of expo-notifications. */
 export const devicePush = {
@@ -59,6 +59,11 @@ export const devicePush = {
     mockPush.lastResponse = { notification: createNotification(reference) };
     const response = mockPush.lastResponse;
     return act(async () => mockPush.responseListeners.forEach((listener) => listener(response)));
+  },
+  /** Receives an APNs push whose fields are outside `body`, for which iOS gives no `data`. */
+  async receiveApnsPayload(payload) {
+    const request = { content: { data: null }, trigger: { type: 'push', payload } };
+    return (await mockPush.handler.handleNotification({ request })).shouldShowBanner;
   },
   changeToken(token) {
     mockPush.token = token;

@@ -14,10 +14,9 @@ import { createDistrictAddress, NO_ADDRESS_DETAILS } from '../../lib/location/ad
 import type { Backend } from '../../services/core/backend';
 import { getData, type Resource } from '../core/resource';
 import { useCallableQuery } from '../core/useCallable';
+import { useDebouncedText } from '../core/useDebouncedText';
 import { useIsOnline } from '../core/useIsOnline';
 import { useServices } from '../core/useServices';
-
-const TYPING_DEBOUNCE_MS = 250;
 
 interface AddressSearchOptions {
   initialText: string;
@@ -51,15 +50,6 @@ function getSuggestionsQuery(
     queryFn: () => backend.call(suggestDistrictsContract, { text }),
     staleTime: Infinity,
   };
-}
-
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), TYPING_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
 }
 
 /** Suggests districts while the user types, and geocodes the text once it is submitted. */

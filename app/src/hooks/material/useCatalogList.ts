@@ -5,25 +5,14 @@ import {
   type Material,
   type MaterialSearch,
 } from '@bulbit/domain';
-import { useEffect, useState } from 'react';
 
 import { createCatalogQuery, type CatalogFilter } from '../../lib/material/catalogQuery';
 import type { PagedResource } from '../core/resource';
+import { useDebouncedText } from '../core/useDebouncedText';
 import { useLiveList } from '../core/useLiveData';
 
-const SEARCH_DELAY_MS = 250;
 /** The most that a search reads when the device has to narrow the result down. */
 const SEARCH_SCAN_LIMIT = 100;
-
-/** An emptied field applies at once. */
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return text === '' ? text : debouncedText;
-}
 
 function selectMatches(candidates: PagedResource<Material>, search: MaterialSearch): PagedResource<Material> {
   if (candidates.status !== 'ready') return candidates;
