@@ -7,7 +7,7 @@ import { animateTo, PRESSED_SCALE } from '../../lib/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
   haptic?: HapticKind;
   style?: StyleProp<ViewStyle>;

@@ -8,6 +8,7 @@ export * from './Choice';
 export * from './ConfirmSheet';
 export * from './CrashScreen';
 export * from './DatePickerSheet';
+export * from './DimmingTouchable';
 export * from './DiscardSheet';
 export * from './EmptyState';
 export * from './Entrance';

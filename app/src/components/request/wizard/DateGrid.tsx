@@ -2,15 +2,14 @@ import { getWeekdayIndex, type CalendarDate } from '@bulbit/domain';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { GUTTER, RADIUS, SPACE, TOUCH_TARGET } from '../../../constants/layout';
 import { createStylesHook } from '../../../hooks/ui/theme';
 import { useIsStacked } from '../../../hooks/ui/typography';
 import { formatDate, formatWeekday, joinParts } from '../../../lib/format';
-import { playHaptic } from '../../../lib/haptics';
 import { WEEKDAY_INDEXES } from '../../../lib/request/calendar';
-import { Card, Chip, Row, Text } from '../../ui';
+import { Card, Chip, DimmingTouchable, Row, Text } from '../../ui';
 
 const SUNDAY_INDEX = 0;
 /** Below this window width the card takes the gutters too, so that each day stays a full touch target. */
@@ -23,7 +22,6 @@ interface DateButtonProps {
   onPress: () => void;
 }
 
-/** A `Pressable`, because mounting three weeks of animated `Touchable`s delays the step change. */
 function DateButton({ date, isToday, isSelected, onPress }: DateButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -32,15 +30,13 @@ function DateButton({ date, isToday, isSelected, onPress }: DateButtonProps): Re
   const dayNumber = Number(date.slice(8));
   const caption = isToday ? t('common.today') : dayNumber === 1 && formatDate(date, 'month');
   return (
-    <Pressable
+    <DimmingTouchable
       role="checkbox"
       aria-checked={isSelected}
       aria-label={joinParts([formatDate(date), isToday && caption])}
-      onPress={() => {
-        playHaptic('selection');
-        onPress();
-      }}
-      style={({ pressed }) => [styles.cell, pressed && styles.pressed, isSelected && styles.selected]}
+      haptic="selection"
+      onPress={onPress}
+      style={[styles.cell, isSelected && styles.selected]}
     >
       <Text variant="numeralSmall" color={color}>
         {dayNumber}
@@ -50,7 +46,7 @@ function DateButton({ date, isToday, isSelected, onPress }: DateButtonProps): Re
           {caption}
         </Text>
       )}
-    </Pressable>
+    </DimmingTouchable>
   );
 }
 
@@ -136,6 +132,5 @@ const useStyles = createStylesHook((palette) => ({
     borderWidth: 1,
     borderColor: palette.card,
   },
-  pressed: { backgroundColor: palette.control },
   selected: { backgroundColor: palette.text },
 }));
