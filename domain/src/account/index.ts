@@ -2,3 +2,4 @@ export * from './reasonCodes';
 export * from './types';
 export * from './policy';
 export * from './deletion';
+export * from './maskCustomerName';

@@ -12,8 +12,3 @@ export function getChatParty(
 export function getOtherParty(party: ChatParty): ChatParty {
   return party === 'customer' ? 'pro' : 'customer';
 }
-
-/** Keeps the first character, so that a professional can tell customers apart before payment. */
-export function abbreviateCustomerName(name: string): string {
-  return `${Array.from(name)[0] ?? ''}**`;
-}

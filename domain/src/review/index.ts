@@ -1,4 +1,3 @@
-export * from './authorName';
 export * from './contracts';
 export * from './rating';
 export * from './reasonCodes';

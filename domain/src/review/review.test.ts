@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { maskAuthorName } from './authorName';
+import { maskCustomerName } from '../account';
 import { reviewFormSchema } from './contracts';
 import { addToRating, removeFromRating } from './rating';
 
@@ -24,7 +24,7 @@ test.each([
   [' Jane Doe', 'J**'],
   ['𠮷田', '𠮷**'],
 ])('the author %j is shown as %j', (name, expected) => {
-  expect(maskAuthorName(name)).toBe(expected);
+  expect(maskCustomerName(name)).toBe(expected);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { collections, paths, type RequestSummary } from '@bulbit/domain';
+import { collections, paths, removeTaskDetails, type RequestSummary } from '@bulbit/domain';
 import { round } from 'es-toolkit';
 
 import type { Dependencies } from '../core/dependencies';
@@ -9,12 +9,8 @@ import { redactDocument, redactOperatorReasons, redactSharedJobData } from './re
 /** One decimal of a degree is about 10 km, which says less than the district does. */
 const COORDINATE_DECIMALS = 1;
 
-function redactTasks(tasks: RequestSummary['tasks']): RequestSummary['tasks'] {
-  return tasks.map((task) => ({ ...task, detail: null }));
-}
-
 function redactSummary({ request }: { request: RequestSummary }): { request: RequestSummary } {
-  return { request: { ...request, tasks: redactTasks(request.tasks) } };
+  return { request: removeTaskDetails(request) };
 }
 
 /** Keeps what was done and paid, for the professionals' histories and the payment records. */
@@ -27,7 +23,7 @@ export async function eraseCustomerData(dependencies: Dependencies, customerId: 
     await redactDocument(dependencies, paths.request(id), (request) => ({
       note: null,
       photo_keys: [],
-      tasks: redactTasks(request.tasks),
+      ...removeTaskDetails(request),
       lat: round(request.lat, COORDINATE_DECIMALS),
       lng: round(request.lng, COORDINATE_DECIMALS),
     }));

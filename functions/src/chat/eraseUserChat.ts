@@ -1,4 +1,11 @@
-import { collections, getOtherParty, paths, type ChatParty, type User } from '@bulbit/domain';
+import {
+  collections,
+  getOtherParty,
+  paths,
+  removeTaskDetails,
+  type ChatParty,
+  type User,
+} from '@bulbit/domain';
 
 import type { Dependencies } from '../core/dependencies';
 import { forEachDocument } from '../core/paging';
@@ -7,10 +14,9 @@ import { runTransaction } from '../core/transaction';
 function anonymizeThread(dependencies: Dependencies, threadId: string, party: ChatParty): Promise<void> {
   return runTransaction(dependencies, async (transaction) => {
     const { request, last_message, ...thread } = await transaction.get(paths.thread(threadId));
-    const tasksWithoutText = request.tasks.map((task) => ({ ...task, detail: null }));
     transaction.update(paths.thread(threadId), {
       [`${party}_name`]: null,
-      request: party === 'customer' ? { ...request, tasks: tasksWithoutText } : request,
+      request: party === 'customer' ? removeTaskDetails(request) : request,
       last_message: last_message?.sender_id === thread[`${party}_id`] ? null : last_message,
       [`${getOtherParty(party)}_unread_count`]: 0,
     });

@@ -1,5 +1,5 @@
 import {
-  abbreviateCustomerName,
+  maskCustomerName,
   getRequestSummary,
   getThreadId,
   paths,
@@ -34,7 +34,7 @@ export async function openThread(
     customer_id: customer.id,
     pro_id: quote.pro_id,
     request: getRequestSummary(request),
-    customer_name: abbreviateCustomerName(customer.display_name),
+    customer_name: maskCustomerName(customer.display_name),
     last_sequence: 0,
     last_message: null,
     customer_unread_count: 0,

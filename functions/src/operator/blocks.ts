@@ -1,5 +1,5 @@
 import {
-  abbreviateCustomerName,
+  maskCustomerName,
   collections,
   getDocumentPath,
   paths,
@@ -28,7 +28,7 @@ async function getVisibleName(
   newestThread?: Thread,
 ): Promise<string> {
   if (blocked.role === 'customer') {
-    return newestThread?.customer_name ?? abbreviateCustomerName(blocked.display_name);
+    return newestThread?.customer_name ?? maskCustomerName(blocked.display_name);
   }
   const profile = await transaction.get(paths.pro(blocked.id));
   if (!profile.was_verified) throw new Refusal('not_found');

@@ -1,6 +1,6 @@
 import {
   addToRating,
-  maskAuthorName,
+  maskCustomerName,
   maskOptionalText,
   paths,
   Refusal,
@@ -24,7 +24,7 @@ export const submitReview = defineCallable(submitReviewContract, (input, context
       submission_id: input.submission_id,
       customer_id: job.customer_id,
       pro_id: job.pro_id,
-      author_name: maskAuthorName(context.user.display_name),
+      author_name: maskCustomerName(context.user.display_name),
       stars: input.stars,
       text: maskOptionalText(input.text),
       is_hidden: false,
