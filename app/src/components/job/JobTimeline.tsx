@@ -16,7 +16,10 @@ function createStep(
 }
 
 function listWorkSteps(job: Job, t: TFunction): TimelineStep[] {
-  const visit = createStep(t('job.timeline.visit'), job.visit_at);
+  const visit = createStep(
+    t(job.visit_at === null ? 'job.timeline.visit' : 'job.timeline.visitSet'),
+    job.visit_at,
+  );
   const isVisitSkipped = job.visit_at === null && job.started_at !== null;
   return [
     createStep(t('job.timeline.paid'), job.created_at),

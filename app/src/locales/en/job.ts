@@ -41,6 +41,7 @@ export const job: typeof korean = {
   timeline: {
     paid: 'Paid',
     visit: 'Visit',
+    visitSet: 'Visit booked',
     started: 'Work started',
     finished: 'Work finished',
     approved: 'Approval',

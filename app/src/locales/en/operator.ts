@@ -68,7 +68,7 @@ export const operator: typeof korean = {
     effect: {
       hide: 'Users will no longer see this content.',
       suspend:
-        "This also hides a reported message or review. An electrician's quotes are withdrawn and active jobs become disputes.",
+        "This also hides a reported message or review. An electrician's quotes are withdrawn and active jobs become disputes. A customer's open requests and unpaid orders are cancelled.",
       dismiss: 'The content and the account stay as they are.',
     },
     outcome: { hide: 'Hidden', suspend: 'Suspended', dismiss: 'Dismissed' },

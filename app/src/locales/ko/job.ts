@@ -36,6 +36,7 @@ export const job = {
   timeline: {
     paid: '결제 완료',
     visit: '방문 일정',
+    visitSet: '방문 일정 확정',
     started: '작업 시작',
     finished: '작업 끝',
     approved: '완료 승인',
