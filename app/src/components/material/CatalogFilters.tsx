@@ -2,7 +2,6 @@ import { CATEGORIES, type Category } from '@bulbit/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsStacked } from '../../hooks/ui/typography';
 import { Chip, ChipScroller, EmptyState, IconButton, TextField } from '../ui';
 
 interface CatalogFiltersProps {
@@ -23,14 +22,13 @@ export function CatalogFilters({
   children,
 }: CatalogFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const isStacked = useIsStacked();
   return (
     <>
       <TextField
         isLabelHidden
         icon="search"
         label={t('material.search.label')}
-        placeholder={t(isStacked ? 'material.search.label' : 'material.search.placeholder')}
+        placeholder={t('material.search.placeholder')}
         value={searchText}
         onChangeText={onChangeSearchText}
         returnKeyType="search"
