@@ -24,7 +24,8 @@ export default defineConfig({
     url: baseURL,
   },
   projects: [
-    { name: 'browser', testDir: 'tests/browser' },
+    // The emulator can drop a write that lands while a listener opens. A retried test is reported as flaky.
+    { name: 'browser', testDir: 'tests/browser', retries: 1 },
     {
       name: 'screenshots',
       testDir: 'tests/screenshots',

@@ -94,6 +94,9 @@ console.error = (...values) => {
   else logError(...values);
 };
 
+// A corrupt frame can also stall the stream without an error, so a failed test runs once more and logs why.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 beforeEach(async () => {
   networkMode = 'online';
   AppState.currentState = 'active';

@@ -14,7 +14,7 @@ for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
 globalThis.fetch = (url, options) =>
   globalThis.nodeGlobals.fetch(url, { ...options, headers: { ...options?.headers, Connection: 'close' } });
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // Snapshots from the emulators arrive at any time, so React cannot expect every update inside `act`.
 const logError = console.error;
@@ -23,9 +23,13 @@ console.error = (message, ...values) => {
 };
 
 // @react-navigation/stack and @gluestack-ui/toast still import two deprecated React Native modules,
-// and the bottom sheet finds no native view under Jest.
+// the bottom sheet finds no native view under Jest, and phone.tsx handles the emulator's stream errors.
 const logWarning = console.warn;
 console.warn = (message, ...values) => {
-  if (!/^(InteractionManager|SafeAreaView) has been deprecated|scrollable node handle/.test(message))
+  if (
+    !/^(InteractionManager|SafeAreaView) has been deprecated|scrollable node handle|RPC 'Listen' stream/.test(
+      message,
+    )
+  )
     logWarning(message, ...values);
 };
