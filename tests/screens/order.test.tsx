@@ -7,7 +7,15 @@ import { createMaterial } from '../../dev/scenarios/material';
 import { placeSampleOrder } from '../../dev/scenarios/order';
 import { createPaidJob, payForTarget } from '../../dev/scenarios/payment';
 import { setCheckoutOutcome } from '../support/mocks/payment';
-import { controls, getRouteName, launchApp, navigate, press, typeText } from '../support/phone';
+import {
+  controls,
+  getRouteName,
+  launchApp,
+  navigate,
+  press,
+  setNetworkMode,
+  typeText,
+} from '../support/phone';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -102,6 +110,18 @@ test('the cart explains a changed price and a sold-out item', async () => {
 
   expect(await screen.findByText(`${LIGHT_NAME} is sold out, so we removed it.`)).toBeTruthy();
   expect(screen.queryByRole('button', { name: /Check out/ })).toBeNull();
+});
+
+test('the cart keeps a changed price when the connection is lost', async () => {
+  await fillCart();
+  await screen.findByText('Only 2 left');
+  await controls.write({ [paths.material(light.id)]: { price_krw: 27_000 } });
+  const notice = `${LIGHT_NAME} changed from ₩25,000 to ₩27,000.`;
+  await screen.findByText(notice);
+
+  await setNetworkMode('offline');
+
+  expect(screen.getByText(notice)).toBeTruthy();
 });
 
 test('an operator ships an order from the queue and marks it delivered', async () => {

@@ -11,24 +11,20 @@ import {
 import { useMemo } from 'react';
 
 import { getData } from '../core/resource';
-import { useIsOnline } from '../core/useIsOnline';
 import { useLiveDocument, useLiveList } from '../core/useLiveData';
 
 export interface CurrentLines {
-  /** False until the catalog has answered, and while offline. `lines` is then the input. */
-  isChecked: boolean;
-  /** The available lines, with today's prices and with quantities cut to the stock. */
+  /** The available lines, with today's prices and with quantities cut to the stock. The input until the catalog answers. */
   lines: MaterialLine[];
   changes: MaterialChange[];
-  /** The catalog's entries for the input. Empty until it is checked. */
+  /** The catalog's entries for the input. Empty until the catalog answers. */
   materials: CatalogItem[];
 }
 
 const NO_MATERIALS: Material[] = [];
 
-/** Returns undefined until the server has answered for every id. */
+/** Returns undefined until every id has an answer. Offline, the last answers stand. */
 function useMaterials(ids: string[]): Material[] | undefined {
-  const isOnline = useIsOnline();
   const materials = getData(
     useLiveList<Material>(
       ids.length === 0
@@ -44,7 +40,7 @@ function useMaterials(ids: string[]): Material[] | undefined {
   const missingId = materials && ids.find((id) => !materials.some((material) => material.id === id));
   const isComplete = getData(useLiveDocument(missingId ? paths.material(missingId) : null)) === null;
   if (ids.length === 0) return NO_MATERIALS;
-  return isOnline && isComplete ? materials : undefined;
+  return isComplete ? materials : undefined;
 }
 
 /** Compares picked lines with the live catalog. */
@@ -53,8 +49,8 @@ export function useCurrentLines(lines: MaterialLine[]): CurrentLines {
   return useMemo(
     () =>
       materials
-        ? { isChecked: true, materials, ...reconcileMaterialLines(lines, materials) }
-        : { isChecked: false, materials: NO_MATERIALS, lines, changes: [] },
+        ? { materials, ...reconcileMaterialLines(lines, materials) }
+        : { materials: NO_MATERIALS, lines, changes: [] },
     [lines, materials],
   );
 }

@@ -32,5 +32,5 @@ export function useCart(): Cart {
   const isComparable = order === null;
   const current = useCurrentLines(isComparable ? lines : NO_LINES);
   const unpaidOrder = order?.status === 'pending_payment' ? order : null;
-  return isComparable ? { ...current, unpaidOrder } : { ...current, isChecked: false, lines, unpaidOrder };
+  return isComparable ? { ...current, unpaidOrder } : { ...current, lines, unpaidOrder };
 }
