@@ -21,7 +21,7 @@ console.log('Starting the Firebase emulators…');
 const stopEmulators = await startEmulators({ publicHost, isVerbose: true });
 if (options.lan) forwardPorts(publicHost);
 
-console.log('Seeding sample data…');
+console.log('Seeding sample data, in which one refund fails on purpose…');
 const controls = connectControls();
 await seedMarketplace(controls);
 

@@ -20,7 +20,7 @@ import { appendMessage } from './appendMessage';
 import { getOwnThread } from './getOwnThread';
 
 /** Far above typing speed, so that a queue that was written offline still goes through. */
-export const MESSAGES_PER_MINUTE = 100;
+export const MESSAGES_PER_MINUTE = 300;
 
 async function readChatFacts(transaction: Transaction, thread: Thread): Promise<ChatFacts> {
   const [request, quote, job, pro] = await Promise.all([

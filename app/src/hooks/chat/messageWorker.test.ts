@@ -74,6 +74,16 @@ test('a refused message keeps its reason and does not hold back the next', async
   expect(useMessageQueueStore.getState().messages[0].refusal.reason).toBe('chat_blocked');
 });
 
+test('a rate-limited message is sent later, before the next', async () => {
+  vi.useFakeTimers();
+  const send = vi.fn(async (message) => message).mockRejectedValueOnce(new Refusal('rate_limited'));
+  await restartApp(send);
+  queueMessage('first');
+  queueMessage('second');
+  await vi.runAllTimersAsync();
+  expect(send.mock.calls.map(([{ body }]) => body)).toEqual(['first', 'first', 'second']);
+});
+
 test('a failing thread does not hold back another', async () => {
   await restartApp(async (message) => {
     if (message.threadId === 'failing') throw new Refusal('internal');

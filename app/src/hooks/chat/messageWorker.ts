@@ -68,7 +68,8 @@ export function startMessageWorker({ send, releasePhoto }: MessageTransport): Me
       return true;
     } catch (error) {
       if (isStopped) return false;
-      if (error instanceof Refusal && !isRetryable(error)) {
+      // A long backlog can reach the rate limit, which passes within a minute.
+      if (error instanceof Refusal && !isRetryable(error) && error.reason !== 'rate_limited') {
         const refusal = { reason: error.reason, details: error.details };
         updateQueuedMessages(({ id }) => id === message.id, { status: 'refused', refusal });
         return true;
