@@ -27,7 +27,7 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 /* A phone of this width has a notch and a home bar. */
-@media (min-width: 360px) {
+@media (min-width: 375px) {
   body > div[style*='safe-area-inset-top'] {
     padding-top: 47px !important;
     padding-bottom: 34px !important;
