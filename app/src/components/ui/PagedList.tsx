@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +29,7 @@ export function PagedList<T extends { id: string }>({
   skeleton = <CardsSkeleton />,
   refresh,
 }: PagedListProps<T>): ReactElement {
+  const navigation = useNavigation();
   const paddingBottom = useBottomPadding();
   return (
     <FlashList
@@ -41,7 +43,8 @@ export function PagedList<T extends { id: string }>({
         </ResourceView>
       }
       ListFooterComponent={<>{resource.hasMore ? <CardsSkeleton cardCount={1} /> : footer}</>}
-      onEndReached={resource.loadMore}
+      // A covered list has no height, so it reaches its end again after every page.
+      onEndReached={() => navigation.isFocused() && resource.loadMore()}
       refreshing={refresh?.isRefreshing}
       onRefresh={refresh?.onRefresh}
       // New rows arrive at the top, and must show there.
