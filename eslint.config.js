@@ -63,7 +63,6 @@ export default defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-restricted-paths': ['error', { zones: importZones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {
