@@ -99,3 +99,74 @@ test.each([
 ])('the street in %j gives %j', (text, expected) => {
   expect(maskContactDetails(text)).toBe(expected);
 });
+
+test.each([
+  ['망원로 57', '***'],
+  ['주소는 마포구 망원로57이에요', '주소는 마포구 ***이에요'],
+  ['양화로 45, 2층 등 3개', '***, 2층 등 3개'],
+  ['세종대로 110 장미빌라', '*** 장미빌라'],
+  ['종로 1로 와 주세요.', '***로 와 주세요.'],
+  ['가산디지털1로 168-2.', '***.'],
+  ['경리단길 12 앞', '*** 앞'],
+  ['망원로 57번지', '***'],
+  ['망원로 ５７', '***'],
+  ['월드컵로13길 19', '***'],
+  ['성미산로1안길 5', '***'],
+  ['망원로 57 101동 502호', '*** ***'],
+  ['망원동 123-4', '망원동 ***'],
+  ['망원1동123-4입니다', '망원1동***입니다'],
+  ['정자동 178', '정자동 ***'],
+  ['성수동1가 656', '성수동1가 ***'],
+  ['양수리 산 12-3', '양수리 ***'],
+  ['망원동 010 1234 5678', '망원동 ***'],
+  ['I live at 57 Mangwon-ro', 'I live at ***'],
+  ['19, World Cup-ro 13-gil', '***'],
+  ['Mangwon-ro 57, 3 lights', '***, 3 lights'],
+  ['123-4 Mangwon-dong', '*** Mangwon-dong'],
+])('the road or lot address in %j gives %j', (text, expected) => {
+  expect(maskContactDetails(text)).toBe(expected);
+});
+
+test.each([
+  ['카톡 abc123', '카톡 ***'],
+  ['카톡abc123으로 주세요', '카톡***으로 주세요'],
+  ['카카오톡 아이디는 bright.elec 입니다', '카카오톡 아이디는 *** 입니다'],
+  ['카톡 ID: abc123', '카톡 ID: ***'],
+  ['라인 id abcd', '라인 id ***'],
+  ['인스타 @bright_elec', '인스타 ***'],
+  ['My Kakao ID is brightelec.', 'My Kakao ID is ***.'],
+  ['telegram abc123', 'telegram ***'],
+  ['https://open.kakao.com/o/sAbC123로 오세요', '***로 오세요'],
+  ['open.kakao.com/o/sAbC123, t.me/abc', '***, ***'],
+  ['위치 https://naver.me/xAbC12', '위치 ***'],
+])('the messenger id or link in %j gives %j', (text, expected) => {
+  expect(maskContactDetails(text)).toBe(expected);
+});
+
+test.each([
+  '3구로 2개',
+  'LED로 3개',
+  '거실로 5m',
+  '작은방으로 2, 거실로 3',
+  '추가로 2',
+  '따로 2 더',
+  '새걸로 2-3개',
+  '에어컨 자리로 2.5m, 복도로 2~3개',
+  '천장 아래로 30 cm',
+  '주광색 하나로 3 개요',
+  '전용회로 2',
+  '전기난로 2, 에어컨 1',
+  '부가세 포함가로 35,000원',
+  '내일 오후로 2시, 모레로 14:30',
+  '가로 600 세로 300',
+  '망원동 30평, 합정동 2층',
+  '망원동 1/15 방문',
+  '콘센트 이동 2, 수리 1, 오작동 3',
+  '50W짜리 3',
+  '라인 LED 조명, 카톡 말고 여기서 얘기해요',
+  'The line voltage is 220V, and Kakao Talk alerts are off',
+  '3 lights @ 50W',
+  'https://shop.example.com/products/lamp-50w',
+])('the job text %j remains', (text) => {
+  expect(maskContactDetails(text)).toBe(text);
+});

@@ -1,10 +1,11 @@
 import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
+import { DIGIT, NUMBER_END, NUMBER_START } from './digitPatterns';
+import { MESSENGER_PATTERNS } from './messengerPatterns';
+import { STREET_PATTERNS } from './streetPatterns';
+
 const MASK = '***';
 
-const DIGIT = '[0-9０-９]';
-const NUMBER_START = `(?<!${DIGIT})`;
-const NUMBER_END = `(?!${DIGIT})`;
 const SEPARATOR = '[ \\u00a0\\u3000.．_()\\-‐‑–—－ㅡ]{0,3}';
 const SPELLED_DIGIT = '[0-9공영일이삼사오육칠팔구]';
 
@@ -30,13 +31,18 @@ const BUILDING_AND_UNIT = `${BUILDING}(?: ?${DIGIT}{3,4}${NUMBER_END}(?: ?호)?)
 const ENGLISH_UNIT =
   '(?:\\b(?:apt|apartment|unit|suite|room|bldg|building)\\.? ?#?|#)[a-z]?(?:\\d+-)?\\d{3,4}\\b';
 
-/** Only a numbered side road or a lot, because a plain `로` is also a particle: 엘이디로 3개. */
-const STREET =
-  `(?:[가-힣]{1,10}로 ?${DIGIT}{1,4}[가-라]?번?길 ?${DIGIT}{1,4}(?:-${DIGIT}{1,3})?` +
-  `|${NUMBER_START}${DIGIT}{1,4}(?:-${DIGIT}{1,4})? ?번지)`;
-
 const CONTACT_PATTERN = new RegExp(
-  [EMAIL, STREET, PHONE, SPELLED_PHONE, SHORT_PHONE, BUILDING_AND_UNIT, UNIT, ENGLISH_UNIT].join('|'),
+  [
+    EMAIL,
+    PHONE,
+    SPELLED_PHONE,
+    SHORT_PHONE,
+    ...MESSENGER_PATTERNS,
+    ...STREET_PATTERNS,
+    BUILDING_AND_UNIT,
+    UNIT,
+    ENGLISH_UNIT,
+  ].join('|'),
   'gi',
 );
 
@@ -51,8 +57,9 @@ function createKnownTextPattern(knownText: string): RegExp | null {
 }
 
 /**
- * Replaces phone numbers, e-mail addresses, street and unit numbers. Quantities, ratings and prices remain.
- * `knownTexts` are further values to replace, such as a street or a name, which no pattern can recognize.
+ * Replaces phone numbers, e-mail addresses, messenger ids and links, streets, and lot and unit numbers.
+ * Quantities, ratings and prices remain.
+ * `knownTexts` are further values to replace, such as a name, which no pattern can recognize.
  */
 export function maskContactDetails(text: string, knownTexts: readonly string[] = []): string {
   const patterns = [...knownTexts.flatMap((known) => createKnownTextPattern(known) ?? []), CONTACT_PATTERN];
