@@ -42,4 +42,5 @@ export const DURATIONS_MS = {
   unattachedMediaLifetime: 7 * DAY_MS,
   deletionGracePeriod: 7 * DAY_MS,
   deletionDeadline: 30 * DAY_MS,
+  suspensionRetention: 365 * DAY_MS,
 } as const;

@@ -11,6 +11,7 @@ type ProfileInput = Pick<User, 'id' | 'role' | 'display_name' | 'phone' | 'email
 export async function createProfile(
   { auth, clock, database }: ProfileDependencies,
   input: ProfileInput,
+  { isSuspended = false } = {},
 ): Promise<User> {
   const reference = database.firestore.doc(paths.user(input.id));
   const user = await database.firestore.runTransaction(async (transaction) => {
@@ -23,7 +24,7 @@ export async function createProfile(
       notification_preferences: DEFAULT_NOTIFICATION_PREFERENCES,
       consent: { version: POLICY_VERSION, agreed_at: now },
       created_at: now,
-      suspended_at: null,
+      suspended_at: isSuspended ? now : null,
       deletion_requested_at: null,
       deletion_delay: null,
       erasure_started_at: null,

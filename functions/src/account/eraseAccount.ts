@@ -10,6 +10,7 @@ import { eraseCustomerData } from './eraseCustomerData';
 import { eraseProData } from './eraseProData';
 import { maskSharedText } from './maskSharedText';
 import { redactOperatorReasons } from './redaction';
+import { retainSuspension } from './retainedSuspension';
 
 async function eraseModerationHistory(dependencies: Dependencies, userId: string): Promise<void> {
   await redactOperatorReasons(dependencies, userId);
@@ -28,6 +29,7 @@ export async function eraseAccount(dependencies: Dependencies, user: User): Prom
   const { database, auth } = dependencies;
   const { firestore } = database;
 
+  await retainSuspension(dependencies, user);
   await maskSharedText(dependencies, user);
   await (user.role === 'pro' ? eraseProData : eraseCustomerData)(dependencies, user.id);
   await eraseUserChat(dependencies, user);

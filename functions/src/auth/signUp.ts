@@ -1,6 +1,7 @@
 import { cancelSignUpContract, paths, POLICY_VERSION, Refusal, signUpContract } from '@bulbit/domain';
 
 import { createProfile } from '../account/createProfile';
+import { deleteRetainedSuspension, hasRetainedSuspension } from '../account/retainedSuspension';
 import { defineCallable } from '../core/callable';
 import { deleteAuthUser, findAuthUser } from './authUser';
 
@@ -14,7 +15,11 @@ export const signUp = defineCallable(signUpContract, async (input, context) => {
   if (phone === null && email === null) throw new Refusal('unauthenticated');
 
   const { role, display_name, language } = input;
-  await createProfile(context, { id: context.uid, role, display_name, phone, email, language });
+  const profile = { id: context.uid, role, display_name, phone, email, language };
+  // The suspension moves to the new account, where an operator can lift it: a phone number can change owner.
+  const isSuspended = await hasRetainedSuspension(context, profile);
+  await createProfile(context, profile, { isSuspended });
+  if (isSuspended) await deleteRetainedSuspension(context, profile);
   return null;
 });
 

@@ -11,7 +11,7 @@ export interface Clock {
 }
 
 export interface Settings {
-  /** The HMAC key of one-time codes and rate-limit keys. */
+  /** The HMAC key of one-time codes, rate-limit keys and retained suspensions. */
   codeSecret: string;
   /** The HMAC key of signed media URLs. */
   mediaSecret: string;
