@@ -9,6 +9,7 @@ describePushSenderContract('the fake', () => {
       sender.pushes
         .filter((push) => push.token === token)
         .map(({ title, reference }) => ({ title, data: reference })),
+    invalidateToken: (token) => sender.invalidTokens.add(token),
     setFailing(isFailing) {
       sender.isFailing = isFailing;
     },

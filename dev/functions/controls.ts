@@ -117,6 +117,7 @@ export function createControls(environment: DevEnvironment): Controls {
       codeSender.messages.length = 0;
       pushSender.pushes.length = 0;
       pushSender.isFailing = false;
+      pushSender.invalidTokens.clear();
       await fakeGateway.controls.resetGateway();
     },
   };

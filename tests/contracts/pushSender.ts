@@ -14,13 +14,14 @@ const REFERENCE = {
  * vendor and returns:
  * - `sender`, the adapter;
  * - `listDeliveries(token)`, the `{ title, data }` of each push, as expo-notifications gives it to that device;
+ * - `invalidateToken(token)`, which makes the vendor treat the app as uninstalled from that device;
  * - `setFailing(isFailing)`, which makes the vendor refuse or accept pushes.
  */
 export function describePushSenderContract(name, createHarness) {
   describe(`PushSender contract: ${name}`, () => {
     test('delivers the title, and data from which the app reads the reference', async () => {
       const { sender, listDeliveries } = await createHarness();
-      await sender.send('token', TITLE, REFERENCE);
+      expect(await sender.send('token', TITLE, REFERENCE)).toBe('sent');
       const deliveries = await listDeliveries('token');
       expect(deliveries.map(({ title, data }) => [title, parsePushReference(data)])).toEqual([
         [TITLE, REFERENCE],
@@ -32,6 +33,12 @@ export function describePushSenderContract(name, createHarness) {
       await Promise.all([sender.send('first', 'A', REFERENCE), sender.send('second', 'B', REFERENCE)]);
       expect(await listDeliveries('first')).toMatchObject([{ title: 'A' }]);
       expect(await listDeliveries('second')).toMatchObject([{ title: 'B' }]);
+    });
+
+    test('resolves to invalid_token for a token that the vendor no longer accepts', async () => {
+      const { sender, invalidateToken } = await createHarness();
+      await invalidateToken('token');
+      expect(await sender.send('token', TITLE, REFERENCE)).toBe('invalid_token');
     });
 
     test('rejects when the vendor fails, with an error that is safe to log', async () => {

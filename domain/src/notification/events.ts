@@ -87,7 +87,7 @@ const EVENTS = {
   job_cancelled: {
     kind: 'job_update',
     target: 'job',
-    title: { ko: '작업이 취소됐어요', en: 'The job was cancelled' },
+    title: { ko: '작업이 취소됐어요', en: 'The job was canceled' },
   },
   job_disputed: {
     kind: 'job_update',
@@ -127,7 +127,7 @@ const EVENTS = {
   order_cancelled: {
     kind: 'order_update',
     target: 'order',
-    title: { ko: '주문이 취소됐어요', en: 'Your order was cancelled' },
+    title: { ko: '주문이 취소됐어요', en: 'Your order was canceled' },
   },
   order_refunded: {
     kind: 'payment_update',

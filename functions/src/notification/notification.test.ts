@@ -13,7 +13,7 @@ import { setUpBackend } from '../../../tests/support/functions';
 import { runTransaction } from '../core/transaction';
 import { notifyUser } from './notifyUser';
 
-const { controls, dependencies } = setUpBackend();
+const { controls, dependencies, pushSender } = setUpBackend();
 
 const getToken = async (user) => (await controls.get(paths.user(user.id))).push_token;
 const listUnread = (user) =>
@@ -77,10 +77,24 @@ test('a failed push does not fail the message', async () => {
 test.each([
   ['no push sender', null],
   ['a push sender that never answers', { send: () => new Promise(() => {}) }],
-])('with %s the action ends and the list has the entry', async (_name, pushSender) => {
+])('with %s the action ends and the list has the entry', async (_name, sender) => {
   const user = await createRegisteredUser();
-  await sendNotification(user, 'quote_received', { pushSender });
+  await sendNotification(user, 'quote_received', { pushSender: sender });
   expect(await listUnread(user)).toHaveLength(1);
+});
+
+test('a token that the vendor reports as invalid is cleared', async () => {
+  const user = await createRegisteredUser('uninstalled');
+  pushSender.invalidTokens.add('uninstalled');
+  await sendNotification(user, 'quote_received');
+  expect(await getToken(user)).toBeNull();
+});
+
+test('a token survives a failure of the vendor', async () => {
+  const user = await createRegisteredUser('token');
+  await controls.setPushFailing(true);
+  await sendNotification(user, 'quote_received');
+  expect(await getToken(user)).toBe('token');
 });
 
 test('registering a token takes it from its previous user', async () => {

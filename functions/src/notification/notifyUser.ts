@@ -11,6 +11,7 @@ import { withTimeout } from 'es-toolkit';
 
 import type { Dependencies } from '../core/dependencies';
 import type { Transaction } from '../core/transaction';
+import { clearPushToken } from './pushTokens';
 
 /** The action's reply waits for its pushes, and must come well before the app's own timeout. */
 const PUSH_TIMEOUT_MS = 3 * SECOND_MS;
@@ -22,17 +23,19 @@ interface NotificationInput {
   subject?: UserNotification['subject'];
 }
 
-async function sendPush(
-  { database, pushSender }: Dependencies,
-  notification: UserNotification,
-): Promise<void> {
+async function sendPush(dependencies: Dependencies, notification: UserNotification): Promise<void> {
+  const { database, pushSender } = dependencies;
   if (!pushSender) return;
   const { id, user_id, kind, event, ref_id } = notification;
   const user = await database.find(paths.user(user_id));
   if (!user?.push_token || !isPushEnabled(user.notification_preferences, kind)) return;
   const title = NOTIFICATION_EVENTS[event].title[user.language];
   const token = user.push_token;
-  await withTimeout(() => pushSender.send(token, title, { id, user_id, event, ref_id }), PUSH_TIMEOUT_MS);
+  const result = await withTimeout(
+    () => pushSender.send(token, title, { id, user_id, event, ref_id }),
+    PUSH_TIMEOUT_MS,
+  );
+  if (result === 'invalid_token') await clearPushToken(dependencies, user_id, token);
 }
 
 /** Writes a notification and pushes it after the commit. A repeated event replaces its earlier entry. */

@@ -7,6 +7,7 @@ import {
 } from '@bulbit/domain';
 
 import { defineCallable } from '../core/callable';
+import type { Dependencies } from '../core/dependencies';
 import { runTransaction } from '../core/transaction';
 
 /** A token names a device, so it leaves whoever used that device before. */
@@ -23,11 +24,19 @@ export const registerPushToken = defineCallable(registerPushTokenContract, ({ to
   }),
 );
 
-/** Keeps a token that another device of the user has registered since. The reply is the same in every case. */
-export const revokePushToken = defineCallable(revokePushTokenContract, ({ user_id, token }, context) =>
-  runTransaction(context, async (transaction) => {
-    const user = await transaction.find(paths.user(user_id));
-    if (user?.push_token === token) transaction.update(paths.user(user_id), { push_token: null });
+/** Keeps a different token, which another device of the user has registered since. */
+export function clearPushToken(dependencies: Dependencies, userId: string, token: string): Promise<void> {
+  return runTransaction(dependencies, async (transaction) => {
+    const user = await transaction.find(paths.user(userId));
+    if (user?.push_token === token) transaction.update(paths.user(userId), { push_token: null });
+  });
+}
+
+/** The reply is the same in every case. */
+export const revokePushToken = defineCallable(
+  revokePushTokenContract,
+  async ({ user_id, token }, context) => {
+    await clearPushToken(context, user_id, token);
     return null;
-  }),
+  },
 );
