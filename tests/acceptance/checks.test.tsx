@@ -1,5 +1,5 @@
 // The checks share one file because every file loads the whole app, once for each preset.
-import { collections, HOUR_MS, paths } from '@bulbit/domain';
+import { collections, findNearestDistrictContract, HOUR_MS, paths } from '@bulbit/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addTask, removeTask } from '../../app/src/lib/request/draftChanges';
@@ -94,12 +94,10 @@ test('acceptance check 3: with only outlets and switches chosen, the picker list
 });
 
 test('acceptance check 4: a request 12 km away is listed only after the radius grows from 10 to 15 km', async () => {
-  const address = {
-    ...SAMPLE_ADDRESS,
-    lat: SAMPLE_AREA.lat - 12 / KM_PER_LATITUDE_DEGREE,
-    lng: SAMPLE_AREA.lng,
-  };
-  await submitSampleRequest(controls, await controls.createUser('customer'), { address });
+  const customer = await controls.createUser('customer');
+  const position = { lat: SAMPLE_AREA.lat - 12 / KM_PER_LATITUDE_DEGREE, lng: SAMPLE_AREA.lng };
+  const { district } = await controls.call(customer, findNearestDistrictContract, position);
+  await submitSampleRequest(controls, customer, { address: { ...SAMPLE_ADDRESS, ...position, district } });
   await launchApp({ user: await createVerifiedPro(controls) });
   await screen.findByText('No requests nearby.');
   expect(screen.queryByText('3 lights · Leakage check')).toBeNull();

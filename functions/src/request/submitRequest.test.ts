@@ -154,6 +154,11 @@ test.each([
   ['two leakage checks', { tasks: [{ category: 'leakage_check', quantity: 2 }] }, 'invalid_input'],
   ['a detail of another task', { tasks: [{ ...LIGHT, detail_codes: ['doorbell'] }] }, 'invalid_input'],
   ['a note of 1,001 characters', { note: '가'.repeat(1001) }, 'invalid_input'],
+  [
+    'a position in 강남 with the district 망원동',
+    { address: { ...SAMPLE_ADDRESS, lat: 37.5, lng: 127.03 } },
+    'request_district_unknown',
+  ],
   ['a position in Tokyo', { address: { ...SAMPLE_ADDRESS, lat: 35.68, lng: 139.69 } }, 'invalid_input'],
   ['a past date', { preferred_dates: ['2020-01-01'] }, 'preferred_date_out_of_range'],
   [

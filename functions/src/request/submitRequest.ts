@@ -7,6 +7,7 @@ import {
   paths,
   Refusal,
   submitRequestContract,
+  type Address,
   type District,
 } from '@bulbit/domain';
 
@@ -21,11 +22,16 @@ import { getMediaPath } from '../media/mediaRecord';
 import { notifyMatchingPros } from '../pro/notifyMatchingPros';
 import { buildRequestDocuments } from './buildRequestDocuments';
 
-/** Professionals read the district's name before payment, so it comes from the table and not the caller. */
-async function lookUpDistrict(code: string): Promise<District> {
-  const { getDistrict } = await import('../location/geocoder');
-  const option = getDistrict(code);
-  if (!option || option.level === 'province') throw new Refusal('request_district_unknown');
+/**
+ * Professionals read the district's name before payment and are matched by the position, so the name comes
+ * from the table and not the caller, and the two must agree.
+ */
+async function lookUpDistrict(address: Address): Promise<District> {
+  const { getDistrict, isNearDistrict } = await import('../location/geocoder');
+  const option = getDistrict(address.district.code);
+  if (!option || option.level === 'province' || !isNearDistrict(address, option)) {
+    throw new Refusal('request_district_unknown');
+  }
   return option.district;
 }
 
@@ -58,7 +64,7 @@ async function enforceRequestLimits(transaction: Transaction, customerId: string
 export const submitRequest = defineCallable(submitRequestContract, async (input, context) => {
   const { request_id } = input;
   const customer = context.user;
-  const district = await lookUpDistrict(input.address.district.code);
+  const district = await lookUpDistrict(input.address);
 
   await runTransaction(context, async (transaction) => {
     const { now } = transaction;

@@ -2,7 +2,7 @@ import { districtSchema, type DistrictOption } from '@bulbit/domain';
 import { expect, test } from 'vitest';
 
 import { getAllAreas, toDistrictOption } from './areas';
-import { findNearestDistrict, getDistrict, listChildDistricts } from './districts';
+import { findNearestDistrict, getDistrict, isNearDistrict, listChildDistricts } from './districts';
 
 const SEJONG_CODE = '3600000000';
 const GYEONGGI_CODE = '4100000000';
@@ -57,4 +57,21 @@ test('a GPS position gives the nearest 행정동', () => {
 
 test('a GPS position abroad gives no district', () => {
   expect(findNearestDistrict({ lat: 34.65, lng: 129.47 })).toBeNull();
+});
+
+test.each([
+  ['a GPS position in a city', { lat: 37.5543, lng: 126.9051 }],
+  ['a GPS position in the mountains, far from any centre', { lat: 38.12, lng: 128.46 }],
+  ['a GPS position on 독도', { lat: 37.24, lng: 131.87 }],
+])('%s is near the district that is found for it', (_name, position) => {
+  expect(isNearDistrict(position, findNearestDistrict(position))).toBe(true);
+});
+
+test('a position is near an adjacent neighborhood, and not near one across the city', () => {
+  const mangwon = getDistrict('1144012300');
+  const [hapjeong, yeoksam] = [
+    { lat: 37.549, lng: 126.914 },
+    { lat: 37.5, lng: 127.036 },
+  ];
+  expect([isNearDistrict(hapjeong, mangwon), isNearDistrict(yeoksam, mangwon)]).toEqual([true, false]);
 });

@@ -3,6 +3,9 @@ import { minBy } from 'es-toolkit';
 
 import { getAllAreas, getAreasByCode, getSelectableChildren, toDistrictOption } from './areas';
 
+/** Allows for the missing boundaries, and for the approximated centre of a 법정동. */
+const DISTRICT_MARGIN_KM = 2;
+
 export function getDistrict(code: string): DistrictOption | null {
   const area = getAreasByCode().get(code);
   return area ? toDistrictOption(area) : null;
@@ -27,4 +30,12 @@ export function findNearestDistrict(coordinates: Coordinates): DistrictOption | 
   const neighborhoods = getAllAreas().filter((area) => area.kind === 'administrative');
   const nearest = minBy(neighborhoods, (area) => getDistanceKm(coordinates, area.centre));
   return nearest ? toDistrictOption(nearest) : null;
+}
+
+/** Tells whether `position` can lie in the district: no 행정동 has a centre that is much nearer to it. */
+export function isNearDistrict(position: Coordinates, { coordinates }: DistrictOption): boolean {
+  const excessKm = getDistanceKm(position, coordinates) - DISTRICT_MARGIN_KM;
+  if (excessKm <= 0) return true;
+  const nearest = findNearestDistrict(position);
+  return nearest !== null && excessKm <= getDistanceKm(position, nearest.coordinates);
 }
