@@ -1,7 +1,9 @@
 import type { EpochMs } from '../core';
+import { isJobContactOpen } from '../job/actions';
 import type { Job } from '../job/types';
 import type { ProProfile } from '../pro/types';
 import type { Quote } from '../quote/types';
+import { getEffectiveRequestStatus } from '../request/deadlines';
 import { OPEN_REQUEST_STATUSES } from '../request/transitions';
 import type { WorkRequest } from '../request/types';
 import type { ChatClosure } from './reasonCodes';
@@ -19,10 +21,10 @@ export interface ChatFacts {
   pro: Pick<ProProfile, 'status'> | null;
 }
 
-function getRequestClosure({ status, expires_at }: ChatRequestState, now: EpochMs): ChatClosure | null {
-  if (OPEN_REQUEST_STATUSES.includes(status)) return now >= expires_at ? 'chat_request_expired' : null;
+function getRequestClosure(request: ChatRequestState, now: EpochMs): ChatClosure | null {
+  const status = getEffectiveRequestStatus(request, now);
   // An acceptance can still be reverted, so only its payment closes the other threads.
-  if (status === 'accepted') return null;
+  if (OPEN_REQUEST_STATUSES.includes(status) || status === 'accepted') return null;
   if (status === 'cancelled') return 'chat_request_cancelled';
   return status === 'expired' ? 'chat_request_expired' : 'chat_quote_declined';
 }
@@ -35,8 +37,8 @@ function getUnpaidClosure({ request, quote, pro }: ChatFacts, now: EpochMs): Cha
   return pro?.status === 'suspended' ? 'chat_pro_suspended' : null;
 }
 
-function getJobClosure({ chat_closes_at }: Pick<Job, 'chat_closes_at'>, now: EpochMs): ChatClosure | null {
-  return chat_closes_at !== null && now >= chat_closes_at ? 'chat_period_ended' : null;
+function getJobClosure(job: Pick<Job, 'chat_closes_at'>, now: EpochMs): ChatClosure | null {
+  return isJobContactOpen(job, now) ? null : 'chat_period_ended';
 }
 
 /** Returns why a thread is read-only at `now`, or null when both parties can write. */

@@ -3,6 +3,7 @@ import { getMaterialsTotal } from '../material/lines';
 import type { MaterialLine } from '../material/types';
 import type { Quote } from '../quote/types';
 import { isQuoteValid } from '../quote/validity';
+import { getEffectiveRequestStatus } from '../request/deadlines';
 import { OPEN_REQUEST_STATUSES } from '../request/transitions';
 import type { RequestContact, SpaceType, WorkRequest } from '../request/types';
 import type { PaymentReasonCode } from './reasonCodes';
@@ -19,7 +20,7 @@ export function getAcceptanceObstacle(
   now: EpochMs,
 ): AcceptanceObstacle | null {
   if (request.status === 'accepted') return 'acceptance_exists';
-  if (!OPEN_REQUEST_STATUSES.includes(request.status) || request.expires_at <= now) {
+  if (!OPEN_REQUEST_STATUSES.includes(getEffectiveRequestStatus(request, now))) {
     return 'acceptance_request_closed';
   }
   if (quote.status !== 'sent' && quote.status !== 'expired') return 'acceptance_quote_closed';

@@ -2,17 +2,18 @@ import type { DocumentQuery } from '@bulbit/domain';
 
 import type { Reader } from './database';
 
-const PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 
 type PagedQuery<T> = Pick<DocumentQuery<T>, 'collection' | 'where'> & {
   /** Sorted in ascending order, before the document id. It must name every field that has a range filter. */
   sortFields?: readonly (keyof NoInfer<T> & string)[];
+  pageSize?: number;
 };
 
 /** Yields every match, one page at a time. The caller may change or delete the documents of a page. */
 export async function* listPages<T extends { id: string }>(
   reader: Reader,
-  { sortFields = [], ...query }: PagedQuery<T>,
+  { sortFields = [], pageSize = DEFAULT_PAGE_SIZE, ...query }: PagedQuery<T>,
 ): AsyncGenerator<T[]> {
   let page: T[] = [];
   do {
@@ -21,10 +22,10 @@ export async function* listPages<T extends { id: string }>(
       ...query,
       orderBy: [...sortFields.map((field) => [field, 'asc'] as const), ['__name__', 'asc']],
       startAfter: last && [...sortFields.map((field) => last[field]), last.id],
-      limit: PAGE_SIZE,
+      limit: pageSize,
     });
     yield page;
-  } while (page.length === PAGE_SIZE);
+  } while (page.length === pageSize);
 }
 
 /** Visits the matches of a page concurrently, so `visit` must not write a document that they share. */

@@ -1,9 +1,15 @@
 import { getDocumentPath, type CollectionPath, type DocumentQuery, type EpochMs } from '@bulbit/domain';
+import { limitAsync } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
 import type { Dependencies } from './dependencies';
-import { forEachDocumentInSeries } from './paging';
+import { forEachDocument } from './paging';
 import { runTransaction } from './transaction';
+
+export const SWEEP_PAGE_SIZE = 200;
+
+/** The `concurrency` of a sweep whose handlers rarely or never write the same document. */
+export const SWEEP_CONCURRENCY = 20;
 
 export interface SweepResult {
   handledCount: number;
@@ -25,6 +31,8 @@ interface SweepDefinition<T> {
   dueField: keyof NoInfer<T> & string;
   /** Defaults to the current time. */
   getCutoff?: (now: EpochMs) => number | string;
+  /** How many documents are handled at once. The default, 1, suits handlers that write a shared document. */
+  concurrency?: number;
   /** Must read the document again in a transaction, because it can change after the page was read. */
   handle(document: NoInfer<T>, dependencies: Dependencies): Promise<unknown>;
 }
@@ -50,10 +58,15 @@ export function defineSweep<T extends { id: string }>(definition: SweepDefinitio
       }
     }
 
-    await forEachDocumentInSeries<T>(
+    await forEachDocument<T>(
       dependencies.database,
-      { collection, where: [...where, [dueField, '<=', cutoff]], sortFields: [dueField] },
-      handleDocument,
+      {
+        collection,
+        where: [...where, [dueField, '<=', cutoff]],
+        sortFields: [dueField],
+        pageSize: SWEEP_PAGE_SIZE,
+      },
+      limitAsync(handleDocument, definition.concurrency ?? 1),
     );
     return result;
   }
@@ -71,6 +84,7 @@ export function defineExpirySweep(
     intervalMinutes: 60,
     collection,
     dueField: 'expires_at',
+    concurrency: SWEEP_CONCURRENCY,
     handle: ({ id }, dependencies) =>
       runTransaction(dependencies, async (transaction) => {
         const path = getDocumentPath(collection, id);

@@ -1,6 +1,6 @@
 import { collections, DURATIONS_MS, isAutoApprovalDue, paths } from '@bulbit/domain';
 
-import { defineSweep } from '../core/sweep';
+import { defineSweep, SWEEP_CONCURRENCY } from '../core/sweep';
 import { runTransaction } from '../core/transaction';
 import { notifyUser } from '../notification/notifyUser';
 import { applyJobEvent } from './applyJobEvent';
@@ -25,6 +25,7 @@ export const sendApprovalReminders = defineSweep({
   intervalMinutes: 5,
   collection: collections.jobs,
   dueField: 'reminder_due_at',
+  concurrency: SWEEP_CONCURRENCY,
   handle: ({ id }, dependencies) =>
     runTransaction(dependencies, async (transaction) => {
       const job = await transaction.get(paths.job(id));

@@ -2,7 +2,7 @@ import { MEDIA_KINDS, MEDIA_VARIANTS, type MediaKey } from '@bulbit/domain';
 
 import type { Dependencies } from '../core/dependencies';
 import { forEachDocument } from '../core/paging';
-import { defineSweep } from '../core/sweep';
+import { defineSweep, SWEEP_CONCURRENCY } from '../core/sweep';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { createBlobStorage } from './blobStorage';
 import { getBlobName, getMediaPath, MEDIA_RECORDS } from './mediaRecord';
@@ -49,6 +49,7 @@ export const deleteUnattachedMedia = defineSweep({
   intervalMinutes: 60,
   collection: MEDIA_RECORDS,
   dueField: 'expires_at',
+  concurrency: SWEEP_CONCURRENCY,
   async handle({ id }, dependencies) {
     const isExpired = await runTransaction(dependencies, async (transaction) => {
       const record = await transaction.find(getMediaPath(id));

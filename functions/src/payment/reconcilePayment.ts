@@ -11,7 +11,7 @@ import {
 import * as logger from 'firebase-functions/logger';
 
 import type { Dependencies } from '../core/dependencies';
-import { defineSweep } from '../core/sweep';
+import { defineSweep, SWEEP_CONCURRENCY } from '../core/sweep';
 import { runTransaction } from '../core/transaction';
 import { callGateway, type GatewayCapture, type GatewayPayment } from './gateway';
 import { recordCapture } from './recordCapture';
@@ -91,5 +91,6 @@ export const reconcileOpenPayments = defineSweep({
   intervalMinutes: 1,
   collection: collections.payments,
   dueField: 'next_check_at',
+  concurrency: SWEEP_CONCURRENCY,
   handle: (payment, dependencies) => reconcilePayment(dependencies, payment),
 });

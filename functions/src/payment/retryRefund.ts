@@ -1,7 +1,7 @@
 import { collections, paths, Refusal, retryRefundContract } from '@bulbit/domain';
 
 import { defineCallable } from '../core/callable';
-import { defineSweep } from '../core/sweep';
+import { defineSweep, SWEEP_CONCURRENCY } from '../core/sweep';
 import { runTransaction } from '../core/transaction';
 import { logOperatorAction } from '../operator/logOperatorAction';
 import { sendRefund } from './sendRefund';
@@ -21,5 +21,6 @@ export const retryDueRefunds = defineSweep({
   intervalMinutes: 5,
   collection: collections.refunds,
   dueField: 'next_attempt_at',
+  concurrency: SWEEP_CONCURRENCY,
   handle: (refund, dependencies) => sendRefund(dependencies, refund),
 });

@@ -59,11 +59,13 @@ async function writeScatteredRequests() {
 
 describe('the feed', () => {
   test.each([
-    [null, ['lighting', 'other']],
-    ['other', ['other']],
-  ])('pages with the filter %s equal a brute-force haversine search', async (filter, expectedCategories) => {
+    [['lighting', 'other'], null],
+    [['lighting', 'other'], 'other'],
+    [['lighting', 'breaker_panel', 'leakage_check', 'other'], null],
+  ])('pages for %j with the filter %s equal a brute-force haversine search', async (categories, filter) => {
+    const expectedCategories = filter ? [filter] : categories;
     const requests = await writeScatteredRequests();
-    const pro = await writeVerifiedPro(controls, { categories: ['lighting', 'other'] });
+    const pro = await writeVerifiedPro(controls, { categories });
     const expectedIds = requests
       .filter((request) => request.status !== 'cancelled' && getDistanceKm(SAMPLE_AREA, request) <= 10)
       .filter((request) => request.categories.some((category) => expectedCategories.includes(category)))

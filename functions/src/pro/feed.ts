@@ -1,4 +1,5 @@
 import {
+  CATEGORIES,
   collections,
   findQuoteObstacle,
   getNearbyRequestContract,
@@ -22,6 +23,12 @@ import { findObstacleOrBlock, getCoverage } from './coverage';
 /** A circle covers π/4 of its bounding box, so this many candidates give one row on average. */
 const CANDIDATES_PER_ROW = 4 / Math.PI;
 const MIN_BATCH_SIZE = 5;
+const MAX_BATCH_SIZE = 100;
+/**
+ * Firestore runs one scan for each value of `array-contains-any`. A filter with more values excludes so few
+ * requests that one unfiltered scan is cheaper, and the matching rule drops them.
+ */
+const MAX_FILTER_CATEGORY_COUNT = CATEGORIES.length - 2;
 /** Past this number a blocker's request is listed, and `getNearbyRequest` still refuses it. */
 const MAX_BLOCKER_COUNT = 100;
 
@@ -32,11 +39,12 @@ function getCandidateQuery(
   cursor: FeedCursor | null,
   limit: number,
 ): DocumentQuery<WorkRequest> {
+  const hasFilter = categories.length <= MAX_FILTER_CATEGORY_COUNT;
   return {
     collection: collections.requests,
     where: [
       ['is_listed', '==', true],
-      ['categories', 'array-contains-any', categories],
+      ...(hasFilter ? [['categories', 'array-contains-any', categories] as const] : []),
       ['lat', '>=', area.min_lat],
       ['lat', '<=', area.max_lat],
       ['lng', '>=', area.min_lng],
@@ -54,6 +62,12 @@ function getCandidateQuery(
   };
 }
 
+/** The minimum doubles after the first refill, so that a long run of rejected candidates takes few round trips. */
+function getBatchSize(missingCount: number, batchIndex: number): number {
+  const minSize = Math.min(MAX_BATCH_SIZE, MIN_BATCH_SIZE * 2 ** Math.max(0, batchIndex - 1));
+  return Math.max(minSize, Math.ceil(missingCount * CANDIDATES_PER_ROW));
+}
+
 export const listFeed = defineCallable(listFeedContract, async (input, { database, clock, user }) => {
   const [coverage, blockers] = await Promise.all([
     getCoverage(database, user.id),
@@ -68,9 +82,8 @@ export const listFeed = defineCallable(listFeedContract, async (input, { databas
   const now = clock.getTime();
   const requests: NearbyRequest[] = [];
   let cursor = input.cursor ?? null;
-  for (;;) {
-    const missingCount = LIMITS.pageSize - requests.length;
-    const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(missingCount * CANDIDATES_PER_ROW));
+  for (let batchIndex = 0; ; batchIndex += 1) {
+    const batchSize = getBatchSize(LIMITS.pageSize - requests.length, batchIndex);
     const candidates = await database.list(getCandidateQuery(coverage.area, categories, cursor, batchSize));
     for (const candidate of candidates) {
       cursor = { created_at: candidate.created_at, id: candidate.id };
@@ -86,8 +99,11 @@ export const listFeed = defineCallable(listFeedContract, async (input, { databas
 
 export const getNearbyRequest = defineCallable(getNearbyRequestContract, async (input, context) => {
   const { database, clock, settings, user } = context;
-  const coverage = await getCoverage(database, user.id);
-  const request = await database.get(paths.request(input.request_id));
+  const [coverage, request] = await Promise.all([
+    getCoverage(database, user.id),
+    database.find(paths.request(input.request_id)),
+  ]);
+  if (!request) throw new Refusal('not_found');
   const obstacle = await findObstacleOrBlock(database, coverage, request, clock.getTime());
   if (obstacle && !request.quoted_pro_ids.includes(user.id)) throw new Refusal(obstacle);
   return { request: toNearbyRequest(coverage, request), obstacle, fee_percent: settings.platformFeePercent };

@@ -1,5 +1,6 @@
 import {
   collections,
+  findQuoteObstacle,
   isAccountActive,
   isInServiceArea,
   paths,
@@ -12,7 +13,6 @@ import type { Dependencies } from '../core/dependencies';
 import { listPages } from '../core/paging';
 import { runTransaction } from '../core/transaction';
 import { notifyUser } from '../notification/notifyUser';
-import { findObstacleOrBlock } from './coverage';
 
 async function isRecipient(
   { database, clock }: Dependencies,
@@ -20,12 +20,13 @@ async function isRecipient(
   request: WorkRequest,
 ): Promise<boolean> {
   if (!isInServiceArea(area, request)) return false;
-  const [profile, user] = await Promise.all([
+  const [profile, user, block] = await Promise.all([
     database.find(paths.pro(area.id)),
     database.find(paths.user(area.id)),
+    database.find(paths.block(request.customer_id, area.id)),
   ]);
-  if (!profile || !isAccountActive(user)) return false;
-  return (await findObstacleOrBlock(database, { profile, area }, request, clock.getTime())) === null;
+  if (!profile || !isAccountActive(user) || block) return false;
+  return findQuoteObstacle({ profile, area }, request, clock.getTime()) === null;
 }
 
 /** Notifies every professional who can quote on `request`, one page of service areas at a time. */

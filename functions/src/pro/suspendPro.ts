@@ -1,10 +1,9 @@
 import { paths, type User } from '@bulbit/domain';
 
+import { closeOpenActivity } from '../account/closeOpenActivity';
 import type { Dependencies } from '../core/dependencies';
 import { runTransaction } from '../core/transaction';
 import { disputeProJobs } from '../job/disputeProJobs';
-import { revertUserAcceptances } from '../payment/closeUnpaid';
-import { withdrawProQuotes } from '../quote/closeQuotes';
 import { applyDecision } from './applyDecision';
 
 /** Suspends a professional, with every consequence, and logs the action. A repeat finishes an interrupted run. */
@@ -17,8 +16,7 @@ export async function suspendPro(
     if (profile.status === 'suspended') return;
     await applyDecision(transaction, profile, { operator, event: 'suspend', reason });
   });
-  // A reversion returns its quote to `sent`, or finds a capture and creates a job, so it comes first.
-  await revertUserAcceptances(dependencies, { id: proId, role: 'pro' });
-  await withdrawProQuotes(dependencies, proId);
+  // Reverting an acceptance can find a capture and create a job, so the jobs come last.
+  await closeOpenActivity(dependencies, { id: proId, role: 'pro' });
   await disputeProJobs(dependencies, proId);
 }

@@ -8,10 +8,9 @@ import {
   type ProProfile,
 } from '@bulbit/domain';
 
+import { closeOpenActivity } from '../account/closeOpenActivity';
 import { defineCallable } from '../core/callable';
 import { runTransaction, type Transaction } from '../core/transaction';
-import { revertUserAcceptances } from '../payment/closeUnpaid';
-import { withdrawProQuotes } from '../quote/closeQuotes';
 import { applyDecision } from './applyDecision';
 import { suspendPro } from './suspendPro';
 
@@ -44,8 +43,7 @@ export const rejectPro = defineCallable(rejectProContract, async (input, context
     });
   });
   // A professional whose changed license is rejected can still have quotes from before the change.
-  await revertUserAcceptances(context, { id: input.pro_id, role: 'pro' });
-  await withdrawProQuotes(context, input.pro_id);
+  await closeOpenActivity(context, { id: input.pro_id, role: 'pro' });
   return null;
 });
 

@@ -13,7 +13,8 @@ export async function closeRequest(
   const isExpiry = event === 'expire';
   const status = requestMachine.getNextStatus(request.status, event, isExpiry ? 'system' : 'customer');
 
-  await closeSentQuotes(transaction, request.id, isExpiry ? 'expire' : 'decline');
+  if (request.quote_count > 0)
+    await closeSentQuotes(transaction, request.id, isExpiry ? 'expire' : 'decline');
   transaction.update(paths.request(request.id), { status, is_listed: false });
   if (isExpiry) {
     notifyUser(transaction, {

@@ -1,6 +1,6 @@
 import { collections, OPEN_REQUEST_STATUSES, paths, requestMachine } from '@bulbit/domain';
 
-import { defineSweep } from '../core/sweep';
+import { defineSweep, SWEEP_CONCURRENCY } from '../core/sweep';
 import { runTransaction } from '../core/transaction';
 import { closeRequest } from './closeRequest';
 
@@ -10,6 +10,7 @@ export const expireRequests = defineSweep({
   collection: collections.requests,
   where: [['status', 'in', OPEN_REQUEST_STATUSES]],
   dueField: 'expires_at',
+  concurrency: SWEEP_CONCURRENCY,
   handle: ({ id }, dependencies) =>
     runTransaction(dependencies, async (transaction) => {
       const request = await transaction.get(paths.request(id));
