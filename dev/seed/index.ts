@@ -4,6 +4,7 @@ import type { Controls } from '../functions/controls';
 import { seedApplicants } from './applicants';
 import { createSeedContext } from './context';
 import { seedActiveJobs, seedPastJobs } from './jobs';
+import { seedDelayedDeletion, seedResolvedCases } from './moderation';
 import { seedOrders } from './orders';
 import { seedAcceptedRequest, seedClosedRequests, seedOpenRequests } from './requests';
 
@@ -16,6 +17,7 @@ export async function seedMarketplace(controls: Controls): Promise<void> {
   await controls.setTime(now - 45 * DAY_MS);
   await seedClosedRequests(context);
   await seedPastJobs(context, now);
+  await seedResolvedCases(context);
 
   await controls.setTime(now - 7 * HOUR_MS);
   await seedApplicants(context);
@@ -29,4 +31,5 @@ export async function seedMarketplace(controls: Controls): Promise<void> {
   await controls.runSweeps();
   await seedAcceptedRequest(context);
   await seedOrders(context);
+  await seedDelayedDeletion(context);
 }

@@ -33,7 +33,7 @@ interface JobSeed {
   extraLaborKrw?: number;
 }
 
-async function seedJob(
+export async function seedJob(
   { controls }: SeedContext,
   { customer, pro, competitor, status, request: input, extraLaborKrw }: JobSeed,
 ): Promise<Job> {

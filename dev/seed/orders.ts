@@ -2,10 +2,10 @@ import { cancelOrderContract, deliverOrderContract, shipOrderContract, type User
 
 import type { CheckoutOutcome } from '../fakes/gateway/charges';
 import { placeSampleOrder } from '../scenarios/order';
-import { payForTarget } from '../scenarios/payment';
+import { payForTarget, startSamplePayment } from '../scenarios/payment';
 import type { SeedContext } from './context';
 
-/** One order in each status, and a refund that the gateway refuses at first. */
+/** One order in each status, a declined and a pending payment, and a refund that the gateway refuses at first. */
 export async function seedOrders({
   controls,
   customer,
@@ -44,5 +44,6 @@ export async function seedOrders({
     cancelOrderContract,
     await buyMaterials(otherCustomers[1], ['usb-outlet'], 'refund_failure'),
   );
-  await placeSampleOrder(controls, otherCustomers[2], [getMaterial('cable-cover-set')]);
+  const { order_id } = await buyMaterials(otherCustomers[2], ['cable-cover-set'], 'decline');
+  await startSamplePayment(controls, otherCustomers[2], { kind: 'order', id: order_id });
 }
