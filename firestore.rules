@@ -13,6 +13,12 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId && isMember();
     }
 
+    // A suspended account, or one that awaits deletion, is not active.
+    function isActiveUser(userId) {
+      let user = get(/databases/$(database)/documents/users/$(userId)).data;
+      return user.get('suspended_at', null) == null && user.get('deletion_requested_at', null) == null;
+    }
+
     function isOperator() {
       return request.auth != null && request.auth.token.get('role', null) == 'operator' && isMember();
     }
@@ -73,11 +79,13 @@ service cloud.firestore {
       allow read: if isOperator();
       allow update: if isUser(userId)
         && changesOnly(['display_name', 'language', 'notification_preferences'])
+        && (changesOnly(['language']) || isActiveUser(userId))
         && hasValidPreferences(request.resource.data);
 
       match /addresses/{addressId} {
         allow read, delete: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidAddress(request.resource.data, addressId);
+        allow create, update: if isUser(userId) && isActiveUser(userId)
+          && isValidAddress(request.resource.data, addressId);
       }
 
       match /blocks/{blockedId} {

@@ -10,7 +10,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
-import { describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { setUpRules } from './environment';
 import { ADDRESS, DOCUMENTS, MEMBERS, SERVER_ONLY_COLLECTIONS } from './fixtures';
@@ -25,6 +25,7 @@ const READERS_BY_PATH = {
   'pros/unverified_pro': ['unverified_pro', 'operator'],
   'pros/chosen_pro/private/credentials': ['chosen_pro', 'operator'],
   'pros/chosen_pro/private/bank_account': ['chosen_pro', 'operator'],
+  'pros/chosen_pro/private/earnings': ['chosen_pro', 'operator'],
   'service_areas/chosen_pro': ['chosen_pro', 'operator'],
   'materials/lamp': MEMBERS,
   'requests/unpaid': ['owner', 'operator'],
@@ -152,7 +153,7 @@ describe('a profile', () => {
   test.each([
     { display_name: '김서연' },
     { language: 'en' },
-    { notification_preferences: { quotes: false, messages: true, progress: true } },
+    { notification_preferences: { quotes: false, messages: false, progress: false } },
   ])('takes %j from its owner alone', async (changes) => {
     expect(await listAllowed(updateProfile(changes))).toEqual(['owner']);
   });
@@ -165,7 +166,10 @@ describe('a profile', () => {
     { display_name: ' ' },
     { language: 'fr' },
     { push_token: 'token' },
-    { notification_preferences: { quotes: 'yes', messages: true, progress: true } },
+    { display_name: 1 },
+    ...['quotes', 'messages', 'progress', 'extra'].map((toggle) => ({
+      notification_preferences: { quotes: true, messages: true, progress: true, [toggle]: 'yes' },
+    })),
   ])('refuses %j from its owner', async (changes) => {
     expect(await isAllowed('owner', updateProfile(changes))).toBe(false);
   });
@@ -184,7 +188,7 @@ describe('a saved address', () => {
     setDoc(doc(client, 'users/owner/addresses/shop'), { ...ADDRESS, id: 'shop', ...changes });
 
   test('is created by its owner alone', async () => {
-    expect(await listAllowed(saveAddress({}))).toEqual(['owner']);
+    expect(await listAllowed(saveAddress({ is_approximate: true }))).toEqual(['owner']);
   });
 
   test('is updated by its owner alone', async () => {
@@ -200,12 +204,30 @@ describe('a saved address', () => {
     ]);
   });
 
-  test.each([{ id: 'other' }, { extra: 1 }, { lat: '37' }, { district: { code: '1' } }])(
-    'refuses %j',
-    async (changes) => {
-      expect(await isAllowed('owner', saveAddress(changes))).toBe(false);
-    },
-  );
+  test.each([
+    { id: 'other' },
+    { extra: 1 },
+    { lat: '37' },
+    { lng: '126' },
+    { unit: 502 },
+    { is_approximate: 'no' },
+    { used_at: 'now' },
+    { district: { code: '1' } },
+  ])('refuses %j', async (changes) => {
+    expect(await isAllowed('owner', saveAddress(changes))).toBe(false);
+  });
+
+  test.each([
+    { extra: 1 },
+    { code: 1 },
+    { name: { ko: 1, en: 'Mangwon-dong' } },
+    { name: { ko: '망원동', en: 1 } },
+    { short_name: { ko: '망원동', en: 'Mangwon-dong', fr: 'Mangwon' } },
+  ])('refuses a district with %j', async (changes) => {
+    expect(await isAllowed('owner', saveAddress({ district: { ...ADDRESS.district, ...changes } }))).toBe(
+      false,
+    );
+  });
 
   test("has the domain's length limit", async () => {
     const canSaveStreet = (length) => isAllowed('owner', saveAddress({ street: '가'.repeat(length) }));
@@ -213,6 +235,25 @@ describe('a saved address', () => {
       await canSaveStreet(LIMITS.addressLength),
       await canSaveStreet(LIMITS.addressLength + 1),
     ]).toEqual([true, false]);
+  });
+});
+
+describe.each(['suspended_at', 'deletion_requested_at'])('an account with %s', (field) => {
+  const path = 'users/other_customer';
+  const canWrite = (operate) => isAllowed('other_customer', operate);
+  beforeAll(() => writeDocuments({ [path]: { ...DOCUMENTS[path], [field]: 1 } }));
+  afterAll(() => writeDocuments({ [path]: DOCUMENTS[path] }));
+
+  test('can change its language', async () => {
+    expect(await canWrite((client) => updateDoc(doc(client, path), { language: 'en' }))).toBe(true);
+  });
+
+  test('cannot change its name', async () => {
+    expect(await canWrite((client) => updateDoc(doc(client, path), { display_name: '새 이름' }))).toBe(false);
+  });
+
+  test('cannot save an address', async () => {
+    expect(await canWrite((client) => setDoc(doc(client, `${path}/addresses/home`), ADDRESS))).toBe(false);
   });
 });
 
@@ -228,15 +269,19 @@ describe('a notification', () => {
   });
 });
 
-function listUnevaluatedPositions({ values, children = [], sourcePosition }) {
-  return values?.length
-    ? children.flatMap(listUnevaluatedPositions)
-    : [`${sourcePosition.line}:${sourcePosition.column}`];
+/** Lists the expressions that were never evaluated, and the conditions that had only one outcome. */
+function listUncoveredPositions({ values = [], children = [], sourcePosition }) {
+  const outcomes = new Set(values.flatMap(({ value }) => value?.boolValue ?? []));
+  const isCovered = values.length > 0 && outcomes.size !== 1;
+  return [
+    ...(isCovered ? [] : [`${sourcePosition.line}:${sourcePosition.column}`]),
+    ...children.flatMap(listUncoveredPositions),
+  ];
 }
 
 // This reads what the tests above have evaluated, so it stays last.
-test('the tests evaluate every rule expression', async () => {
+test('the tests evaluate every rule expression, and make every condition both true and false', async () => {
   const { report } = await getCoverage();
   expect(report.length).toBeGreaterThan(0);
-  expect(report.flatMap(listUnevaluatedPositions)).toEqual([]);
+  expect(report.flatMap(listUncoveredPositions)).toEqual([]);
 });
