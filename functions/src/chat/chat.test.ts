@@ -138,6 +138,14 @@ describe('contact details', () => {
     expect(message).toMatchObject({ is_masked: true, body: expect.stringContaining('등 12개 220V') });
   });
 
+  test("before payment the request's own street is masked, even without a number", async () => {
+    const { customer, request, threadId } = await createSampleThread(controls);
+    await controls.write({ [paths.requestContact(request.id)]: { address: { street: '한강 그린빌라' } } });
+    expect((await sendMessage(customer, threadId, '한강그린빌라로 오시면 돼요')).body).toBe(
+      '***로 오시면 돼요',
+    );
+  });
+
   test('after payment a message is stored as typed and the name is whole', async () => {
     const { customer, threadId } = await createJobThread();
     expect(await sendMessage(customer, threadId, CONTACT_TEXT)).toMatchObject({

@@ -7,6 +7,7 @@ import {
   Refusal,
   sendMessageContract,
   type ChatFacts,
+  type ChatParty,
   type Thread,
 } from '@bulbit/domain';
 
@@ -32,6 +33,19 @@ async function readChatFacts(transaction: Transaction, thread: Thread): Promise<
   return { thread, request, quote, pro, job: job?.pro_id === thread.pro_id ? job : null };
 }
 
+/** The customer's street can be a building's name, which no pattern recognizes. */
+async function maskBody(
+  transaction: Transaction,
+  thread: Thread,
+  sender: ChatParty,
+  body: string,
+): Promise<string> {
+  // Masking the street in a professional's message would confirm a guess of it.
+  const contact =
+    sender === 'customer' ? await transaction.find(paths.requestContact(thread.request_id)) : null;
+  return maskContactDetails(body, contact ? [contact.address.street] : []);
+}
+
 export const sendMessage = defineCallable(sendMessageContract, (input, context) =>
   runTransaction(context, async (transaction) => {
     const { user } = context;
@@ -51,7 +65,7 @@ export const sendMessage = defineCallable(sendMessageContract, (input, context) 
       await attachMedia(transaction, { keys: [input.image_key], ownerId: user.id, kind: 'chat' });
     }
 
-    const body = facts.job ? input.body : maskContactDetails(input.body);
+    const body = facts.job ? input.body : await maskBody(transaction, thread, party, input.body);
     const message = appendMessage(transaction, thread, {
       id: input.message_id,
       sender_id: user.id,
