@@ -14,6 +14,7 @@ import { createMaterial } from '../../../dev/scenarios/material';
 import { acceptSampleQuote, beginCheckout, createAcceptedRequest } from '../../../dev/scenarios/payment';
 import { createQuotedRequest } from '../../../dev/scenarios/quote';
 import { setUpBackend } from '../../../tests/support/functions';
+import { acceptQuote as acceptQuoteCallable } from './acceptQuote';
 import { revertUserAcceptances } from './closeUnpaid';
 
 const { controls, dependencies, clock } = setUpBackend();
@@ -36,6 +37,14 @@ const getRequest = (request) => controls.get(paths.request(request.id));
 const getQuoteStatus = async (quote) => (await controls.get(paths.quote(quote.id))).status;
 
 describe('acceptQuote', () => {
+  test('is refused without a payment gateway', async () => {
+    const { customer, quotes } = await createQuotedRequest(controls);
+    const input = { quote_id: quotes[0].id, amount_krw: quotes[0].total_krw, dropped_material_ids: [] };
+    await expect(
+      acceptQuoteCallable.invoke({ ...dependencies, paymentGateway: null }, { uid: customer.id }, input),
+    ).rejects.toMatchObject({ reason: 'payment_unavailable' });
+  });
+
   test('unlists the request, starts the 30 minutes and tells the professional', async () => {
     const { request, quote, pro } = await createAcceptedRequest(controls);
 

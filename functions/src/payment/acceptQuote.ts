@@ -81,6 +81,7 @@ export const acceptQuote = defineCallable(acceptQuoteContract, (input, context) 
     }
     if (isRepeated) return null;
 
+    if (!context.paymentGateway) throw new Refusal('payment_unavailable');
     await assertProAvailable(transaction, quote.pro_id);
     await completeContact(transaction, request, input);
     await reserveStock(transaction, materials);
