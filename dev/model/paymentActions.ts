@@ -190,8 +190,8 @@ export function listActions(context: ModelContext, snapshot: Snapshot): ModelAct
     defineAction('runSweeps', true, 3, () => controls.runSweeps()),
     defineAction('setGatewayFault', true, 2.5, () => controls.setGatewayFault(pickItem(GATEWAY_FAULTS))),
     defineAction('suspendAndRestorePro', true, 0.5, async () => {
-      const input = { pro_id: pickItem(pros).id };
-      await controls.call(operator, suspendProContract, { ...input, reason: REASON });
+      const input = { pro_id: pickItem(pros).id, reason: REASON };
+      await controls.call(operator, suspendProContract, input);
       await controls.call(operator, restoreProContract, input);
     }),
     ...sortByCreation(snapshot.requests).flatMap((request) =>

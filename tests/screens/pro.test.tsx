@@ -285,6 +285,7 @@ describe('the verification queue', () => {
     await screen.findByText('Reason for the suspension');
 
     await press('Restore');
+    await typeText('Reason', 'License renewed');
     await press('Lift suspension');
     expect(await screen.findByText('Verified')).toBeOnTheScreen();
   });

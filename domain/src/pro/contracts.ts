@@ -42,7 +42,7 @@ export const suspendProContract = defineContract()({
 export const restoreProContract = defineContract()({
   name: 'restorePro',
   access: ['operator'],
-  input: z.object({ pro_id: documentIdSchema }),
+  input: z.object({ pro_id: documentIdSchema, reason: requiredNoteSchema }),
 });
 
 const feedCursorSchema = z.object({ created_at: z.number(), id: documentIdSchema });

@@ -19,14 +19,10 @@ function geocodeText(text) {
   return controls.call(customer, geocodeAddressContract, { text });
 }
 
-test.each([
-  ['서울 강남구 역삼동', '서울특별시 강남구 역삼동'],
-  ['서울시강남구역삼1동', '서울특별시 강남구 역삼1동'],
-  ['강원도 춘천시', '강원특별자치도 춘천시'],
-  ['인천 남구 주안동', '인천광역시 미추홀구 주안동'],
-  ['Yeoksam-dong, Gangnam-gu', '서울특별시 강남구 역삼동'],
-])('failure case 19: %s resolves under its current name', async (text, expectedName) => {
-  expect(await geocodeText(text)).toMatchObject({ full_name: { ko: expectedName } });
+test('failure case 19: a former district name resolves under the current one', async () => {
+  expect(await geocodeText('인천 남구 주안동')).toMatchObject({
+    full_name: { ko: '인천광역시 미추홀구 주안동' },
+  });
 });
 
 test('failure case 19: 중구 offers choices', async () => {

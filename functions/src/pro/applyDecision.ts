@@ -40,7 +40,8 @@ export async function applyDecision(
   transaction.update(paths.proCredentials(profile.id), {
     id_doc_key: null,
     is_license_approved: is_license_approved || event === 'approve',
-    reject_reason: reason,
+    // The reason of a restoration is for the log alone.
+    reject_reason: event === 'reject' || event === 'suspend' ? reason : null,
   });
   if (id_doc_key) await deleteMediaAfterCommit(transaction, [id_doc_key]);
 

@@ -124,8 +124,17 @@ describe('an application', () => {
 
   test('restoring a professional who was never approved does not verify them', async () => {
     await suspendPro(pro);
-    await controls.call(operator, restoreProContract, { pro_id: pro.id });
+    await controls.call(operator, restoreProContract, { pro_id: pro.id, reason: '소명을 확인했어요.' });
     expect(await getProfile()).toMatchObject({ status: 'rejected', was_verified: false });
+  });
+
+  test('the reason of a restoration is logged, and is not shown as a rejection reason', async () => {
+    await suspendPro(pro);
+    await controls.call(operator, restoreProContract, { pro_id: pro.id, reason: '소명을 확인했어요.' });
+    expect(await controls.list({ collection: collections.operatorActions })).toContainEqual(
+      expect.objectContaining({ kind: 'restore_pro', reason: '소명을 확인했어요.' }),
+    );
+    expect((await controls.get(paths.proCredentials(pro.id))).reject_reason).toBeNull();
   });
 });
 

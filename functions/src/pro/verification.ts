@@ -58,7 +58,7 @@ export const restorePro = defineCallable(restoreProContract, (input, context) =>
     if (profile.status === 'verified') return null;
     const credentials = await transaction.get(paths.proCredentials(profile.id));
     const event = credentials.is_license_approved ? 'restore' : 'require_resubmission';
-    await applyDecision(transaction, profile, { operator: context.user, event });
+    await applyDecision(transaction, profile, { operator: context.user, event, reason: input.reason });
     return null;
   }),
 );

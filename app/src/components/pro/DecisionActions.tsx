@@ -28,8 +28,13 @@ export function DecisionActions({ record: { profile, credentials } }: { record: 
       isLoading: isPending,
       onClose: close,
     };
-    return isAdverse(kind) ? (
-      <ReasonSheet {...props} isDestructive reasonLabel={t('pro.decision.reason')} onConfirm={confirm} />
+    return kind !== 'approve' ? (
+      <ReasonSheet
+        {...props}
+        isDestructive={isAdverse(kind)}
+        reasonLabel={t('pro.decision.reason')}
+        onConfirm={confirm}
+      />
     ) : (
       <ConfirmSheet {...props} onConfirm={() => confirm()} />
     );

@@ -44,7 +44,7 @@ export function useVerificationDecision(profile: ProProfile): VerificationDecisi
       case 'suspend':
         return backend.call(suspendProContract, { pro_id: profile.id, reason });
       case 'restore':
-        return backend.call(restoreProContract, { pro_id: profile.id });
+        return backend.call(restoreProContract, { pro_id: profile.id, reason });
     }
   }
 
