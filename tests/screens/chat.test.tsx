@@ -188,7 +188,7 @@ describe('reading', () => {
     expect(listeners.filter(({ isActive }) => isActive)).toHaveLength(1);
   });
 
-  test('a thread of 5,000 messages reads one page, and one more when the reader scrolls back', async () => {
+  test('a thread of 5,000 messages reads one page at a time, and a new message leaves no gap between the pages', async () => {
     const thread = await createSampleThread(controls);
     await writeMessageHistory(controls, thread, 5000);
     const { listeners, wrapServices } = createListenerSpy();
@@ -197,7 +197,12 @@ describe('reading', () => {
     expect(listeners.map(({ documentCount }) => documentCount)).toEqual([30]);
 
     fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
-    await waitFor(() => expect(listeners.at(-1).documentCount).toBe(60));
+    await waitFor(() => expect(listeners.map(({ documentCount }) => documentCount)).toEqual([30, 30]));
+
+    await sendSampleMessage(controls, thread.pro, thread.threadId, 'Newest');
+    await waitFor(() => expect(listeners.map(({ documentCount }) => documentCount)).toEqual([30, 30, 60]));
+    const sequences = screen.UNSAFE_getByType(FlatList).props.data.map(({ entry }) => entry.sequence);
+    expect(sequences).toEqual(Array.from({ length: 61 }, (_, index) => 5001 - index));
   });
 
   test('typing renders no message row', async () => {

@@ -1,4 +1,5 @@
 import { getChatParty, getSeoulDate, type Message } from '@bulbit/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
@@ -29,6 +30,7 @@ interface MessageListProps {
 
 export function MessageList({ threadId, conversation, onReport }: MessageListProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useUser();
   const today = getSeoulDate(useNow());
   const listRef = useRef<FlatList<ChatRow>>(null);
@@ -90,7 +92,8 @@ export function MessageList({ threadId, conversation, onReport }: MessageListPro
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
-      onEndReached={history.loadMore}
+      // A covered list has no height, so it reaches its end again after every page.
+      onEndReached={() => navigation.isFocused() && history.loadMore()}
       onEndReachedThreshold={0.5}
       ListFooterComponent={<HistoryStatus history={history} conversation={conversation} />}
       ListFooterComponentStyle={styles.historyStatus}

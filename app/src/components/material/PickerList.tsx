@@ -58,7 +58,7 @@ export function PickerList({ store, category, header, onOpen }: PickerListProps)
       ListFooterComponent={
         nextPage && <ResourceView resource={nextPage} skeleton={<PickerRowsSkeleton rowCount={1} />} />
       }
-      onEndReached={nextPage ? undefined : loadMore}
+      onEndReached={loadMore}
       contentContainerStyle={styles.content}
     />
   );

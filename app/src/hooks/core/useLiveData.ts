@@ -1,8 +1,11 @@
 import { LIMITS, type DocumentPath, type DocumentQuery } from '@bulbit/domain';
+import { isNull, noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { SnapshotListener, Unsubscribe } from '../../services/core/backend';
-import type { PagedResource, Resource } from './resource';
+import type { Row } from '../../services/core/queryCursor';
+import { watchPagedQuery, type PagedRows } from '../../services/core/watchPagedQuery';
+import { getData, mapResource, type PagedResource, type Resource } from './resource';
 import { useIsOnline } from './useIsOnline';
 import { useOnForeground } from './useOnForeground';
 import { useOnReconnect } from './useOnReconnect';
@@ -11,36 +14,29 @@ import { useServices } from './useServices';
 type Outcome<T> =
   { status: 'ready'; data: T } | { status: 'failed'; error: unknown } | { status: 'unconfirmed' };
 
-function isEmpty(data: unknown): boolean {
-  return data === null || (Array.isArray(data) && data.length === 0);
-}
-
 /**
- * Holds one Firestore listener for `key`. A new `revision` subscribes again and keeps the data meanwhile.
+ * Holds one Firestore listener for `key`.
  * An empty cache proves nothing about the server, so it never becomes a ready, empty result.
  */
 function useListener<T>(
   key: string | null,
-  revision: number,
+  isEmpty: (data: T) => boolean,
   subscribe: (listener: SnapshotListener<T>) => Unsubscribe | undefined,
 ): Resource<T> {
   const isOnline = useIsOnline();
   const [attemptCount, setAttemptCount] = useState(0);
   const [state, setState] = useState<{ key: string | null; outcome: Outcome<T> }>();
-  const startListener = useEffectEvent(subscribe);
-
-  useEffect(
-    () =>
-      startListener({
-        onData: (data, isFromCache) =>
-          setState((previous) => {
-            if (!isFromCache || !isEmpty(data)) return { key, outcome: { status: 'ready', data } };
-            return previous?.key === key ? previous : { key, outcome: { status: 'unconfirmed' } };
-          }),
-        onError: (error) => setState({ key, outcome: { status: 'failed', error } }),
-      }),
-    [key, revision, attemptCount],
+  const startListener = useEffectEvent(() =>
+    subscribe({
+      onData: (data, isFromCache) =>
+        setState((previous) => {
+          if (!isFromCache || !isEmpty(data)) return { key, outcome: { status: 'ready', data } };
+          return previous?.key === key ? previous : { key, outcome: { status: 'unconfirmed' } };
+        }),
+      onError: (error) => setState({ key, outcome: { status: 'failed', error } }),
+    }),
   );
+  useEffect(() => startListener(), [key, attemptCount]);
 
   const outcome = state?.key === key ? state.outcome : undefined;
   function retry(): void {
@@ -62,26 +58,24 @@ function useListener<T>(
 /** A missing document is ready with null data. So is a null `path`, for a read that does not apply. */
 export function useLiveDocument<T>(path: DocumentPath<T> | null): Resource<T | null> {
   const { backend } = useServices();
-  const resource = useListener<T | null>(path, 0, (listener) =>
+  const resource = useListener<T | null>(path, isNull, (listener) =>
     path ? backend.watchDocument(path, listener) : undefined,
   );
   return path ? resource : { status: 'ready', data: null };
 }
 
 /** Listens to the first page of `query`, and to one more after each `loadMore`. `limit` is the page size. */
-export function useLiveList<T>(
+export function useLiveList<T extends Row>(
   query: (Omit<DocumentQuery<T>, 'limit'> & { limit?: number }) | null,
 ): PagedResource<T> {
   const { backend } = useServices();
-  const key = query && JSON.stringify(query);
-  const [pages, setPages] = useState({ key, count: 1 });
-  const pageCount = pages.key === key ? pages.count : 1;
-  const limit = (query?.limit ?? LIMITS.pageSize) * pageCount;
-
-  const resource = useListener<T[]>(key, pageCount, (listener) =>
-    query ? backend.watchQuery({ ...query, limit }, listener) : undefined,
+  const resource = useListener<PagedRows<T>>(
+    query && JSON.stringify(query),
+    ({ rows }) => rows.length === 0,
+    (listener) =>
+      query ? watchPagedQuery(backend, { limit: LIMITS.pageSize, ...query }, listener) : undefined,
   );
-  const hasMore = resource.status === 'ready' && resource.data.length >= limit;
-  const paging = { hasMore, loadMore: () => hasMore && setPages({ key, count: pageCount + 1 }) };
-  return query ? { ...resource, ...paging } : { status: 'ready', data: [], ...paging };
+  const { hasMore = false, loadMore = noop } = getData(resource) ?? {};
+  if (!query) return { status: 'ready', data: [], hasMore, loadMore };
+  return { ...mapResource(resource, ({ rows }) => rows), hasMore, loadMore };
 }

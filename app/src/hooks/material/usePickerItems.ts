@@ -13,7 +13,8 @@ export interface PickerItems {
   isCached: boolean;
   /** The state of the next page, or null when it is not requested. */
   nextPage: Resource<unknown> | null;
-  loadMore: () => void;
+  /** Undefined unless a further page can be requested now. */
+  loadMore?: () => void;
 }
 
 /** Reads one category by page. It does not listen, so no row moves while the customer is pressing it. */
@@ -30,7 +31,7 @@ export function usePickerItems(category: Category): PickerItems {
   });
 
   function loadMore(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    void query.fetchNextPage({ cancelRefetch: false });
   }
 
   const fetched = convertToResource({ ...query, data: query.data?.pages.flat() });
@@ -42,7 +43,7 @@ export function usePickerItems(category: Category): PickerItems {
     nextPage: isNextPageRequested
       ? convertToResource({ ...query, data: undefined, refetch: loadMore })
       : null,
-    loadMore,
+    loadMore: query.hasNextPage && !isNextPageRequested ? loadMore : undefined,
   };
 }
 

@@ -1,10 +1,10 @@
-import { collections, type Job, type Review } from '@bulbit/domain';
+import { collections, LIMITS, type Job, type Review } from '@bulbit/domain';
 
 import { mapResource, type PagedResource, type Resource } from '../core/resource';
 import { useLiveList } from '../core/useLiveData';
 import { useUser } from '../core/useUser';
 
-export function useProReviews(proId: string): PagedResource<Review> {
+export function useProReviews(proId: string, pageSize: number = LIMITS.pageSize): PagedResource<Review> {
   return useLiveList({
     collection: collections.reviews,
     where: [
@@ -12,6 +12,7 @@ export function useProReviews(proId: string): PagedResource<Review> {
       ['is_hidden', '==', false],
     ],
     orderBy: [['created_at', 'desc']],
+    limit: pageSize,
   });
 }
 
