@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
+import { JobCard } from '../../app/src/components/job/JobCard';
 import { formatDate } from '../../app/src/lib/format';
 import { advanceJob, createJobInStatus } from '../../dev/scenarios/job';
 import { saveSampleAccount } from '../../dev/scenarios/payout';
@@ -158,6 +159,29 @@ test('a short account number is explained, and a pasted one is saved', async () 
   await screen.findByText('Bank account saved');
   await waitFor(() => expect(getRouteName()).not.toBe('BankAccount'));
   expect((await controls.get(paths.bankAccount(pro.id))).account_no).toBe('110123456789');
+});
+
+test('My work lists the jobs in progress, to schedule, by visit, finished and disputed', async () => {
+  const { pro, job } = await createJobInStatus(controls, 'scheduled');
+  const now = await controls.getTime();
+  const changesById = {
+    [job.id]: { status: 'in_progress', visit_at: now, started_at: now },
+    unscheduled: {},
+    sooner: { visit_at: now + DAY_MS },
+    later: { visit_at: now + 2 * DAY_MS },
+    finished: { status: 'finished', started_at: now, finished_at: now },
+    disputed: { status: 'disputed', disputed_at: now },
+  };
+  const entries = Object.entries(changesById).map(([id, changes]) => [
+    paths.job(id),
+    { ...job, ...changes, id },
+  ]);
+  await controls.write(Object.fromEntries(entries));
+  await launchApp({ user: pro });
+  await navigate('Tabs', { screen: 'Work' });
+
+  const listJobIds = () => screen.UNSAFE_getAllByType(JobCard).map(({ props }) => props.job.id);
+  await waitFor(() => expect(listJobIds()).toEqual(Object.keys(changesById)));
 });
 
 test('leaving an edited bank account asks first', async () => {

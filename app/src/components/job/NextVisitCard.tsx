@@ -1,11 +1,10 @@
-import { getSeoulDate, getSeoulTime, type Job } from '@bulbit/domain';
+import { getSeoulDate, getSeoulTime } from '@bulbit/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getData } from '../../hooks/core/resource';
 import { useNow } from '../../hooks/core/useNow';
-import { useActiveJobs } from '../../hooks/job/useJobLists';
+import { useNextVisit } from '../../hooks/job/useJobLists';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { formatDate } from '../../lib/format';
 import { getLanguage } from '../../lib/i18n';
@@ -18,9 +17,7 @@ export function NextVisitCard(): ReactNode {
   const navigation = useNavigation();
   const today = getSeoulDate(useNow());
   const align = useIsStacked() ? 'left' : 'right';
-  const isUpcoming = ({ status, visit_at }: Job): boolean =>
-    status === 'scheduled' && visit_at !== null && getSeoulDate(visit_at) >= today;
-  const job = getData(useActiveJobs())?.find(isUpcoming);
+  const job = useNextVisit(today);
   if (!job?.visit_at) return null;
 
   const date = getSeoulDate(job.visit_at);

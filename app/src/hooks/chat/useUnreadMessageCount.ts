@@ -6,8 +6,8 @@ import { useLiveList } from '../core/useLiveData';
 import { useUser } from '../core/useUser';
 import { useChatParty } from './useChatParty';
 
-/** This many unread threads already make the badge show `99+`. */
-const MAX_THREAD_COUNT = 100;
+/** This many unread threads already make the badge show `9+`. */
+const MAX_THREAD_COUNT = 10;
 
 export function useUnreadMessageCount(): number {
   const userId = useUser().id;

@@ -2,29 +2,50 @@ import {
   ACTIVE_JOB_STATUSES,
   CLOSED_JOB_STATUSES,
   collections,
-  sortJobsByNextVisit,
+  getSeoulInstant,
+  type CalendarDate,
   type Job,
   type Quote,
   type QuoteStatus,
 } from '@bulbit/domain';
 
-import type { PagedResource } from '../core/resource';
+import { getData, type PagedResource } from '../core/resource';
 import { useLiveList } from '../core/useLiveData';
 import { useUser } from '../core/useUser';
 
-/** Active jobs are ordered on the device, so one page is large enough to hold all of them in practice. */
-const ACTIVE_JOB_PAGE_SIZE = 100;
-
+/**
+ * Lists the jobs in progress, those without a visit time, the visits by time, the finished jobs and the
+ * disputed ones. The order relies on Firestore sorting null before any instant.
+ */
 export function useActiveJobs(): PagedResource<Job> {
-  const jobs = useLiveList({
+  return useLiveList({
     collection: collections.jobs,
     where: [
       ['pro_id', '==', useUser().id],
       ['status', 'in', ACTIVE_JOB_STATUSES],
     ],
-    limit: ACTIVE_JOB_PAGE_SIZE,
+    orderBy: [
+      ['disputed_at', 'asc'],
+      ['finished_at', 'asc'],
+      ['started_at', 'desc'],
+      ['visit_at', 'asc'],
+    ],
   });
-  return jobs.status === 'ready' ? { ...jobs, data: sortJobsByNextVisit(jobs.data) } : jobs;
+}
+
+/** Returns the scheduled job with the first visit from `today` on. */
+export function useNextVisit(today: CalendarDate): Job | undefined {
+  const jobs = useLiveList({
+    collection: collections.jobs,
+    where: [
+      ['pro_id', '==', useUser().id],
+      ['status', '==', 'scheduled'],
+      ['visit_at', '>=', getSeoulInstant(today)],
+    ],
+    orderBy: [['visit_at', 'asc']],
+    limit: 1,
+  });
+  return getData(jobs)?.[0];
 }
 
 export function usePastJobs(): PagedResource<Job> {

@@ -12,8 +12,8 @@ import { useLiveList } from '../core/useLiveData';
 import { useUser } from '../core/useUser';
 import { useOpenNotification } from './useOpenNotification';
 
-/** A badge shows `99+` from here on. */
-const MAX_UNREAD_COUNT = 100;
+/** A badge shows `9+` from here on. */
+const MAX_UNREAD_COUNT = 10;
 
 export function useUnreadNotificationCount(): number {
   const unread = useLiveList({
