@@ -3,11 +3,11 @@ import { StackActions } from '@react-navigation/native';
 import { navigationRef } from '../../app/src/lib/navigationRef';
 import { usePreferencesStore, type Preferences } from '../../app/src/stores/preferences';
 import type { DevClient } from '../client/devClient';
-import { readLog } from './readLog';
+import type { ReadMeter } from '../client/readMeter';
 
 /** What the browser tests and benchmarks can call, as `window.bulbit`. */
 export interface Automation extends Pick<DevClient, 'signInAs' | 'setNetworkMode' | 'syncClock'> {
-  readLog: typeof readLog;
+  readMeter: ReadMeter;
   getRouteName(): string | undefined;
   navigate(name: string, params?: object): void;
   setPreferences(preferences: Partial<Preferences>): void;
@@ -19,12 +19,15 @@ declare global {
   }
 }
 
-export function createAutomation({ signInAs, setNetworkMode, syncClock }: DevClient): Automation {
+export function createAutomation(
+  { signInAs, setNetworkMode, syncClock }: DevClient,
+  readMeter: ReadMeter,
+): Automation {
   return {
     signInAs,
     setNetworkMode,
     syncClock,
-    readLog,
+    readMeter,
     getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
     navigate: (name, params) =>
       navigationRef.dispatch(

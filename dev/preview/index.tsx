@@ -10,6 +10,7 @@ import type { Services } from '../../app/src/services/types';
 import { createDevClient } from '../client/devClient';
 import { DevMenu } from '../client/DevMenu';
 import type { NetworkMode } from '../client/networkFaults';
+import { createReadMeter } from '../client/readMeter';
 import { BASE_PORTS, getPorts } from '../emulators/settings';
 import { createAutomation } from './automation';
 import { previewDateInput } from './dateInput';
@@ -17,7 +18,6 @@ import { createPreviewLocation } from './location';
 import { createPreviewMedia } from './media';
 import { createPreviewPush } from './notification';
 import { createPreviewCheckout } from './payment';
-import { logReads } from './readLog';
 
 // The bottom sheet calls this method, which react-native-web has only under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
@@ -34,10 +34,12 @@ document.addEventListener(
 
 const ports = getPorts(Number(location.port) - BASE_PORTS.preview);
 const client = createDevClient(location.hostname, ports, browserLocalPersistence);
+const searchParams = new URLSearchParams(location.search);
+const readMeter = createReadMeter(client.services.backend, searchParams.has('hold'));
 
 const services: Services = {
   ...client.services,
-  backend: logReads(client.services.backend),
+  backend: readMeter.backend,
   focusScreenReader(element) {
     const heading = element as unknown as HTMLElement;
     heading.tabIndex = -1;
@@ -45,15 +47,15 @@ const services: Services = {
   },
   dateInput: previewDateInput,
   location: createPreviewLocation(),
-  media: createPreviewMedia(client.services.backend),
+  media: createPreviewMedia(readMeter.backend),
   push: createPreviewPush(client.controls),
   checkout: createPreviewCheckout(),
 };
 
-window.bulbit = createAutomation(client);
+window.bulbit = createAutomation(client, readMeter);
 void client.syncClock();
 // `?network=offline` and the other modes apply from the first read.
-const networkMode = new URLSearchParams(location.search).get('network');
+const networkMode = searchParams.get('network');
 if (networkMode) void client.setNetworkMode(networkMode as NetworkMode);
 
 registerRootComponent(() => (
