@@ -29,8 +29,10 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: getPath('assets/images/monochrome-icon.png'),
         backgroundColor: BACKGROUND_COLOR,
       },
-      // The app draws over no other app, and has no scheduled notification to restore after a boot.
+      // The app draws over no other app, has no scheduled notification to restore after a boot, and gets photos
+      // from the system's picker. WRITE_EXTERNAL_STORAGE stays, because the camera needs it before Android 10.
       blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.RECEIVE_BOOT_COMPLETED',
       ],

@@ -9,6 +9,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 
+import { getPhotoFileName } from '../../app/src/lib/media/queuedPhoto';
 import { navigationRef } from '../../app/src/lib/navigationRef';
 import { setMessageDraft, useMessageDraftStore } from '../../app/src/stores/chat/messageDrafts';
 import { eraseSampleAccount } from '../../dev/scenarios/account';
@@ -16,6 +17,7 @@ import { getLatestCode, getWrongCode } from '../../dev/scenarios/auth';
 import { sendSampleMessage } from '../../dev/scenarios/chat';
 import { advanceJob } from '../../dev/scenarios/job';
 import { createPaidJob } from '../../dev/scenarios/payment';
+import { listCachedFiles, listDocumentFiles } from '../support/mocks/media';
 import { devicePush } from '../support/mocks/notification';
 import {
   advanceClock,
@@ -169,9 +171,11 @@ describe('the session', () => {
     const first = await controls.createUser('customer');
     const second = await controls.createUser('customer', { display_name: '최민준' });
     devicePush.state.permission = { granted: true, canAskAgain: false };
-    await launchApp({ user: first });
+    const { media } = await launchApp({ user: first });
     await waitFor(async () => expect((await controls.get(paths.user(first.id))).push_token).not.toBeNull());
     act(() => setMessageDraft('thread', 'unsent'));
+    const { uris } = await media.picker.pickPhotos('library', 1);
+    await media.files.save(uris[0], getPhotoFileName(first.id, 'photo', 'request', uris[0]));
 
     await press('Profile', 'tab');
     await press('Sign out');
@@ -185,6 +189,7 @@ describe('the session', () => {
 
     expect(await listStoredKeys(first)).toEqual([]);
     expect(useMessageDraftStore.getState().draftsByThreadId).toEqual({});
+    expect([...listDocumentFiles(), ...listCachedFiles()]).toEqual([]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { SAMPLE_PHOTOS } from '../../../dev/photos/samples';
 
-const CACHE_DIRECTORY = 'file:///cache';
+const mockCacheDirectory = 'file:///cache';
 const FIRST_DOCUMENT_DIRECTORY = 'file:///container-1/documents';
 const mockJpegBase64 = SAMPLE_PHOTOS.ceiling;
 
@@ -21,7 +21,7 @@ beforeEach(() => {
 
 function mockCreateCacheFile(content, extension = 'jpg') {
   mockDevice.fileCount += 1;
-  const uri = `${CACHE_DIRECTORY}/${mockDevice.fileCount}.${extension}`;
+  const uri = `${mockCacheDirectory}/${mockDevice.fileCount}.${extension}`;
   mockDevice.files.set(uri, content);
   return uri;
 }
@@ -131,6 +131,9 @@ jest.mock('expo-file-system', () => {
     Directory,
     File,
     Paths: {
+      get cache() {
+        return new Directory(mockCacheDirectory);
+      },
       get document() {
         return new Directory(mockDevice.documentDirectory);
       },
@@ -177,12 +180,18 @@ export function listDocumentFiles() {
     .map(([uri, content]) => ({ uri, ...content }));
 }
 
+/** Returns the URIs in the cache directory and the paths in the image cache. */
+export function listCachedFiles() {
+  const uris = [...mockDevice.files.keys()].filter((uri) => uri.startsWith(mockCacheDirectory));
+  return [...uris, ...mockDevice.cachePathsByKey.values()];
+}
+
 export function deleteDocumentFile(index) {
   mockDevice.files.delete(listDocumentFiles()[index].uri);
 }
 
 export function clearCacheDirectory() {
-  mockDevice.files = new Map([...mockDevice.files].filter(([uri]) => !uri.startsWith(CACHE_DIRECTORY)));
+  mockDevice.files = new Map([...mockDevice.files].filter(([uri]) => !uri.startsWith(mockCacheDirectory)));
   mockDevice.cachePathsByKey.clear();
 }
 

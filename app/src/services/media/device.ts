@@ -7,12 +7,19 @@ import { reencodePhoto } from './reencodePhoto';
 import { createServerMediaStore } from './serverMediaStore';
 import type { ImageCache, MediaServices, PhotoFiles } from './types';
 
+/** The picker leaves a copy in the cache, which would outlast sign-out with its GPS tags or an ID card on it. */
+function deletePickerCopy(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 const devicePhotoFiles: PhotoFiles = {
   async save(sourceUri, fileName) {
-    const temporaryFile = new File(await reencodePhoto(sourceUri, fileName));
+    const temporaryUri = await reencodePhoto(sourceUri, fileName).finally(() => deletePickerCopy(sourceUri));
     const file = new File(Paths.document, fileName);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
-    await temporaryFile.move(file);
+    await new File(temporaryUri).move(file);
   },
   findUri(fileName) {
     const file = new File(Paths.document, fileName);

@@ -30,7 +30,7 @@ export interface PhotoPicker {
 
 /** Files go by a name relative to the document directory, whose path changes when iOS updates the app. */
 export interface PhotoFiles {
-  /** Re-encodes the picked image, as a PNG if `fileName` ends in `.png` and otherwise as a JPEG. */
+  /** Re-encodes the picked image, as a PNG if `fileName` ends in `.png` and otherwise as a JPEG. It can delete the source. */
   save(sourceUri: string, fileName: string): Promise<void>;
   findUri(fileName: string): string | null;
   delete(fileName: string): void;
