@@ -1,4 +1,4 @@
-import type { Contract, ContractInput, ContractOutput } from '@bulbit/domain';
+import { isRetryable, type Contract, type ContractInput, type ContractOutput } from '@bulbit/domain';
 import { useMutation, useQuery, type FetchStatus } from '@tanstack/react-query';
 import { useRef } from 'react';
 
@@ -74,12 +74,13 @@ export function useCallableQuery<C extends Contract>(
   options: { staleTime?: number } = {},
 ): Resource<ContractOutput<C>> {
   const { backend } = useServices();
-  return convertToResource(
-    useQuery({
-      queryKey: [contract.name, input],
-      queryFn: () => backend.call(contract, input as ContractInput<C>),
-      enabled: input !== null,
-      ...options,
-    }),
-  );
+  const query = useQuery({
+    queryKey: [contract.name, input],
+    queryFn: () => backend.call(contract, input as ContractInput<C>),
+    enabled: input !== null,
+    ...options,
+  });
+  // An earlier answer outlasts a network failure, but a refusal means that it no longer holds.
+  const isRefused = query.error !== null && !isRetryable(query.error);
+  return convertToResource({ ...query, data: isRefused ? undefined : query.data });
 }

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../lib/toast';
 import { useAction } from '../core/useCallable';
+import { useLeaveWithToast } from '../core/useLeaveWithToast';
 import { useServices } from '../core/useServices';
 
 export type DecisionKind = 'approve' | 'reject' | 'suspend' | 'restore';
@@ -32,6 +33,7 @@ interface VerificationDecision {
 export function useVerificationDecision(profile: ProProfile): VerificationDecision {
   const { t } = useTranslation();
   const { backend } = useServices();
+  const leaveWithToast = useLeaveWithToast();
   const [decision, setDecision] = useState<OpenDecision | null>(null);
 
   function sendDecision({ kind, submittedAt, reason }: OpenDecision & { reason: string }): Promise<null> {
@@ -51,7 +53,9 @@ export function useVerificationDecision(profile: ProProfile): VerificationDecisi
   const action = useAction(sendDecision, {
     onSuccess(_, { kind }) {
       setDecision(null);
-      showToast({ kind: 'success', text: t(`pro.decision.${kind}.done`) });
+      const text = t(`pro.decision.${kind}.done`);
+      if (kind === 'approve' || kind === 'reject') leaveWithToast(text);
+      else showToast({ kind: 'success', text });
     },
   });
 
