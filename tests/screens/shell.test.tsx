@@ -2,9 +2,10 @@ import { DAY_MS, getSeoulInstant, requestCodeContract } from '@bulbit/domain';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { terminate } from 'firebase/firestore';
-import { Appearance } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import { App } from '../../app/src/App';
+import { navigationRef } from '../../app/src/lib/navigationRef';
 import { deviceDateInput } from '../../app/src/services/core/deviceDateInput';
 import { createDeviceServices } from '../../app/src/services/deviceServices';
 import { usePreferencesStore } from '../../app/src/stores/preferences';
@@ -38,6 +39,18 @@ test('the app opens offline with the stored session and shows the banner', async
   await setNetworkMode('offline');
   await launchApp();
   expect(await screen.findByText(OFFLINE_BANNER)).toBeOnTheScreen();
+});
+
+test('a link that launches the app opens its screen above the tabs', async () => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('bulbit://orders/unknown');
+  await launchApp({ user: await controls.createUser('customer') });
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'OrderDetail',
+    params: { orderId: 'unknown' },
+  });
+
+  await pressAndroidBack();
+  expect(getRouteName()).toBe('Home');
 });
 
 test('a failed listener starts again on reconnection', async () => {

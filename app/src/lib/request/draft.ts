@@ -13,6 +13,7 @@ import {
 import { z } from 'zod';
 
 import { addressAnswerSchema } from '../location/addressAnswer';
+import { parseCount } from '../material/parseCount';
 
 /** A category stands for the quantity question of its task. */
 const questionSchema = z.enum([
@@ -89,8 +90,7 @@ export function findTask(draft: RequestDraft, category: Category): DraftTask | u
 
 /** Accepts full-width digits and a counter word, as in `３개`. Returns null outside 1 to 99. */
 export function parseQuantity(text: string): number | null {
-  const digits = /^(\d+) ?[개곳건]?$/.exec(text.normalize('NFKC').trim())?.[1];
-  const quantity = Number(digits);
+  const quantity = parseCount(text) ?? 0;
   return quantity >= 1 && quantity <= LIMITS.quantity ? quantity : null;
 }
 

@@ -11,8 +11,9 @@ import { Button, Card, CountingAmount, Footer, Header, Notice, Screen } from '..
 import type { ScreenProps } from '../../constants/routes';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useCart } from '../../hooks/order/useCart';
+import { setCartLine } from '../../hooks/order/useCartItem';
 import { showToast } from '../../lib/toast';
-import { setCartLine, setCartLines } from '../../stores/order/cart';
+import { setCartLines } from '../../stores/order/cart';
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
   const { t } = useTranslation();

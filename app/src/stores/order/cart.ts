@@ -7,7 +7,6 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
-import { applyLine } from '../../lib/material/applyLine';
 import { createUserStore } from '../persistence';
 
 export const useCartStore = createUserStore({
@@ -23,11 +22,6 @@ export const useCartStore = createUserStore({
 
 export function setCartLines(lines: MaterialLine[]): void {
   useCartStore.setState(({ orderId }) => ({ lines, orderId: orderId ?? randomUUID() }));
-}
-
-export function setCartLine(line: MaterialLine): void {
-  const lines = applyLine(useCartStore.getState().lines, line);
-  if (lines) setCartLines(lines);
 }
 
 /** Detaches an order that no longer awaits payment. Its items leave the cart only if it was paid. */
