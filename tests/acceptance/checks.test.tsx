@@ -232,7 +232,7 @@ test('acceptance check 10: the scheduled check completes a job after 72 hours, a
   await press('4 stars', 'radio');
   await typeText('Your review', 'Quick and tidy');
   await press('Post the review');
-  await screen.findByText('Your review is posted. Thank you');
+  await screen.findByText('Thanks for your review');
   expect(await controls.get(paths.pro(pro.id))).toMatchObject({ rating_avg: 4, rating_count: 1 });
 });
 

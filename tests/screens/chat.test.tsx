@@ -160,12 +160,12 @@ describe('sending', () => {
     const { customer, pro, request, threadId } = await createSampleThread(controls);
     await openChat(pro, threadId);
     await setNetworkMode('offline');
-    await press('When suits you?');
+    await press('What time works for you?');
     await controls.call(customer, cancelRequestContract, { request_id: request.id });
     await setNetworkMode('online');
 
     await waitFor(() =>
-      expect(screen.getAllByText('The request was cancelled, so this chat is closed.')).toHaveLength(2),
+      expect(screen.getAllByText('The request was canceled, so this chat is closed.')).toHaveLength(2),
     );
     expect(screen.queryByLabelText('Message')).toBeNull();
     expect(screen.queryByText('Resend')).toBeNull();

@@ -79,7 +79,7 @@ test('a cancellation shows its reason and the refund', async () => {
   await typeText('Reason (the other person sees it)', 'We are moving');
   await press('Cancel and refund');
 
-  await screen.findByText('Cancelled by the customer');
+  await screen.findByText('Canceled by the customer');
   expect(screen.getByText('We are moving')).toBeOnTheScreen();
   expect(screen.getByText('₩137,000 refund')).toBeOnTheScreen();
 });

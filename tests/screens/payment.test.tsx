@@ -89,7 +89,7 @@ describe('quotes', () => {
     await openQuote(scenario);
 
     await press(/^Accept/);
-    expect(await screen.findByText('LED room light 50 W has run out')).toBeOnTheScreen();
+    expect(await screen.findByText('LED room light 50 W is out of stock')).toBeOnTheScreen();
     await press('Continue without it');
     expect(await screen.findByRole('button', { name: /^Pay/ })).toHaveTextContent(/137,000/);
   });

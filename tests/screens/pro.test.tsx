@@ -199,7 +199,7 @@ describe('the quote editor', () => {
 
   test('the last prices and a quick amount fill the fields with a tap each', async () => {
     await openEditor((await createQuotedRequest(controls)).pros[0]);
-    await press('Use last prices: 3 lights, ₩95,000');
+    await press('Reuse ₩95,000 · 3 lights');
     fireEvent(screen.getByLabelText(LABOR), 'focus');
     await press('+5,000 to Labor');
     expect(screen.getByLabelText('3 lights, Travel')).toHaveDisplayValue('20,000');
@@ -244,7 +244,7 @@ describe('an own quote', () => {
     await press('Replace quote');
     await typeText(LABOR, '43,000');
     await press(/Send quote/);
-    await screen.findByText('Quote sent.');
+    await screen.findByText('Quote sent');
     expect(await listQuotes()).toMatchObject([
       { status: 'withdrawn', total_krw: 137_000 },
       { status: 'sent', total_krw: 140_000 },
@@ -291,8 +291,8 @@ describe('the verification queue', () => {
     await press(/밝은전기/);
     await press('Suspend');
     await typeText('Reason', 'License expired');
-    await press('Suspend professional');
-    await screen.findByText('Professional suspended.');
+    await press('Suspend electrician');
+    await screen.findByText('Electrician suspended');
     await screen.findByText('Reason for the suspension');
 
     await press('Restore');

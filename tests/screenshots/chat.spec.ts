@@ -6,6 +6,7 @@ import {
   getThreadId,
   markThreadReadContract,
   MINUTE_MS,
+  paths,
   reportContentContract,
   resolveReportContract,
   sendMessageContract,
@@ -18,7 +19,9 @@ import { uploadSamplePhoto } from '../../dev/scenarios/media';
 import { createPaidJob } from '../../dev/scenarios/payment';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
 import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
+import { captureWithText, clickLast } from '../support/pageActions';
 import { capture, captureStates } from '../support/screenshots';
+import { closeSheet } from './overlays';
 
 const click = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
@@ -117,7 +120,7 @@ test('reporting and blocking', async ({ page }) => {
   await page.getByText('차단한 상대예요').waitFor();
   await capture(page, 'chat-thread-blocked');
   await navigate(page, 'BlockedUsers');
-  await page.getByText('에 차단').waitFor();
+  await page.getByText(/일 차단$/).waitFor();
   await capture(page, 'operator-blocked-users');
 });
 
@@ -139,6 +142,20 @@ test('threads and notifications', async ({ page }) => {
   await capture(page, 'notification-list');
 });
 
+test('a long name and a long message', async ({ page }) => {
+  const { customer, pro, threadId } = await createSampleThread(controls);
+  await controls.write({
+    [paths.thread(threadId)]: { pro_name: '주식회사 대한민국 종합 전기조명 설비공사 서울 마포 본점' },
+  });
+  const sentence = '분전함을 열어 차단기마다 절연 저항을 재 보고, 누전되는 회로를 찾겠습니다. ';
+  await sendMessages(threadId, [[pro, sentence.repeat(8)]]);
+  await openScreen(page, customer, 'Tabs', { screen: 'Threads' }, '분전함');
+  await capture(page, 'chat-threads-long');
+  await clickLast(page, /주식회사/);
+  await page.getByRole('textbox', { name: '메시지' }).fill('010-1234-5678로 전화 주세요. '.repeat(5));
+  await captureWithText(page, 'chat-thread-long', '연락처는 가려서');
+});
+
 test('the report queue', async ({ page }) => {
   const { customer, pro, threadId } = await createSampleThread(controls);
   const operator = await controls.createUser('operator');
@@ -158,6 +175,9 @@ test('the report queue', async ({ page }) => {
   await page.getByText('앱 밖 결제 요구').click();
   await page.getByText('신고 당시 내용').waitFor();
   await capture(page, 'operator-report-detail');
+  await click(page, '계정 정지하기');
+  await captureWithText(page, 'operator-report-decision', '처리 이유');
+  await closeSheet(page);
 
   await controls.call(operator, resolveReportContract, {
     report_id: profileReportId,
@@ -168,7 +188,10 @@ test('the report queue', async ({ page }) => {
   await page.getByRole('radio', { name: '처리 완료' }).click();
   await page.getByText('계정 정지', { exact: true }).waitFor();
   await capture(page, 'operator-reports-resolved');
-  await page.getByRole('radio', { name: '정지된 고객' }).click();
+  await clickLast(page, /욕설·괴롭힘/);
+  await captureWithText(page, 'operator-report-resolved', '반복된 욕설');
+  await click(page, '뒤로');
+  await page.getByRole('radio', { name: '정지된 계정' }).click();
   await page.getByText('정지 풀기').waitFor();
   await capture(page, 'operator-suspended-customers');
 });

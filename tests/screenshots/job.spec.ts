@@ -1,5 +1,6 @@
 import {
   addDays,
+  approveJobContract,
   DAY_MS,
   finishJobContract,
   getSeoulDate,
@@ -9,6 +10,7 @@ import {
 } from '@bulbit/domain';
 
 import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
+import { eraseSampleAccount } from '../../dev/scenarios/account';
 import { advanceJob, createJobInStatus } from '../../dev/scenarios/job';
 import { createMaterial } from '../../dev/scenarios/material';
 import { uploadSamplePhoto } from '../../dev/scenarios/media';
@@ -21,6 +23,7 @@ import { submitSampleReview } from '../../dev/scenarios/review';
 import { controls, navigate, openApp, test } from '../support/browser';
 import { captureWithText, clickLast } from '../support/pageActions';
 import { capture, captureStates } from '../support/screenshots';
+import { closeSheet, waitForToastEnd } from './overlays';
 
 const LONG_TEXT = '거실 등을 새로 단 뒤로 저녁마다 깜빡이고, 스위치에서 지직거리는 소리가 나요. '.repeat(6);
 
@@ -60,6 +63,7 @@ test('the customer follows a job, approves it and writes a review', async ({ pag
   await navigate(page, 'JobDetail', { jobId: parties.job.id });
   await captureWithText(page, 'job-detail-customer-unscheduled', '영수증');
   await advanceJob(controls, parties, 'scheduled');
+  await captureWithText(page, 'job-detail-customer-scheduled', '정해졌어요');
   await finishWithPhoto(parties);
   await captureWithText(page, 'job-detail-customer-finished', '작업 후');
   await clickLast(page, '완료 승인하기');
@@ -68,7 +72,8 @@ test('the customer follows a job, approves it and writes a review', async ({ pag
   await clickLast(page, '별 4개', 'radio');
   await captureWithText(page, 'review-form', '좋아요');
   await clickLast(page, '후기 올리기');
-  await page.getByText('김**').waitFor();
+  await waitForToastEnd(page, '소중한 후기 고마워요');
+  await captureWithText(page, 'job-detail-customer-completed', '김**');
   await navigate(page, 'Review', { jobId: parties.job.id });
   await captureWithText(page, 'review-posted', '이미 후기를 남겼어요');
 });
@@ -95,17 +100,18 @@ test('the customer reports a problem', async ({ page }) => {
   await page.getByLabel('무슨 일이 있었나요?').fill(LONG_TEXT);
   await capture(page, 'job-problem-form');
   await clickLast(page, '접수하기');
+  await waitForToastEnd(page, '문제를 접수했어요');
   await captureWithText(page, 'job-detail-customer-disputed', '살펴보고 있어요');
 });
 
 test('the professional sets a visit, starts and finishes', async ({ page }) => {
   const preferred_dates = [addDays(getSeoulDate(await controls.getTime()), 6)];
-  const { pro, job } = await createJobFor(await createVerifiedPro(controls), null, {
+  const parties = await createJobFor(await createVerifiedPro(controls), null, {
     preferred_dates,
     note: '도착하면 010-1234-5678로 전화 주세요',
   });
-  await openApp(page, pro);
-  await navigate(page, 'JobDetail', { jobId: job.id });
+  await openApp(page, parties.pro);
+  await navigate(page, 'JobDetail', { jobId: parties.job.id });
   await captureWithText(page, 'job-detail-pro-unscheduled', '견적과 정산');
   await clickLast(page, '방문 시간 정하기');
   await page.getByText('고객님 희망일').waitFor();
@@ -113,11 +119,19 @@ test('the professional sets a visit, starts and finishes', async ({ page }) => {
   await clickLast(page, '10:00', 'radio');
   await capture(page, 'job-visit-form');
   await clickLast(page, '이 시간으로 정하기');
-  await page.getByText('고객님께 방문 시간을 알렸어요').waitFor();
+  await waitForToastEnd(page, '고객님께 방문 시간을 알렸어요');
+  await capture(page, 'job-detail-pro-scheduled');
   await clickLast(page, '작업 시작하기');
+  await captureWithText(page, 'job-start-sheet', '작업을 시작할까요?');
   await clickLast(page, '지금 시작하기');
+  await captureWithText(page, 'job-detail-pro-in-progress', '마친 모습을 사진으로');
   await clickLast(page, '작업 마치기');
   await captureWithText(page, 'job-finish-form', '마친 모습을 남겨 주세요');
+  await clickLast(page, '고객님께 확인 요청하기');
+  await waitForToastEnd(page, '고객님께 확인을 요청했어요');
+  await captureWithText(page, 'job-detail-pro-finished', '승인되면 정산이');
+  await controls.call(parties.customer, approveJobContract, { job_id: parties.job.id });
+  await captureWithText(page, 'job-detail-pro-completed', '수고하셨어요');
 });
 
 test('my work', async ({ page }) => {
@@ -168,9 +182,12 @@ test('earnings and the profile', async ({ page }) => {
   await clickLast(page, '다음 6개월');
   await clickLast(page, /입금 예정/);
   await captureWithText(page, 'payout-breakdown-sheet', '수수료');
-  await openApp(page, await controls.createUser('customer'));
-  await navigate(page, 'ProProfile', { proId: pro.id });
-  await captureWithText(page, 'review-profile', '정**');
+  const { customer, quote } = await sendQuoteAs(pro);
+  await openApp(page, customer);
+  await navigate(page, 'QuoteDetail', { quoteId: quote.id });
+  await captureWithText(page, 'quote-detail-reviews', '정**');
+  await clickLast(page, '모두 보기');
+  await captureWithText(page, 'review-profile', '이**');
 });
 
 test('a new professional adds a bank account', async ({ page }) => {
@@ -196,6 +213,9 @@ test('the operator resolves a dispute', async ({ page }) => {
   await captureWithText(page, 'job-disputes', '1건 대기');
   await clickLast(page, /작업한 곳에 이상이 있어요/);
   await captureWithText(page, 'job-dispute-detail', '영수증');
+  await clickLast(page, '환불로 결정');
+  await captureWithText(page, 'job-dispute-sheet', '환불로 결정할까요?');
+  await closeSheet(page);
   const reason = '사진과 채팅을 확인했고, 배선 연결이 불량해 환불해요.';
   await controls.call(operator, resolveDisputeContract, { job_id: job.id, outcome: 'refunded', reason });
   await captureWithText(page, 'job-dispute-resolved', reason);
@@ -213,11 +233,25 @@ test('the operator records a transfer', async ({ page }) => {
     extraLaborKrw: 9_000_000,
   });
   await captureWithText(page, 'payout-transfers', '2건 대기');
-  await clickLast(page, '이체 기록하기');
-  await captureWithText(page, 'payout-transfer-sheet', '이체를 마쳤나요?');
-  await clickLast(page, '네, 보냈어요');
+  await clickLast(page, '이체하고 기록하기');
+  await captureWithText(page, 'payout-transfer-no-account', '등록하지 않았어요');
+  await closeSheet(page);
+  await page.getByRole('button', { name: '이체하고 기록하기' }).first().click();
+  await captureWithText(page, 'payout-transfer-sheet', '보낼 금액');
+  await clickLast(page, '보냈어요');
+  await waitForToastEnd(page, '이체를 기록했어요');
   await clickLast(page, '이체 완료', 'radio');
   await captureWithText(page, 'payout-transfers-paid', '밝은전기');
+});
+
+test('the operator records the payout of an erased professional', async ({ page }) => {
+  await eraseSampleAccount(controls, (await createJobInStatus(controls, 'completed')).pro);
+  await openApp(page, await controls.createUser('operator'));
+  await navigate(page, 'OperatorPayouts');
+  await clickLast(page, '이체하고 기록하기');
+  await captureWithText(page, 'payout-transfer-erased', '탈퇴한 기사님이라');
+  await clickLast(page, '보냈어요');
+  await page.getByText('보낼 정산이 없어요').waitFor();
 });
 
 const READING_SCREENS = [

@@ -73,10 +73,10 @@ async function sendQuote(page) {
   await signInAs(page, 'pro');
   await clickLast(page, /합정동/);
   await clickLast(page, '견적 쓰기');
-  await clickLast(page, /지난 금액 넣기/);
+  await clickLast(page, /지난번/);
   await page.getByRole('textbox', { name: /출장비/ }).click();
   await clickLast(page, '출장비 +10,000');
-  await clickLast(page, /가장 빠른 방문일/);
+  await clickLast(page, /방문 가능일/);
   await pickValue(page, 'date', addDays(getSeoulDate(await controls.getTime()), 2));
   await clickLast(page, /견적 보내기/);
   await waitForText(page, '견적을 보냈어요');
@@ -110,6 +110,7 @@ async function compareAndPay(page) {
   await clickLast(page, /조명 3개/);
   await clickLast(page, '나란히 비교하기');
   await clickLast(page, '한결전기 견적 보기');
+  await captureWithText(page, 'marketplace-customer-quote', '사업자등록번호');
   await clickLast(page, /한결전기/);
   await clickLast(page, '프로필 신고');
   await clickLast(page, '거짓 정보', 'radio');
@@ -161,13 +162,15 @@ async function approveApplicant(page) {
   await clickLast(page, '닫기');
   await clickLast(page, '승인');
   await clickLast(page, '승인하기');
-  await waitForText(page, '심사 후 삭제했어요');
+  await waitForText(page, '승인했어요');
+  await expect.poll(() => getRouteName(page)).toBe('VerificationQueue');
 }
 
 async function copyPayoutAccount(page) {
   await signInAs(page, 'operator');
   await openTab(page, '더 보기');
   await clickLast(page, /정산/);
+  await page.getByRole('button', { name: '이체하고 기록하기' }).first().click();
   await clickLast(page, '계좌번호 복사');
   await expect.poll(() => readClipboard(page)).toMatch(/^\d{10,16}$/);
 }

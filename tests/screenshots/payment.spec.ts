@@ -8,6 +8,7 @@ import { createQuotedRequest } from '../../dev/scenarios/quote';
 import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
 import { captureWithText } from '../support/pageActions';
 import { capture, captureStates } from '../support/screenshots';
+import { closeSheet } from './overlays';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
@@ -86,23 +87,41 @@ test('quote detail and acceptance', async ({ page }) => {
   await captureWithText(page, 'quote-detail-withdrawn', '철회한 견적');
 });
 
+test('quotes after an acceptance', async ({ page }) => {
+  const { customer, quotes } = await createQuotedRequest(controls, { quoteCount: 2 });
+  await acceptSampleQuote(controls, customer, quotes[0]);
+  await openApp(page, customer);
+  await navigate(page, 'QuoteDetail', { quoteId: quotes[0].id });
+  await captureWithText(page, 'quote-detail-accepted', '결제를 기다리고 있어요');
+  await navigate(page, 'QuoteDetail', { quoteId: quotes[1].id });
+  await captureWithText(page, 'quote-detail-other-accepted', '다른 견적을 수락했어요');
+});
+
 test('payment of a request', async ({ page }) => {
   const { materials } = await createPicks();
   const { customer, target } = await createAcceptedRequest(controls, { request: { materials } });
   await openApp(page, customer);
   await navigate(page, 'Payment', { target });
   await captureWithText(page, 'payment-ready', '남은 결제 시간');
+  await clickButton(page, '수락 취소하기');
+  await captureWithText(page, 'payment-undo-sheet', '수락을 취소할까요?');
+  await closeSheet(page);
+
+  const [popup] = await Promise.all([page.waitForEvent('popup'), clickButton(page, /^결제하기/)]);
+  await popup.getByText('다른 결과 시험하기').waitFor();
+  await popup.close();
+  await captureWithText(page, 'payment-unfinished', '결제가 아직 끝나지 않았어요');
 
   await payForTarget(controls, customer, target, 'decline');
   await captureWithText(page, 'payment-declined', '결제되지 않았어요');
-  await payForTarget(controls, customer, target, 'late_capture');
-  await captureWithText(page, 'payment-checking', '결제를 확인하고 있어요');
   await setNetworkMode(page, 'offline');
   await captureWithText(page, 'payment-disabled', '인터넷에 연결되어야');
+  await setNetworkMode(page, 'online');
+  await payForTarget(controls, customer, target, 'late_capture');
+  await captureWithText(page, 'payment-checking', '결제를 확인하고 있어요');
 
   await controls.advanceClock(40 * MINUTE_MS);
   await controls.runSweeps();
-  await setNetworkMode(page, 'online');
   await captureWithText(page, 'payment-closed', '환불 완료');
 });
 

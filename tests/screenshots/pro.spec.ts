@@ -1,6 +1,7 @@
 import {
   addDays,
   cancelRequestContract,
+  CATEGORIES,
   getSeoulDate,
   HOUR_MS,
   MINUTE_MS,
@@ -13,13 +14,14 @@ import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
 import { SAMPLE_ADDRESS } from '../../dev/scenarios/location';
 import { createMaterial } from '../../dev/scenarios/material';
 import { uploadSamplePhoto } from '../../dev/scenarios/media';
-import { createPaidJob } from '../../dev/scenarios/payment';
+import { acceptSampleQuote, createPaidJob, payForTarget } from '../../dev/scenarios/payment';
 import { applyAsPro, createVerifiedPro } from '../../dev/scenarios/pro';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../dev/scenarios/request';
 import { controls, navigate, openApp, test } from '../support/browser';
 import { captureWithText, clickLast, pickPhoto, waitForText } from '../support/pageActions';
 import { capture, captureStates } from '../support/screenshots';
+import { closeSheet, waitForToastEnd } from './overlays';
 
 test.use({ geolocation: { latitude: 37.5556, longitude: 126.9104 }, permissions: ['geolocation'] });
 
@@ -85,6 +87,8 @@ test('verification status', async ({ page }) => {
   await captureWithText(page, 'pro-verification-rejected', reason);
   await clickLast(page, '고쳐서 다시 신청하기');
   await capture(page, 'pro-onboarding-resubmission');
+  await clickLast(page, '빠진 항목 채우기');
+  await waitForText(page, '신분증을 찍어 주세요');
   await clickLast(page, '닫기');
 
   await createVerifiedPro(controls, { user: pro, operator });
@@ -98,11 +102,17 @@ test('verification status', async ({ page }) => {
 
 test('work profile', async ({ page }) => {
   await openApp(page, await createVerifiedPro(controls));
-  await captureWithText(page, 'pro-feed-empty', '근처에 요청이 없어요.');
+  await captureWithText(page, 'pro-feed-empty', '근처에 요청이 없어요');
   await navigate(page, 'ProSettings');
   await captureWithText(page, 'pro-settings', '자격·상호 정보');
   await clickLast(page, /활동 지역/);
   await capture(page, 'pro-settings-area');
+  await clickLast(page, '뒤로');
+  await clickLast(page, /작업 분야/);
+  await captureWithText(page, 'pro-settings-categories', '하시는 작업을');
+  await clickLast(page, '뒤로');
+  await clickLast(page, /^소개/);
+  await captureWithText(page, 'pro-settings-introduction', '경력이나');
 });
 
 test('feed', async ({ page }) => {
@@ -129,8 +139,7 @@ test('feed', async ({ page }) => {
   await captureWithText(page, 'pro-feed', /연남동/);
   await clickLast(page, '10km 이내');
   await capture(page, 'pro-feed-radius');
-  await clickLast(page, '닫기');
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await closeSheet(page);
   await clickLast(page, '내 분야 전체');
   await capture(page, 'pro-feed-category');
 });
@@ -142,8 +151,8 @@ test('request and editor', async ({ page }) => {
   await navigate(page, 'ProRequest', { requestId: request.id });
   await captureWithText(page, 'pro-request', /자세한 주소/);
   await clickLast(page, '견적 쓰기');
-  await captureWithText(page, 'pro-editor-empty', /지난 금액 넣기/);
-  await clickLast(page, /지난 금액 넣기 · 조명/);
+  await captureWithText(page, 'pro-editor-empty', /지난번/);
+  await clickLast(page, /지난번 조명/);
   await fill(page, '누전 점검, 자재비', '12000');
   await fill(page, '누전 점검, 인건비', '30000');
   await capture(page, 'pro-editor');
@@ -151,6 +160,25 @@ test('request and editor', async ({ page }) => {
   await fill(page, '조명 3개, 자재비', '10000000');
   await fill(page, '조명 3개, 인건비', '10000001');
   await capture(page, 'pro-editor-invalid');
+});
+
+test('a request with every task and a long note', async ({ page }) => {
+  const pro = await createVerifiedPro(controls);
+  await submitSampleRequest(controls, await controls.createUser('customer'), {
+    tasks: CATEGORIES.map((category) => ({
+      category,
+      quantity: category === 'leakage_check' ? 1 : 99,
+      detail: category === 'other' ? '욕실 환풍기 교체' : null,
+    })),
+    note: '건물 전체를 고치고 있어서 층마다 상태가 달라요. '.repeat(12),
+  });
+  await openApp(page, pro);
+  await captureWithText(page, 'pro-feed-long', /조명 99개/);
+  await clickLast(page, /조명 99개/);
+  await captureWithText(page, 'pro-request-long', /자세한 주소/);
+  await clickLast(page, '견적 쓰기');
+  await clickLast(page, /아파트/);
+  await capture(page, 'pro-editor-long');
 });
 
 test('closed request', async ({ page }) => {
@@ -167,11 +195,29 @@ test('own quote', async ({ page }) => {
   await openApp(page, pros[0]);
   await navigate(page, 'ProQuote', { quoteId: quotes[0].id });
   await captureWithText(page, 'pro-quote-sent', '견적 고치기');
+  await clickLast(page, '견적 고치기');
+  await captureWithText(page, 'pro-editor-replacement', '먼저 보낸 견적은');
+  await clickLast(page, '뒤로');
   await clickLast(page, '견적 철회');
+  await captureWithText(page, 'pro-quote-withdraw-sheet', '견적을 철회할까요?');
   await clickLast(page, '철회하기');
-  await waitForText(page, '새 견적 보내기');
+  await waitForToastEnd(page, '견적을 철회했어요');
+  await captureWithText(page, 'pro-quote-withdrawn', '새 견적 보내기');
   await clickLast(page, /조명 3개/);
   await captureWithText(page, 'pro-request-quoted', /자세한 주소/);
+});
+
+test('a chosen and a declined quote', async ({ page }) => {
+  const { customer, pros, request, quotes } = await createQuotedRequest(controls, { quoteCount: 2 });
+  await acceptSampleQuote(controls, customer, quotes[0]);
+  await openApp(page, pros[0]);
+  await navigate(page, 'ProQuote', { quoteId: quotes[0].id });
+  await captureWithText(page, 'pro-quote-accepted', '수락됨');
+  await payForTarget(controls, customer, { kind: 'request', id: request.id });
+  await captureWithText(page, 'pro-quote-paid', '작업 보기');
+  await openApp(page, pros[1]);
+  await navigate(page, 'ProQuote', { quoteId: quotes[1].id });
+  await captureWithText(page, 'pro-quote-declined', '선택 안 됨');
 });
 
 test('verification queue', async ({ page }) => {
@@ -196,6 +242,15 @@ test('verification queue', async ({ page }) => {
   await captureWithText(page, 'pro-queue-detail', '신분증 사진');
   await clickLast(page, '반려');
   await capture(page, 'pro-queue-reject');
+  await closeSheet(page);
+  await clickLast(page, '승인');
+  await captureWithText(page, 'pro-queue-approve', '승인할까요?');
+  await clickLast(page, '승인하기');
+  await waitForToastEnd(page, '승인했어요');
+  await clickLast(page, '인증 완료', 'radio');
+  await captureWithText(page, 'pro-queue-verified', '한빛전기공사');
+  await clickLast(page, /한빛전기공사/);
+  await captureWithText(page, 'pro-queue-detail-verified', '심사 후 삭제했어요');
 });
 
 const STATE_ROUTES = {
@@ -203,6 +258,7 @@ const STATE_ROUTES = {
   onboarding: () => ['ProOnboarding'],
   verification: () => ['VerificationStatus'],
   settings: () => ['ProSettings'],
+  'setting-editor': () => ['ProSettingEditor', { setting: 'area' }],
   request: (quote) => ['ProRequest', { requestId: quote.request_id }],
   editor: (quote) => ['QuoteEditor', { requestId: quote.request_id }],
   quote: (quote) => ['ProQuote', { quoteId: quote.id }],

@@ -8,6 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { GUTTER, SPACE } from '../../constants/layout';
 import { useUser } from '../../hooks/core/useUser';
 import { useIsStacked } from '../../hooks/ui/typography';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
 import { Amount, Card, Column, Icon, IllustrationTile, Row, Text } from '../ui';
 
@@ -17,6 +18,7 @@ export function PinnedSubject({ quote, job }: { quote: Quote; job: Job | null })
   const navigation = useNavigation();
   const { role } = useUser();
   const isStacked = useIsStacked();
+  const isNarrow = useIsNarrow();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isKeyboardVisible) return null;
 
@@ -42,7 +44,7 @@ export function PinnedSubject({ quote, job }: { quote: Quote; job: Job | null })
         </Row>
       ) : (
         <Row gap="md">
-          <IllustrationTile name={getTasksIllustration(tasks)} size={44} />
+          {!isNarrow && <IllustrationTile name={getTasksIllustration(tasks)} size={44} />}
           <Column grow>
             <Text variant="bodyStrong" numberOfLines={1}>
               {formatTasks(tasks)}

@@ -32,7 +32,7 @@ export function ThreadCard({ thread, party, now }: ThreadCardProps): ReactElemen
     ? formatMessagePreview(thread.last_message, thread[`${party}_id`])
     : t(`chat.threads.quoteOnly.${party}`);
   const preview = hasUnsent ? t('chat.threads.unsent') : lastMessage;
-  const previewColor = unreadCount > 0 ? 'text' : 'textSecondary';
+  const previewColor = thread.last_message ? 'text' : 'textSecondary';
   const unreadLabel = unreadCount > 0 && t('chat.threads.unread', { count: unreadCount });
 
   return (

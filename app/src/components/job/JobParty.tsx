@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getData, mapResource, type Resource } from '../../hooks/core/resource';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { useIsStacked } from '../../hooks/ui/typography';
-import { getLanguage } from '../../lib/i18n';
+import { getLanguage, localize } from '../../lib/i18n';
 import { callPhone, copyText, openInMaps } from '../../lib/deviceActions';
 import {
   Avatar,
@@ -32,17 +32,24 @@ function PartyRow({ name, description, isVerified, onChat }: PartyRowProps): Rea
   const { t } = useTranslation();
   const isStacked = useIsStacked();
   const shownName = name || t('common.formerUser');
+  const descriptionText = (
+    <Text variant="secondary" color="textSecondary">
+      {description}
+    </Text>
+  );
   return (
-    <Row gap="md">
-      {!isStacked && <Avatar name={shownName} isVerified={isVerified} />}
-      <Column grow gap="xxs">
-        <Text variant="title">{shownName}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {description}
-        </Text>
-      </Column>
-      <IconButton icon="message-circle" label={t('job.action.chat')} onPress={onChat} />
-    </Row>
+    <Column>
+      <Row gap="md">
+        {!isStacked && <Avatar name={shownName} isVerified={isVerified} />}
+        <Column grow gap="xxs">
+          <Text variant="title">{shownName}</Text>
+          {!isStacked && descriptionText}
+        </Column>
+        <IconButton icon="message-circle" label={t('job.action.chat')} onPress={onChat} />
+      </Row>
+      {/* With large text a phone number needs the full width. */}
+      {isStacked && descriptionText}
+    </Column>
   );
 }
 
@@ -129,7 +136,7 @@ export function JobCustomerCard({ job, contact, onChat }: JobCustomerCardProps):
             <>
               <PartyRow
                 name={t('job.party.customer')}
-                description={job.request.district.name[getLanguage()]}
+                description={localize(job.request.district.name)}
                 onChat={onChat}
               />
               <Footnote icon="lock" text={t('job.contact.closed')} />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useUser } from '../../hooks/core/useUser';
 import { useJobRecords } from '../../hooks/job/useJob';
-import { RefundStatus } from '../payment/RefundStatus';
 import { PayoutBreakdown } from '../payout/PayoutBreakdown';
 import { QuoteTable } from '../quote/QuoteTable';
 import { RequestFacts } from '../request/RequestFacts';
@@ -21,6 +20,29 @@ function restoreMaskedText(request: WorkRequest, contact: RequestContact): WorkR
   return { ...request, tasks, note: contact.note };
 }
 
+function RequestSection({
+  request,
+  contact,
+}: {
+  request: WorkRequest;
+  contact?: RequestContact | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionTitle title={t('job.requestTitle')} />
+      <RequestFacts
+        request={{
+          ...(contact ? restoreMaskedText(request, contact) : request),
+          // The photos are shown above, and the customer can drop materials before paying.
+          photo_keys: [],
+          materials: request.acceptance?.materials ?? [],
+        }}
+      />
+    </>
+  );
+}
+
 /** The photos, the money and the request of a job, as far as the user's role may see them. */
 export function JobRecordSections({
   job,
@@ -30,36 +52,28 @@ export function JobRecordSections({
   contact?: RequestContact | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const { role } = useUser();
+  const isPro = useUser().role === 'pro';
   return (
     <ResourceView resource={useJobRecords(job)} skeleton={<CardsSkeleton cardCount={2} />}>
-      {({ request, quote, order, payout }) => (
-        <>
-          <JobPhotos beforeKeys={request?.photo_keys ?? []} afterKeys={job.after_photo_keys} />
-          <SectionTitle title={t(role === 'pro' ? 'job.receipt.quoteTitle' : 'job.receipt.title')} />
-          {quote && <QuoteTable quote={quote} />}
-          {payout && (
-            <Card>
-              <PayoutBreakdown payout={payout} />
-            </Card>
-          )}
-          {role !== 'pro' && <JobReceipt job={job} order={order} />}
-          {role === 'customer' && <RefundStatus paymentId={job.payment_id} />}
-          {request && (
-            <>
-              <SectionTitle title={t('job.requestTitle')} />
-              <RequestFacts
-                request={{
-                  ...(contact ? restoreMaskedText(request, contact) : request),
-                  // The photos are shown above, and the customer can drop materials before paying.
-                  photo_keys: [],
-                  materials: request.acceptance?.materials ?? [],
-                }}
-              />
-            </>
-          )}
-        </>
-      )}
+      {({ request, quote, order, payout }) => {
+        const requestSection = request && <RequestSection request={request} contact={contact} />;
+        return (
+          <>
+            <JobPhotos beforeKeys={request?.photo_keys ?? []} afterKeys={job.after_photo_keys} />
+            {/* On site the professional needs the request before the amounts. */}
+            {isPro && requestSection}
+            <SectionTitle title={t(isPro ? 'job.receipt.quoteTitle' : 'job.receipt.title')} />
+            {quote && <QuoteTable quote={quote} />}
+            {payout && (
+              <Card>
+                <PayoutBreakdown payout={payout} />
+              </Card>
+            )}
+            {!isPro && <JobReceipt job={job} order={order} />}
+            {!isPro && requestSection}
+          </>
+        );
+      }}
     </ResourceView>
   );
 }

@@ -64,8 +64,9 @@ function JobMenu({ job, actions, commands }: JobSheetsProps): ReactElement {
 
 export function JobSheets(props: JobSheetsProps): ReactNode {
   const { t } = useTranslation();
-  const party = useUser().role === 'pro' ? 'pro' : 'customer';
   const { job, commands } = props;
+  const customerRefundKind = job.order_id === null ? 'customer' : 'customerWithMaterials';
+  const refundKind = useUser().role === 'pro' ? 'pro' : customerRefundKind;
   const { sheet } = commands;
   const sheetProps = { isLoading: commands.isPending, onClose: commands.closeSheet };
 
@@ -91,7 +92,7 @@ export function JobSheets(props: JobSheetsProps): ReactNode {
           {...sheetProps}
           isDestructive
           title={t('job.cancel.title')}
-          description={t(`job.cancel.${party}`, { amount: formatKrw(job.quote_krw) })}
+          description={t(`job.cancel.${refundKind}`, { amount: formatKrw(job.quote_krw) })}
           reasonLabel={t('job.cancel.reason')}
           confirmLabel={t('job.cancel.confirm')}
           onConfirm={commands.cancel}

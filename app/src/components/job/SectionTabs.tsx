@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { GUTTER, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/ui/theme';
-import { Row, Text, Touchable } from '../ui';
+import { useIsStacked } from '../../hooks/ui/typography';
+import { Column, FilterChips, Row, Text, Touchable } from '../ui';
 
 interface SectionTabsProps<Value extends string> {
   values: readonly Value[];
@@ -11,7 +12,7 @@ interface SectionTabsProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
-/** A segmented control that stays above a screen's list. */
+/** A segmented control that stays above a screen's list. With large text it becomes chips that scroll. */
 export function SectionTabs<Value extends string>({
   values,
   selected,
@@ -19,6 +20,13 @@ export function SectionTabs<Value extends string>({
   onSelect,
 }: SectionTabsProps<Value>): ReactElement {
   const styles = useStyles();
+  if (useIsStacked()) {
+    return (
+      <Column style={styles.chips}>
+        <FilterChips values={values} selected={selected} getLabel={getLabel} onSelect={onSelect} />
+      </Column>
+    );
+  }
   return (
     <Row role="tablist" gap="xxs" align="stretch" style={styles.track}>
       {values.map((value) => (
@@ -40,6 +48,7 @@ export function SectionTabs<Value extends string>({
 }
 
 const useStyles = createStylesHook((palette) => ({
+  chips: { marginHorizontal: GUTTER, marginBottom: SPACE.md },
   track: {
     marginHorizontal: GUTTER,
     marginBottom: SPACE.md,

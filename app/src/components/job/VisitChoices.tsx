@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import { Chip, Column, DatePickerSheet, Row, Text } from '../ui';
+import { Button, Column, DatePickerSheet, Row, Text } from '../ui';
+import { OptionGrid } from './OptionGrid';
 
 interface VisitChoicesProps {
   title: string;
@@ -12,7 +13,7 @@ interface VisitChoicesProps {
   picker: Pick<ComponentProps<typeof DatePickerSheet>, 'mode' | 'minDate' | 'maxDate' | 'initialValue'>;
 }
 
-/** The likely days or times as chips, and the platform's picker for any other. */
+/** The likely days or times as a grid, and the platform's picker for any other. */
 export function VisitChoices({
   title,
   suggestions,
@@ -25,24 +26,25 @@ export function VisitChoices({
   const [isPicking, setIsPicking] = useState(false);
   const options = [...new Set(value ? [...suggestions, value] : suggestions)].sort();
   return (
-    <Column gap="sm">
-      <Text variant="secondaryStrong">{title}</Text>
-      <Row wrap>
-        {options.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={formatValue(option)}
-            isSelected={option === value}
-            onPress={() => onChange(option)}
-          />
-        ))}
-        <Chip
+    <Column gap="xs">
+      <Row wrap justify="space-between">
+        <Text variant="title">{title}</Text>
+        <Button
+          size="small"
+          variant="link"
           icon={picker.mode === 'date' ? 'calendar' : 'clock'}
           label={otherLabel}
           onPress={() => setIsPicking(true)}
         />
       </Row>
+      <OptionGrid
+        accessibilityLabel={title}
+        columnCount={picker.mode === 'date' ? 3 : 4}
+        values={options}
+        selected={value}
+        getLabel={formatValue}
+        onSelect={onChange}
+      />
       {isPicking && (
         <DatePickerSheet
           {...picker}

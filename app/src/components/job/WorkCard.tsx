@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinParts } from '../../lib/format';
-import { getLanguage } from '../../lib/i18n';
+import { localize } from '../../lib/i18n';
 import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
 import { AdaptiveCell, AdaptiveRow, Amount, Card, IllustrationTile, ItemRow, Row, Text } from '../ui';
 
@@ -25,7 +25,7 @@ export function WorkCard({ request, amountKrw, badge, note, onPress }: WorkCardP
       <ItemRow
         leading={<IllustrationTile name={getTasksIllustration(tasks)} />}
         title={formatTasks(tasks)}
-        description={joinParts([t(`common.space.${space_type}`), district.short_name[getLanguage()]])}
+        description={joinParts([t(`common.space.${space_type}`), localize(district.short_name)])}
       />
       <AdaptiveRow>
         <AdaptiveCell>

@@ -1,11 +1,11 @@
-import type { User } from '@bulbit/domain';
+import { getSeoulDate, type User } from '@bulbit/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getData } from '../../hooks/core/resource';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useRestoreCustomer, useSuspendedCustomers } from '../../hooks/operator/useReports';
-import { formatDateTime } from '../../lib/format';
+import { formatDate } from '../../lib/format';
 import { Avatar, Button, Card, EmptyState, Footnote, ItemRow, PagedList, ReasonSheet } from '../ui';
 
 export function SuspendedCustomers({ header }: { header: ReactNode }): ReactElement {
@@ -25,7 +25,7 @@ export function SuspendedCustomers({ header }: { header: ReactNode }): ReactElem
           description={
             suspended_at === null
               ? undefined
-              : t('operator.queue.suspendedSince', { date: formatDateTime(suspended_at) })
+              : t('operator.queue.suspendedSince', { date: formatDate(getSeoulDate(suspended_at), 'short') })
           }
           trailing={
             <Button

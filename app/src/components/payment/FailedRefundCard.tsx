@@ -5,23 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../hooks/core/useCallable';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
-import { copyText } from '../../lib/deviceActions';
 import { formatDateTime, formatKrw } from '../../lib/format';
 import { showToast } from '../../lib/toast';
-import {
-  Badge,
-  Button,
-  Card,
-  Column,
-  Divider,
-  Footnote,
-  IconButton,
-  IllustrationTile,
-  ItemRow,
-  Row,
-  Text,
-  ValueRow,
-} from '../ui';
+import { CopyableValue } from '../operator/CopyableValue';
+import { Badge, Button, Card, Divider, Footnote, IllustrationTile, ItemRow, ValueRow } from '../ui';
 
 export function FailedRefundCard({ refund }: { refund: Refund }): ReactElement {
   const { t } = useTranslation();
@@ -53,21 +40,13 @@ export function FailedRefundCard({ refund }: { refund: Refund }): ReactElement {
           value={formatDateTime(refund.next_attempt_at)}
         />
       )}
-      <Row>
-        <Column grow gap="xxs">
-          <Text variant="secondary" color="textSecondary">
-            {t('payment.failedRefunds.reference')}
-          </Text>
-          <Text selectable variant="mono">
-            {refund.payment_id}
-          </Text>
-        </Column>
-        <IconButton
-          icon="copy"
-          label={t('payment.failedRefunds.copyReference')}
-          onPress={() => copyText(refund.payment_id, t('payment.failedRefunds.referenceCopied'))}
-        />
-      </Row>
+      <CopyableValue
+        label={t('payment.failedRefunds.reference')}
+        value={refund.payment_id}
+        variant="mono"
+        copyLabel={t('payment.failedRefunds.copyReference')}
+        copiedText={t('payment.failedRefunds.referenceCopied')}
+      />
       <Button
         size="small"
         variant="soft"

@@ -48,7 +48,7 @@ export function PaymentDue({ target, payable, phase, latestPayment }: PaymentDue
   const payLabel = shownPhase === 'failed' || shownPhase === 'unfinished' ? shownPhase : 'ready';
 
   const footer = (
-    <Footer hint={isOnline ? null : t('payment.offline')}>
+    <Footer hint={isOnline ? null : t(phase === 'checking' ? 'common.offline.action' : 'payment.offline')}>
       {phase === 'checking' ? (
         <Button
           variant="outline"

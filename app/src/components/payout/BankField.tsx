@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { BUTTON_HEIGHT, RADIUS, SPACE } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/ui/theme';
 import { getBankName } from '../../lib/payout/bankName';
-import { Chip, Column, FieldError, Icon, Row, Sheet, Text, Touchable } from '../ui';
+import { OptionGrid } from '../job/OptionGrid';
+import { Column, FieldError, Icon, Sheet, Text, Touchable } from '../ui';
 
 interface BankFieldProps {
   /** Empty until a bank is chosen. */
@@ -40,17 +41,14 @@ export function BankField({ bankCode, onChange, isInvalid }: BankFieldProps): Re
       {isInvalid && <FieldError message={t('payout.account.bankMissing')} />}
       {isChoosing && (
         <Sheet title={t('payout.account.chooseBank')} onClose={() => setIsChoosing(false)}>
-          <Row wrap>
-            {BANKS.map(({ code }) => (
-              <Chip
-                key={code}
-                role="radio"
-                label={getBankName(code)}
-                isSelected={code === bankCode}
-                onPress={() => chooseBank(code)}
-              />
-            ))}
-          </Row>
+          <OptionGrid
+            accessibilityLabel={t('payout.account.bank')}
+            columnCount={3}
+            values={BANKS.map(({ code }) => code)}
+            selected={bankCode}
+            getLabel={getBankName}
+            onSelect={chooseBank}
+          />
         </Sheet>
       )}
     </Column>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate, formatKrw } from '../../lib/format';
 import { formatMaskedAccount } from '../../lib/payout/bankName';
+import { getPayableNet } from '../../lib/payout/netAmount';
 import { Amount, Column, Divider, Row, Text, ValueRow } from '../ui';
 import { PayoutStatusBadge } from './PayoutStatusBadge';
 
@@ -15,11 +16,7 @@ export function PayoutBreakdown({ payout }: { payout: Payout }): ReactElement {
       <ValueRow label={t('payout.total')} value={formatKrw(payout.total_krw)} />
       <ValueRow label={t('payout.fee')} value={`−${formatKrw(payout.fee_krw)}`} />
       <Divider />
-      <ValueRow
-        isStrong
-        label={t('payout.net')}
-        value={<Amount krw={payout.status === 'cancelled' ? 0 : payout.net_krw} />}
-      />
+      <ValueRow isStrong label={t('payout.net')} value={<Amount krw={getPayableNet(payout)} />} />
       {payout.account && (
         <ValueRow label={t('payout.account.title')} value={formatMaskedAccount(payout.account)} />
       )}

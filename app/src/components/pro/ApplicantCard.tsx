@@ -20,21 +20,22 @@ export function ApplicantCard({ profile, now }: { profile: ProProfile; now: Epoc
     <Badge
       icon="clock"
       tone={ageMs >= OVERDUE_AGE_MS ? 'warning' : 'neutral'}
-      label={formatDuration(ageMs)}
+      label={t('job.dispute.waitingFor', { duration: formatDuration(ageMs) })}
     />
   ) : (
     <ProStatusBadge status={profile.status} />
   );
   return (
     <Card onPress={() => navigation.navigate('VerificationDetail', { proId: profile.id })}>
-      <ProIdentityRow profile={profile} trailing={badge} />
-      <Row wrap justify="space-between">
-        <Text variant="caption" color="textSecondary">
-          {formatCategories(profile.categories)}
-        </Text>
+      <ProIdentityRow profile={profile} />
+      <Text variant="secondary" color="textSecondary">
+        {formatCategories(profile.categories)}
+      </Text>
+      <Row wrap>
+        {badge}
         {isPending && profile.was_verified && <Badge label={t('pro.queue.licenseChange')} />}
         {profile.decided_at !== null && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="secondary" color="textSecondary">
             {formatAge(profile.decided_at, now)}
           </Text>
         )}

@@ -60,6 +60,7 @@ function LicenseNumberAnswer({ draft, onChange, onSubmit }: AnswerProps): ReactE
     <TextField
       label={t('pro.field.licenseNumber')}
       placeholder={t(`pro.licenseType.${draft.licenseType ?? 'contractor'}.example`)}
+      autoFocus={draft.licenseNumber === ''}
       autoCapitalize="characters"
       autoCorrect={false}
       lengthLimit={LIMITS.nameLength}
@@ -82,6 +83,7 @@ function BusinessAnswer({ draft, onChange }: AnswerProps): ReactElement {
       <TextField
         label={t('pro.field.businessName')}
         placeholder={t('pro.onboarding.businessNameExample')}
+        autoFocus={draft.businessName === ''}
         lengthLimit={LIMITS.nameLength}
         value={draft.businessName}
         onChangeText={(businessName) => onChange({ businessName })}

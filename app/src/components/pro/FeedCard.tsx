@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHasQuoteDraft } from '../../hooks/pro/useHasQuoteDraft';
+import { useIsStacked } from '../../hooks/ui/typography';
 import { formatAge, joinParts } from '../../lib/format';
 import { localize } from '../../lib/i18n';
 import { formatFirstPreferredDate } from '../../lib/pro/labels';
 import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
-import { AdaptiveCell, AdaptiveRow, Badge, Card, IllustrationTile, ItemRow, Row, Text } from '../ui';
+import { AdaptiveRow, Badge, Card, Column, IllustrationTile, Row, Text } from '../ui';
 import { Distance } from './Distance';
 
 const NEW_REQUEST_AGE_MS = HOUR_MS;
@@ -26,31 +27,38 @@ function ProgressBadge({ request, now }: { request: NearbyRequest; now: EpochMs 
 export function FeedCard({ request, now }: { request: NearbyRequest; now: EpochMs }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isStacked = useIsStacked();
   const photoCount = request.photo_keys.length;
   return (
     <Card onPress={() => navigation.navigate('ProRequest', { requestId: request.id })}>
-      <ItemRow
-        leading={<IllustrationTile name={getTasksIllustration(request.tasks)} />}
-        title={formatTasks(request.tasks)}
-        description={joinParts([
-          t(`common.space.${request.space_type}`),
-          localize(request.district.short_name),
-          formatAge(request.created_at, now),
-        ])}
-        trailing={<Distance km={request.distance_km} />}
-      />
-      <AdaptiveRow>
-        <AdaptiveCell>
-          <Row wrap gap="xs">
-            <ProgressBadge request={request} now={now} />
-            <Badge label={formatFirstPreferredDate(request.preferred_dates)} />
-            {photoCount > 0 && <Badge label={t('pro.feed.photos', { count: photoCount })} />}
-          </Row>
-        </AdaptiveCell>
-        <Text variant="caption" color="textSecondary">
+      <Row gap="md">
+        {!isStacked && <IllustrationTile name={getTasksIllustration(request.tasks)} />}
+        <Column grow>
+          <AdaptiveRow gap={isStacked ? 'xxs' : 'md'}>
+            <Text grow={!isStacked} variant="title">
+              {formatTasks(request.tasks)}
+            </Text>
+            <Distance km={request.distance_km} />
+          </AdaptiveRow>
+          <Text variant="caption" color="textSecondary">
+            {joinParts([
+              t(`common.space.${request.space_type}`),
+              localize(request.district.short_name),
+              formatAge(request.created_at, now).replaceAll(' ', '\u00A0'),
+            ])}
+          </Text>
+        </Column>
+      </Row>
+      <Row wrap gap="xs">
+        <ProgressBadge request={request} now={now} />
+        <Badge label={formatFirstPreferredDate(request.preferred_dates)} />
+        {!request.has_quoted && photoCount > 0 && (
+          <Badge label={t('pro.feed.photos', { count: photoCount })} />
+        )}
+        <Text variant="caption" color="textSecondary" style={!isStacked && { marginLeft: 'auto' }}>
           {t('pro.feed.quoteSlots', { taken: request.quoted_pro_count, max: LIMITS.quoteCount })}
         </Text>
-      </AdaptiveRow>
+      </Row>
     </Card>
   );
 }

@@ -50,7 +50,7 @@ export function OwnQuoteSummary({ quote, job }: OwnQuote): ReactElement {
             <ItemRow
               leading={<IllustrationTile name={getTasksIllustration(tasks)} />}
               title={formatTasks(tasks)}
-              description={joinParts([t(`common.space.${space_type}`), localize(district.name)])}
+              description={joinParts([t(`common.space.${space_type}`), localize(district.short_name)])}
             />
           </Column>
           <Icon name="chevron-right" color="textSecondary" />

@@ -9,7 +9,7 @@ export function ProIdentityRow({
   trailing,
 }: {
   profile: ProProfile;
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
   return (

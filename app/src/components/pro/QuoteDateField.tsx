@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/core/useNow';
 import { formatDate } from '../../lib/format';
-import { AdaptiveCell, Card, DatePickerSheet, FieldError, Text } from '../ui';
+import { AdaptiveCell, Card, DatePickerSheet, FieldError, Icon, Row, Text } from '../ui';
 
 interface QuoteDateFieldProps {
   label: string;
@@ -20,10 +20,13 @@ export function QuoteDateField({ label, date, onChange }: QuoteDateFieldProps): 
   const isAllowed = isQuoteDateAllowed(date, now);
   return (
     <AdaptiveCell>
-      <Card gap="xxs" onPress={() => setIsPicking(true)}>
-        <Text variant="caption" color="textSecondary">
-          {label}
-        </Text>
+      <Card gap="xxs" style={{ flexGrow: 1 }} onPress={() => setIsPicking(true)}>
+        <Row gap="xs">
+          <Text grow variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          <Icon name="chevron-down" size={16} color="textSecondary" />
+        </Row>
         <Text variant="bodyStrong">{formatDate(date)}</Text>
         {!isAllowed && <FieldError message={t('pro.editor.datePassed')} />}
       </Card>

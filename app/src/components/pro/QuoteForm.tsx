@@ -34,8 +34,7 @@ export function QuoteForm({
           onChange={(changes) => editor.updateAmounts(task.id, changes)}
         />
       ))}
-      <Footnote text={t('pro.editor.amountsNote')} />
-      <AdaptiveRow align="flex-start">
+      <AdaptiveRow align="stretch">
         <QuoteDateField
           label={t('pro.quote.earliestVisit')}
           date={draft.earliestVisit}
@@ -47,6 +46,7 @@ export function QuoteForm({
           onChange={(validUntil) => updateDraft({ validUntil })}
         />
       </AdaptiveRow>
+      <Footnote text={t('pro.editor.amountsNote')} />
       <TextField
         multiline
         isOptional

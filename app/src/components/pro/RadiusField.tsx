@@ -2,7 +2,8 @@ import { LIMITS } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Column, Row, Stepper, Text } from '../ui';
+import { OptionGrid } from '../job/OptionGrid';
+import { Column, Row, Stepper, Text } from '../ui';
 
 const PRESET_RADII_KM = [5, 10, 15, 30];
 
@@ -26,17 +27,14 @@ export function RadiusField({
           onChange={onChange}
         />
       </Row>
-      <Row wrap role="radiogroup" aria-label={t('pro.area.radius')}>
-        {PRESET_RADII_KM.map((km) => (
-          <Chip
-            key={km}
-            role="radio"
-            label={t('pro.area.km', { km })}
-            isSelected={km === radiusKm}
-            onPress={() => onChange(km)}
-          />
-        ))}
-      </Row>
+      <OptionGrid
+        accessibilityLabel={t('pro.area.radius')}
+        columnCount={PRESET_RADII_KM.length}
+        values={PRESET_RADII_KM}
+        selected={radiusKm}
+        getLabel={(km) => t('pro.area.km', { km })}
+        onSelect={onChange}
+      />
     </Column>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { RADIUS, SPACE } from '../../constants/layout';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
 import { useTableMetrics } from '../../hooks/quote/useTableMetrics';
 import { createStylesHook } from '../../hooks/ui/theme';
 import { useIsStacked } from '../../hooks/ui/typography';
@@ -64,6 +64,7 @@ function ColumnsLayout({ quotes, rows, onOpen }: LayoutProps): ReactElement {
   const styles = useStyles();
   const { fontSize } = useTableMetrics();
   const headerHeight = SPACE.lg + AVATAR_SIZE + SPACE.sm + fontSize * NAME_HEIGHT;
+  const actionHeight = Math.max(TOUCH_TARGET, fontSize * ROW_HEIGHT) + SPACE.md;
   const getCellStyle = (row: ComparisonRow): object[] => [
     styles.cell,
     { height: fontSize * ROW_HEIGHT },
@@ -72,7 +73,7 @@ function ColumnsLayout({ quotes, rows, onOpen }: LayoutProps): ReactElement {
 
   return (
     <Card style={styles.table}>
-      <View aria-hidden style={{ paddingTop: headerHeight }}>
+      <View aria-hidden style={{ paddingTop: headerHeight + actionHeight }}>
         {rows.map((row) => (
           <View key={row.fullLabel} style={[getCellStyle(row), styles.label]}>
             <Text
@@ -104,19 +105,19 @@ function ColumnsLayout({ quotes, rows, onOpen }: LayoutProps): ReactElement {
                   {proName}
                 </Text>
               </Touchable>
-              {rows.map((row) => (
-                <View key={row.fullLabel} style={getCellStyle(row)}>
-                  <CellValue row={row} cell={row.cells[index]} proName={proName} />
-                </View>
-              ))}
               <Button
                 size="small"
                 variant="soft"
                 label={t('quote.comparison.view')}
                 accessibilityLabel={t('quote.comparison.viewQuote', { name: proName })}
                 onPress={() => onOpen(quote)}
-                style={styles.action}
+                style={[styles.action, { height: actionHeight - SPACE.md }]}
               />
+              {rows.map((row) => (
+                <View key={row.fullLabel} style={getCellStyle(row)}>
+                  <CellValue row={row} cell={row.cells[index]} proName={proName} />
+                </View>
+              ))}
             </View>
           );
         })}
@@ -186,8 +187,8 @@ const useStyles = createStylesHook((palette) => ({
   header: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg, paddingHorizontal: SPACE.xs },
   cell: { alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: SPACE.xs },
   label: { alignItems: 'flex-start', paddingLeft: SPACE.md, paddingRight: SPACE.sm },
-  heading: { backgroundColor: palette.page },
+  heading: { backgroundColor: palette.control },
   value: { padding: SPACE.xs, borderRadius: RADIUS.badge },
   best: { backgroundColor: palette.successTint },
-  action: { alignSelf: 'center', marginVertical: SPACE.md },
+  action: { alignSelf: 'center', marginBottom: SPACE.md, paddingVertical: 0 },
 }));

@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../lib/format';
 import { Amount, HeroCard, HeroCardFooter, Text } from '../ui';
 
-export function QuoteAmountCard({ quote }: { quote: Quote }): ReactElement {
+export function QuoteAmountCard({
+  quote,
+  isAcceptable,
+}: {
+  quote: Quote;
+  isAcceptable: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <HeroCard>
@@ -15,7 +21,9 @@ export function QuoteAmountCard({ quote }: { quote: Quote }): ReactElement {
       <Amount krw={quote.total_krw} size="large" />
       <HeroCardFooter
         note={t('quote.visitFrom', { date: formatDate(quote.earliest_visit) })}
-        highlight={t('quote.detail.validUntil', { date: formatDate(quote.valid_until, 'short') })}
+        highlight={
+          isAcceptable ? t('quote.detail.validUntil', { date: formatDate(quote.valid_until, 'short') }) : null
+        }
       />
     </HeroCard>
   );

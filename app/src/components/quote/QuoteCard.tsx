@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsStacked } from '../../hooks/ui/typography';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { formatDate } from '../../lib/format';
 import { formatProName, formatRating } from '../../lib/quote/comparisonRows';
 import { AdaptiveCell, AdaptiveRow, Amount, Avatar, Badge, Card, Row, Star, Text } from '../ui';
@@ -20,12 +21,13 @@ export function QuoteCard({ quote, maxTotalKrw, isLowest, isEarliest }: QuoteCar
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isStacked = useIsStacked();
+  const isNarrow = useIsNarrow();
   const name = formatProName(quote);
   const isRated = quote.pro.rating_count > 0;
   return (
     <Card onPress={() => navigation.navigate('QuoteDetail', { quoteId: quote.id })}>
       <AdaptiveRow gap={isStacked ? 'xs' : 'md'}>
-        {!isStacked && <Avatar name={name} size={44} isVerified />}
+        {!isStacked && !isNarrow && <Avatar name={name} size={44} isVerified />}
         <AdaptiveCell gap="xxs">
           <Text variant="title" numberOfLines={isStacked ? undefined : 2}>
             {name}

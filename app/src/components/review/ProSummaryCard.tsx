@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { mapResource } from '../../hooks/core/resource';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
-import { Card, CardsSkeleton, Icon, ResourceView, Text, Touchable } from '../ui';
+import { Card, CardsSkeleton, Divider, Icon, ResourceView, Text, Touchable } from '../ui';
+import { ProFacts } from './ProFacts';
 import { ProIdentity } from './ProIdentity';
 
-/** A professional with live rating and verification badges. It opens the profile. */
+/** A professional with live rating, verification badges and business details. It opens the profile. */
 export function ProSummaryCard({ proId, children }: { proId: string; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,6 +26,12 @@ export function ProSummaryCard({ proId, children }: { proId: string; children?: 
             <Text variant="title">{t('common.formerUser')}</Text>
           )}
           {children}
+          {profile && (
+            <>
+              <Divider />
+              <ProFacts profile={profile} />
+            </>
+          )}
         </Card>
       )}
     </ResourceView>

@@ -7,11 +7,11 @@ export const chat: typeof korean = {
   threads: {
     emptyTitle: 'No conversations yet',
     emptyBody: {
-      customer: 'When a quote arrives, you can talk to the electrician here.',
-      pro: 'When you send a quote, you can talk to the customer here.',
+      customer: 'Chat with an electrician once a quote arrives.',
+      pro: 'Chat with a customer once you send a quote.',
     },
     emptyAction: { customer: 'Ask for free quotes', pro: 'See nearby requests' },
-    quoteOnly: { customer: 'A quote arrived. Ask anything about it.', pro: 'You sent a quote. Say hello.' },
+    quoteOnly: { customer: 'A quote arrived', pro: 'You sent a quote' },
     ownPreview: 'You: {{text}}',
     unsent: 'A message was not sent',
     unread_one: '{{count}} unread message',
@@ -29,7 +29,7 @@ export const chat: typeof korean = {
     read: 'Read',
     sending: 'Sending',
     resend: 'Resend',
-    resendOffline: "We'll send it as soon as you reconnect.",
+    resendOffline: "We'll send it as soon as you reconnect",
     masked: 'Contact details are hidden before payment',
     viewPhoto: 'View the photo',
     own: 'You',
@@ -46,7 +46,7 @@ export const chat: typeof korean = {
     finished: 'Work is finished',
     completed: 'The job was approved',
     disputed: 'A problem was reported. Bulbit can read this chat',
-    refunded: 'The job was cancelled and is being refunded',
+    refunded: 'Job canceled, with a refund',
   },
   composer: {
     label: 'Message',
@@ -60,7 +60,11 @@ export const chat: typeof korean = {
       job: { first: 'You can park here', second: 'How long will it take?', third: 'Thank you' },
     },
     pro: {
-      quote: { first: 'Could you send a photo?', second: 'When suits you?', third: 'Any questions?' },
+      quote: {
+        first: 'Could you send a photo?',
+        second: 'What time works for you?',
+        third: 'Any questions?',
+      },
       job: { first: "I'm on my way", second: "I've arrived", third: 'Can I park there?' },
     },
   },
@@ -76,7 +80,7 @@ export const chat: typeof korean = {
   errors: {
     chat_party_deleted: 'The other person deleted their account, so this chat is closed.',
     chat_period_ended: 'This chat closed 14 days after the job ended.',
-    chat_request_cancelled: 'The request was cancelled, so this chat is closed.',
+    chat_request_cancelled: 'The request was canceled, so this chat is closed.',
     chat_request_expired: 'The request expired, so this chat is closed.',
     chat_quote_declined: 'This quote was not chosen, so this chat is closed.',
     chat_pro_suspended: 'The electrician is suspended, so this chat is closed.',

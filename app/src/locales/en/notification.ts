@@ -18,7 +18,7 @@ export const notification: typeof korean = {
       messages: 'Know when they reply',
       settings: "Notifications aren't on yet",
     },
-    body: "We'll tell you even when the app is closed.",
+    body: 'Even when the app is closed.',
     deniedTitle: 'Notifications are off on this phone',
     deniedBody: "You'll still find your updates under the bell in the app.",
     enable: 'Turn on notifications',

@@ -21,11 +21,11 @@ export const operator: typeof korean = {
   block: {
     action: 'Block',
     title: 'Block this user?',
-    effect: "You can't message each other. A job in progress carries on.",
-    done: 'Blocked.',
+    effect: "You can't message each other. A job in progress continues.",
+    done: 'User blocked',
     undo: 'Unblock',
     undoLabel: 'Unblock {{name}}',
-    undone: 'Unblocked.',
+    undone: 'User unblocked',
     listTitle: 'Blocked users',
     since: 'Blocked on {{date}}',
     emptyTitle: "You haven't blocked anyone",
@@ -33,12 +33,12 @@ export const operator: typeof korean = {
   },
   queue: {
     title: 'Reports',
-    filter: { open: 'Waiting', resolved: 'Resolved', suspended: 'Suspended customers' },
+    filter: { open: 'Waiting', resolved: 'Resolved', suspended: 'Suspended accounts' },
     waitingCount: '{{total}} waiting, oldest first',
     empty: {
       open: 'No reports are waiting',
       resolved: 'No resolved reports',
-      suspended: 'No suspended customers',
+      suspended: 'No suspended accounts',
     },
     emptyBody: {
       open: 'New reports appear here.',
@@ -52,7 +52,7 @@ export const operator: typeof korean = {
     restoreLabel: 'Restore {{name}}',
     restoreTitle: 'Restore this account?',
     restoreBody: '{{name}} will be able to use the app again.',
-    restored: 'The account is restored.',
+    restored: 'Account restored',
   },
   detail: {
     title: 'Report',
@@ -63,12 +63,12 @@ export const operator: typeof korean = {
     reporter: 'Reported by',
     note: "The reporter's note",
     reason: 'Reason',
-    resolved: 'The report is resolved.',
+    resolved: 'Report resolved',
     action: { hide: 'Hide the content', suspend: 'Suspend the account', dismiss: 'Dismiss the report' },
     effect: {
       hide: 'Users will no longer see this content.',
       suspend:
-        "This also hides a reported message or review. An electrician's quotes are withdrawn and active jobs become disputes. A customer's open requests and unpaid orders are cancelled.",
+        "This also hides a reported message or review. An electrician's quotes are withdrawn and active jobs become disputes. A customer's open requests and unpaid orders are canceled.",
       dismiss: 'The content and the account stay as they are.',
     },
     outcome: { hide: 'Hidden', suspend: 'Suspended', dismiss: 'Dismissed' },

@@ -13,14 +13,14 @@ export const payment: typeof korean = {
   window: {
     request: "If you don't pay in time, the acceptance is undone.",
     order:
-      "If you don't pay in time, the order is cancelled. You can cancel for a full refund until it ships.",
+      "If you don't pay in time, the order is canceled. You can cancel for a full refund until it ships.",
   },
   pay: { ready: 'Pay', unfinished: 'Continue', failed: 'Retry' },
   checkAgain: 'Check again',
   offline: 'Connect to the internet to pay.',
   unfinished: {
     title: "The payment isn't finished",
-    body: "Open the checkout again to carry on. You won't be charged twice.",
+    body: "Open the checkout again to continue. You won't be charged twice.",
   },
   checking: {
     title: 'Your payment is being checked',
@@ -30,7 +30,7 @@ export const payment: typeof korean = {
     title: "The payment didn't go through",
     insufficient_funds: 'It was declined for insufficient funds. Try another card.',
     card_rejected: 'Your card issuer declined it. Try another card.',
-    cancelled: 'You cancelled the payment. Nothing was charged.',
+    cancelled: 'You canceled the payment. Nothing was charged.',
     timed_out: "The payment provider didn't process it in time. Nothing was charged.",
     amount_mismatch: 'A different amount was charged, so all of it goes back to you.',
     late_capture: 'It was charged after the time ran out, so all of it goes back to you.',
@@ -42,12 +42,12 @@ export const payment: typeof korean = {
     title: 'Undo the acceptance?',
     description:
       'You can choose a quote again. If your payment has already gone through, the job stays booked.',
-    done: 'The acceptance was undone.',
+    done: 'Acceptance undone',
   },
   closed: {
     request: { title: 'The acceptance was undone', action: 'View request' },
-    order: { title: 'The order was cancelled', action: 'View order' },
-    body: 'The 30 minutes to pay ran out, or it was cancelled earlier. Any late charge is refunded automatically.',
+    order: { title: 'The order was canceled', action: 'View order' },
+    body: 'It was canceled or not paid within 30 minutes. Any late charge is refunded automatically.',
   },
   paid: {
     title: 'Payment complete',
@@ -64,10 +64,10 @@ export const payment: typeof korean = {
   },
   failedRefunds: {
     title: 'Failed refunds',
-    intro: 'Oldest first. Each is retried automatically until it succeeds, and is never paid twice.',
+    retryNote: 'Each refund is retried automatically until it succeeds, and is never paid twice.',
     empty: {
       title: 'No failed refunds',
-      body: "A refund that the payment provider couldn't make shows here.",
+      body: "Refunds that the provider couldn't make appear here.",
     },
     failureCount_one: 'Failed once',
     failureCount_other: 'Failed {{count}} times',
@@ -75,9 +75,9 @@ export const payment: typeof korean = {
     nextAttempt: 'Next automatic attempt',
     reference: 'Provider order reference',
     copyReference: 'Copy the reference',
-    referenceCopied: 'Reference copied.',
+    referenceCopied: 'Reference copied',
     retry: 'Retry refund now',
-    done: 'Refunded.',
+    done: 'Refund sent',
   },
   errors: {
     acceptance_request_closed: "This request is closed, so its quotes can't be accepted.",

@@ -11,7 +11,7 @@ export const proQuoting: typeof korean = {
     allCategories: 'All my categories',
     categoryTitle: 'Which requests?',
     radiusTitle: 'How far do you travel?',
-    moveCentre: 'Change the centre',
+    moveCentre: 'Change the center',
     seeStatus: 'See verification status',
     retryNextPage: "Couldn't load more. Try again",
     new: 'New',
@@ -46,15 +46,15 @@ export const proQuoting: typeof korean = {
       dates: 'Choose the marked date again.',
     },
     quickAdd: '+{{amount}} to {{cost}}',
-    lastPrices: 'Use last prices: {{task}}, {{total}}',
+    lastPrices: 'Reuse {{total}} · {{task}}',
     customerSupplies: 'The customer supplies: {{materials}}',
     amountsNote: 'Amounts are totals per task, including VAT. Material covers only what you bring.',
     datePassed: 'This date has passed.',
-    notePlaceholder: "For example: I'll take the old fixtures away.",
+    notePlaceholder: "e.g. I'll take the old fixtures away.",
     replaceNotice: 'Sending this quote withdraws the one you sent before.',
     net: 'You receive {{net}} after the {{percent}}% fee',
     send: 'Send quote',
-    sent: 'Quote sent.',
+    sent: 'Quote sent',
   },
   quote: {
     title: 'Your quote',
@@ -75,11 +75,11 @@ export const proQuoting: typeof korean = {
       },
       paid: {
         label: 'Paid',
-        body: 'The customer has paid. The job has the address and progress.',
+        body: 'The customer has paid. Open the job for the address and progress.',
       },
       declined: {
         label: 'Not chosen',
-        body: 'The customer chose another quote or cancelled the request.',
+        body: 'The customer chose another quote or canceled the request.',
       },
       withdrawn: {
         label: 'Withdrawn',
@@ -87,7 +87,7 @@ export const proQuoting: typeof korean = {
       },
       expired: {
         label: 'Expired',
-        body: 'The quote ran out, or its request has ended.',
+        body: 'The quote expired or the request has closed.',
       },
     },
     chat: 'Chat with the customer',
@@ -99,6 +99,6 @@ export const proQuoting: typeof korean = {
     withdrawTitle: 'Withdraw this quote?',
     withdrawBody: 'The customer can no longer choose it. You can send a new one while the request is open.',
     withdrawConfirm: 'Withdraw',
-    withdrawn: 'Quote withdrawn.',
+    withdrawn: 'Quote withdrawn',
   },
 };

@@ -15,8 +15,8 @@ export const quote: typeof korean = {
   comparison: {
     open: 'Compare side by side',
     title: 'Compare quotes',
-    legend_one: 'Further quotes will appear beside this one. Amounts are in won.',
-    legend_other: 'Marks the best of the {{count}} quotes in each row. Amounts are in won.',
+    legend_one: 'More quotes will appear beside this one. Amounts are in won.',
+    legend_other: 'The best in each row. Amounts are in won.',
     scrollHint: 'Swipe sideways for more quotes.',
     rating: 'Rating',
     visit: 'Visit',
@@ -26,6 +26,7 @@ export const quote: typeof korean = {
   },
   detail: {
     title: 'Quote',
+    titleFrom: "{{name}}'s quote",
     amount: 'Quote total · VAT included',
     validUntil: 'Valid until {{date}}',
     intermediary:
@@ -60,7 +61,7 @@ export const quote: typeof korean = {
     },
     request_closed: {
       title: 'This request is closed',
-      body: 'It was cancelled or has expired. You can request again from its screen.',
+      body: 'It was canceled or has expired. You can request again from its screen.',
     },
   },
   materials: {
@@ -71,7 +72,7 @@ export const quote: typeof korean = {
     restore: 'Put removed materials back',
   },
   soldOut: {
-    title: '{{name}} has run out',
+    title: '{{name}} is out of stock',
     description:
       'Without it the total is {{amount}}. You can agree on a replacement with the electrician in the chat.',
     confirm: 'Continue without it',
@@ -87,7 +88,7 @@ export const quote: typeof korean = {
     unit: { label: 'Building and unit', example: 'e.g. 101-502', error: 'Enter the unit number or floor.' },
     phone: {
       label: 'Mobile number',
-      example: 'e.g. 010-1234-5678',
+      example: '010-1234-5678',
       error: 'Enter a Korean mobile number that starts with 010.',
     },
     submit: 'Save and accept',

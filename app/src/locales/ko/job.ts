@@ -15,9 +15,9 @@ export const job = {
       scheduled: { title: '방문 일정이\n정해졌어요', note: '기사님 방문' },
       in_progress: { title: '기사님이\n작업하고 있어요', note: '끝나면 알려 드릴게요' },
       finished: { title: '작업이 끝났어요.\n확인해 주세요', note: '승인한 뒤에 기사님께 정산돼요' },
-      completed: { title: '작업이\n모두 끝났어요', note: '불빛을 이용해 주셔서 고마워요' },
+      completed: { title: '작업이 모두 끝났어요', note: '불빛을 이용해 주셔서 고마워요' },
       disputed: { title: '접수된 문제를\n살펴보고 있어요', note: '결정이 날 때까지 정산을 멈췄어요' },
-      refunded: { title: '작업이\n취소됐어요', note: '결제한 수단으로 돌려 드려요' },
+      refunded: { title: '작업이 취소됐어요', note: '결제한 수단으로 돌려드려요' },
     },
     pro: {
       unscheduled: { title: '방문 시간을\n정해 주세요', note: '고객님이 결제를 마쳤어요' },
@@ -26,7 +26,7 @@ export const job = {
       finished: { title: '고객님의 승인을\n기다리고 있어요', note: '승인되면 정산이 시작돼요' },
       completed: { title: '작업이 승인됐어요.\n수고하셨어요', note: '정산 내역은 아래에서 볼 수 있어요' },
       disputed: { title: '접수된 문제를\n살펴보고 있어요', note: '결정이 날 때까지 정산이 멈춰요' },
-      refunded: { title: '작업이\n취소됐어요', note: '고객님께 환불되어 정산이 없어요' },
+      refunded: { title: '작업이 취소됐어요', note: '고객님께 환불되어 정산이 없어요' },
     },
     autoApprovalIn: '{{duration}} 뒤 자동 승인',
     autoApprovalDue: '곧 자동 승인',
@@ -78,7 +78,9 @@ export const job = {
   },
   cancel: {
     title: '작업을 취소할까요?',
-    customer: '견적 금액 {{amount}}과 아직 발송하지 않은 자재값을 돌려 드려요. 취소는 되돌릴 수 없어요.',
+    customer: '결제한 {{amount}}을 모두 돌려드려요. 취소는 되돌릴 수 없어요.',
+    customerWithMaterials:
+      '견적 금액 {{amount}}과 아직 발송하지 않은 자재값을 돌려드려요. 취소는 되돌릴 수 없어요.',
     pro: '고객님께 견적 금액 {{amount}}이 모두 환불되고 정산은 없어요. 취소는 되돌릴 수 없어요.',
     reason: '취소 이유 (상대방에게 보여요)',
     confirm: '취소하고 환불하기',
@@ -126,7 +128,7 @@ export const job = {
   finish: {
     title: '작업 마치기',
     question: '마친 모습을 남겨 주세요',
-    description: '사진은 {{max}}장까지, 없어도 괜찮아요. 사진이 있으면 고객님이 확인하기 쉬워요.',
+    description: '사진이 있으면 고객님이 확인하기 쉬워요. {{max}}장까지 올릴 수 있고, 없어도 괜찮아요.',
     note: '고객님이 72시간 안에 답하지 않으면 자동으로 승인돼요.',
     submit: '고객님께 확인 요청하기',
     done: '고객님께 확인을 요청했어요',

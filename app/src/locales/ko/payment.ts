@@ -1,13 +1,13 @@
 export const payment = {
   title: '결제',
-  amountDue: '결제할 금액 · 부가세 포함',
+  amountDue: '결제할 금액 · 부가세\u00a0포함',
   timeLeft: '남은 결제 시간',
   breakdown: {
     quote: '{{name}} 견적',
-    materials: '자재 · 배송비 포함',
+    materials: '자재 (배송비 포함)',
     total: '합계',
   },
-  escrow: '결제한 돈은 작업 완료가 승인된 뒤에 기사님께 전달돼요. 작업을 시작하기 전에는 취소할 수 있어요.',
+  escrow: '결제 금액은 작업 완료가 승인된 뒤에 기사님께 전달돼요. 작업을 시작하기 전에는 취소할 수 있어요.',
   window: {
     request: '시간 안에 결제하지 않으면 수락이 자동으로 취소돼요.',
     order:
@@ -26,8 +26,8 @@ export const payment = {
   },
   failed: {
     title: '결제되지 않았어요',
-    insufficient_funds: '잔액이나 한도가 부족해 거절됐어요. 다른 카드로 해 보세요.',
-    card_rejected: '카드사에서 승인하지 않았어요. 다른 카드로 해 보세요.',
+    insufficient_funds: '잔액이나 한도가 부족해 거절됐어요. 다른 카드를 써 보세요.',
+    card_rejected: '카드사에서 승인하지 않았어요. 다른 카드를 써 보세요.',
     cancelled: '결제를 취소했어요. 청구된 금액은 없어요.',
     timed_out: '결제사가 제시간에 처리하지 못했어요. 청구된 금액은 없어요.',
     amount_mismatch: '금액이 다르게 승인되어, 승인된 금액을 모두 환불해 드려요.',
@@ -39,7 +39,7 @@ export const payment = {
     confirm: '네, 취소할게요',
     title: '수락을 취소할까요?',
     description: '견적을 다시 고를 수 있어요. 결제가 이미 끝났다면 작업은 그대로 확정돼요.',
-    done: '수락을 취소했어요.',
+    done: '수락을 취소했어요',
   },
   closed: {
     request: { title: '견적 수락이 취소됐어요', action: '요청 보기' },
@@ -61,7 +61,7 @@ export const payment = {
   },
   failedRefunds: {
     title: '실패한 환불',
-    intro: '오래된 순이에요. 환불될 때까지 자동으로 다시 시도하고, 몇 번을 보내도 한 번만 환불돼요.',
+    retryNote: '환불될 때까지 자동으로 다시 시도하고, 몇 번을 보내도 한 번만 환불돼요.',
     empty: { title: '실패한 환불이 없어요', body: '결제사가 환불을 처리하지 못하면 여기에 보여요.' },
     failureCount_one: '{{count}}번 실패',
     failureCount_other: '{{count}}번 실패',
@@ -69,9 +69,9 @@ export const payment = {
     nextAttempt: '다음 자동 시도',
     reference: '결제사 주문번호',
     copyReference: '주문번호 복사',
-    referenceCopied: '주문번호를 복사했어요.',
-    retry: '지금 다시 환불하기',
-    done: '환불했어요.',
+    referenceCopied: '주문번호를 복사했어요',
+    retry: '지금 다시 시도',
+    done: '환불했어요',
   },
   errors: {
     acceptance_request_closed: '이미 마감된 요청이라 견적을 수락할 수 없어요.',

@@ -1,7 +1,7 @@
 export const proQuoting = {
   feed: {
     title: '근처 요청',
-    empty: '근처에 요청이 없어요.',
+    empty: '근처에 요청이 없어요',
     emptyBody: '새 요청이 올라오면 바로 알려 드릴게요.',
     widenArea: '반경 넓히기',
     changeArea: '활동 지역 바꾸기',
@@ -44,19 +44,19 @@ export const proQuoting = {
       dates: '날짜를 다시 골라 주세요.',
     },
     quickAdd: '{{cost}} +{{amount}}',
-    lastPrices: '지난 금액 넣기 · {{task}} {{total}}',
+    lastPrices: '지난번 {{task}} {{total}} 넣기',
     customerSupplies: '고객님이 준비해요: {{materials}}',
-    amountsNote: '부가세를 포함한 작업별 합계를 적어 주세요. 자재비에는 기사님이 가져오는 자재만 넣어요.',
+    amountsNote: '금액은 부가세를 포함한 작업별 합계예요. 자재비에는 기사님이 가져오는 자재만 넣어요.',
     datePassed: '지난 날짜예요.',
     notePlaceholder: '예: 떼어 낸 등은 가져가서 버려 드려요.',
     replaceNotice: '새 견적을 보내면 먼저 보낸 견적은 철회돼요.',
     net: '수수료 {{percent}}%를 빼고 {{net}}을 받아요',
     send: '견적 보내기',
-    sent: '견적을 보냈어요.',
+    sent: '견적을 보냈어요',
   },
   quote: {
     title: '내 견적',
-    earliestVisit: '가장 빠른 방문일',
+    earliestVisit: '방문 가능일',
     validUntil: '유효 기간',
     validUntilDate: '{{date}}까지',
     note: '고객님께 남기는 메모',
@@ -98,6 +98,6 @@ export const proQuoting = {
     withdrawBody:
       '고객님이 더는 이 견적을 고를 수 없어요. 요청이 열려 있는 동안에는 새 견적을 보낼 수 있어요.',
     withdrawConfirm: '철회하기',
-    withdrawn: '견적을 철회했어요.',
+    withdrawn: '견적을 철회했어요',
   },
 };

@@ -14,7 +14,7 @@ export const quote = {
     open: '나란히 비교하기',
     title: '견적 비교',
     legend_one: '견적이 더 오면 나란히 보여 드려요. 금액은 원 단위예요.',
-    legend_other: '견적 {{count}}개 중 항목별로 가장 좋은 조건을 표시했어요. (단위:\u00a0원)',
+    legend_other: '항목마다 가장 좋은 조건이에요 (단위:\u00a0원)',
     scrollHint: '옆으로 넘기면 견적이 더 있어요.',
     rating: '평점',
     visit: '방문일',
@@ -24,7 +24,8 @@ export const quote = {
   },
   detail: {
     title: '견적서',
-    amount: '견적 금액 · 부가세 포함',
+    titleFrom: '{{name}} 견적서',
+    amount: '견적 금액 · 부가세\u00a0포함',
     validUntil: '{{date}}까지 유효',
     intermediary:
       '불빛은 통신판매중개자로, 공사 계약의 당사자가 아니에요. 견적과 작업의 책임은 기사님께 있어요.',
@@ -81,7 +82,7 @@ export const quote = {
     unit: { label: '동·호수', example: '예: 101동 502호', error: '동·호수나 층을 입력해 주세요.' },
     phone: {
       label: '휴대전화 번호',
-      example: '예: 010-1234-5678',
+      example: '010-1234-5678',
       error: '010으로 시작하는 휴대전화 번호를 입력해 주세요.',
     },
     submit: '저장하고 결제',

@@ -9,7 +9,17 @@ import { JobRecordSections } from '../../components/job/JobRecordSections';
 import { JobTimeline } from '../../components/job/JobTimeline';
 import { ResolveDisputeSheet } from '../../components/job/ResolveDisputeSheet';
 import { ProSummaryCard } from '../../components/review/ProSummaryCard';
-import { Amount, Button, Footer, Header, HeroCard, HeroCardFooter, Screen, Text } from '../../components/ui';
+import {
+  Amount,
+  Button,
+  Footer,
+  Header,
+  HeroCard,
+  HeroCardFooter,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useNow } from '../../hooks/core/useNow';
@@ -51,8 +61,9 @@ function DisputeDetail({ job }: { job: Job }): ReactElement {
       <JobOutcome job={job} />
       <DisputeParties job={job} />
       <JobTimeline job={job} />
-      <ProSummaryCard proId={job.pro_id} />
       <JobRecordSections job={job} />
+      <SectionTitle title={t('job.dispute.party.pro')} />
+      <ProSummaryCard proId={job.pro_id} />
       {chosenOutcome && (
         <ResolveDisputeSheet job={job} outcome={chosenOutcome} onClose={() => setChosenOutcome(null)} />
       )}

@@ -10,6 +10,7 @@ import { JobCustomerCard, JobProCard } from '../../components/job/JobParty';
 import { JobRecordSections } from '../../components/job/JobRecordSections';
 import { JobSheets } from '../../components/job/JobSheets';
 import { JobTimeline } from '../../components/job/JobTimeline';
+import { RefundStatus } from '../../components/payment/RefundStatus';
 import { ReviewCard } from '../../components/review/ReviewCard';
 import { Header, IconButton, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
@@ -37,6 +38,7 @@ function JobDetail({ job }: { job: Job }): ReactElement {
       footer={actions.length > 0 && <JobFooter job={job} actions={actions} commands={commands} />}
     >
       <JobHero job={job} />
+      {role === 'customer' && <RefundStatus paymentId={job.payment_id} />}
       <JobOutcome job={job} />
       {review && <ReviewCard review={review} />}
       {role === 'pro' && <JobCustomerCard job={job} contact={contact} onChat={commands.openChat} />}

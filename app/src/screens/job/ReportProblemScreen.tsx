@@ -71,7 +71,10 @@ function ReportProblemForm({ job }: { job: Job }): ReactElement {
             invalidMessage={t('job.problem.textMissing')}
           />
           <Column gap="sm">
-            <Text variant="secondaryStrong">{`${t('job.problem.photos')} ${t('common.optional')}`}</Text>
+            <Text variant="secondaryStrong">
+              {t('job.problem.photos')}
+              <Text isInline variant="secondary" color="textSecondary">{` ${t('common.optional')}`}</Text>
+            </Text>
             <PhotoField
               kind="dispute"
               photoIds={form.photos.photoIds}

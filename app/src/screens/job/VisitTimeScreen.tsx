@@ -12,19 +12,8 @@ import { useNow } from '../../hooks/core/useNow';
 import { useVisitForm } from '../../hooks/job/useVisitForm';
 import { formatDate, formatDateTime } from '../../lib/format';
 
-const SUGGESTED_DAY_COUNT = 5;
-const SUGGESTED_TIMES = [
-  '09:00',
-  '10:00',
-  '11:00',
-  '13:00',
-  '14:00',
-  '15:00',
-  '16:00',
-  '17:00',
-  '18:00',
-  '19:00',
-];
+const SUGGESTED_DAY_COUNT = 6;
+const SUGGESTED_TIMES = range(8, 20).map((hour) => `${String(hour).padStart(2, '0')}:00`);
 const DEFAULT_TIME = '10:00';
 
 function VisitTimeForm({ job }: { job: Job }): ReactElement {
@@ -33,6 +22,8 @@ function VisitTimeForm({ job }: { job: Job }): ReactElement {
   const form = useVisitForm(job, now);
   const today = getSeoulDate(now);
   const { preferredDates, visitAt } = form;
+  const nextDates = range(SUGGESTED_DAY_COUNT).map((index) => addDays(today, index));
+  const suggestedDates = [...new Set([...preferredDates, ...nextDates])].slice(0, SUGGESTED_DAY_COUNT);
   const remainingTimes = SUGGESTED_TIMES.filter((time) => time > getSeoulTime(now));
 
   return (
@@ -47,7 +38,7 @@ function VisitTimeForm({ job }: { job: Job }): ReactElement {
       }
     >
       <Question title={t('job.visit.question')} description={t('job.visit.description')}>
-        <Column gap="xl">
+        <Column gap="md">
           {preferredDates.length > 0 && (
             <Notice
               icon="calendar"
@@ -58,10 +49,7 @@ function VisitTimeForm({ job }: { job: Job }): ReactElement {
           )}
           <VisitChoices
             title={t('job.visit.date')}
-            suggestions={[
-              ...range(SUGGESTED_DAY_COUNT).map((index) => addDays(today, index)),
-              ...preferredDates,
-            ]}
+            suggestions={suggestedDates}
             value={form.date}
             onChange={form.setDate}
             formatValue={(date) => (date === today ? t('common.today') : formatDate(date))}

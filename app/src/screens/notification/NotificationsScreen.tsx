@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NotificationCard } from '../../components/notification/NotificationCard';
 import { Button, Column, EmptyState, Footer, Header, PagedList, Screen, Text } from '../../components/ui';
+import { SPACE } from '../../constants/layout';
 import type { ScreenProps } from '../../constants/routes';
 import { getData } from '../../hooks/core/resource';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
@@ -26,7 +27,12 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     return (
       <Column gap="sm">
         {(!previous || getSeoulDate(previous.created_at) !== date) && (
-          <Text role="heading" variant="secondaryStrong" color="textSecondary">
+          <Text
+            role="heading"
+            variant="secondaryStrong"
+            color="textSecondary"
+            style={{ paddingTop: previous ? SPACE.md : SPACE.xs }}
+          >
             {formatDayLabel(date, today)}
           </Text>
         )}

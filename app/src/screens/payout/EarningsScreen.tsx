@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { useBankAccount, useEarnings, useOwnPayouts } from '../../hooks/payout/u
 
 export function EarningsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const overview = combineResources({ earnings: useEarnings(), account: useBankAccount(useUser().id) });
   const payouts = useOwnPayouts();
   const [openPayoutId, setOpenPayoutId] = useState<string | null>(null);
@@ -45,6 +47,10 @@ export function EarningsScreen(): ReactElement {
             illustration="empty_earnings"
             title={t('payout.earnings.empty.title')}
             body={t('payout.earnings.empty.body')}
+            action={{
+              label: t('job.work.findRequests'),
+              onPress: () => navigation.navigate('Tabs', { screen: 'Feed' }),
+            }}
           />
         }
       />

@@ -1,9 +1,10 @@
+import type { Payout } from '@bulbit/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueueCount } from '../../components/operator/QueueCount';
 import { RecordTransferSheet } from '../../components/payout/RecordTransferSheet';
-import { TransferCard, type Transfer } from '../../components/payout/TransferCard';
+import { TransferCard } from '../../components/payout/TransferCard';
 import { EmptyState, FilterChips, Header, PagedList, Screen } from '../../components/ui';
 import { useNow } from '../../hooks/core/useNow';
 import { useTransfers, type TransferStatus } from '../../hooks/payout/usePayouts';
@@ -14,7 +15,7 @@ export function OperatorPayoutsScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const [status, setStatus] = useState<TransferStatus>('eligible');
-  const [transfer, setTransfer] = useState<Transfer | null>(null);
+  const [openPayout, setOpenPayout] = useState<Payout | null>(null);
   const payouts = useTransfers(status);
   return (
     <Screen isScrollable={false} header={<Header title={t('payout.transfer.title')} />}>
@@ -31,7 +32,9 @@ export function OperatorPayoutsScreen(): ReactElement {
             {status === 'eligible' && <QueueCount queue={payouts} />}
           </>
         }
-        renderItem={(payout) => <TransferCard payout={payout} now={now} onRecord={setTransfer} />}
+        renderItem={(payout) => (
+          <TransferCard payout={payout} now={now} onRecord={() => setOpenPayout(payout)} />
+        )}
         empty={
           <EmptyState
             illustration="empty_queue"
@@ -40,7 +43,7 @@ export function OperatorPayoutsScreen(): ReactElement {
           />
         }
       />
-      {transfer && <RecordTransferSheet transfer={transfer} onClose={() => setTransfer(null)} />}
+      {openPayout && <RecordTransferSheet payout={openPayout} onClose={() => setOpenPayout(null)} />}
     </Screen>
   );
 }

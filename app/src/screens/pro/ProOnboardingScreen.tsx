@@ -47,9 +47,17 @@ function SubmitFooter({ application }: { application: Application }): ReactEleme
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { unansweredQuestions, uploadStatus } = application;
+  const [unanswered] = unansweredQuestions;
+
+  if (unanswered) {
+    return (
+      <Footer hint={t(`pro.question.${unanswered}.missing`)}>
+        <Button label={t('pro.onboarding.answerMissing')} onPress={() => application.goToStep(unanswered)} />
+      </Footer>
+    );
+  }
 
   function getHint(): string | null {
-    if (unansweredQuestions[0]) return t(`pro.question.${unansweredQuestions[0]}.missing`);
     if (!isOnline) return t('common.offline.action');
     return uploadStatus === 'done' ? null : t(`pro.onboarding.upload.${uploadStatus}`);
   }

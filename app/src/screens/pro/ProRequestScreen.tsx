@@ -38,14 +38,15 @@ export function ProRequestScreen({ route, navigation }: ScreenProps<'ProRequest'
     <Screen header={header} footer={footer}>
       <RequestHero request={request} isOpen={obstacle === null} />
       {obstacle && latestQuote?.status !== 'accepted' && <Notice text={t(`errors.${obstacle}`)} />}
-      <RequestFacts request={request} />
-      <Footnote icon="lock" text={t('pro.request.addressNote')} />
       {latestQuote && (
         <>
           <SectionTitle title={t('pro.quote.title')} />
           <ProQuoteCard quote={latestQuote} />
+          <SectionTitle title={t('job.requestTitle')} />
         </>
       )}
+      <RequestFacts request={request} />
+      <Footnote icon="lock" text={t('pro.request.addressNote')} />
     </Screen>
   );
 }

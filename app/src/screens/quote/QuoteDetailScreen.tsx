@@ -8,6 +8,7 @@ import { QuoteAmountCard } from '../../components/quote/QuoteAmountCard';
 import { QuoteMaterialsCard } from '../../components/quote/QuoteMaterialsCard';
 import { QuoteNote } from '../../components/quote/QuoteNote';
 import { QuoteTable } from '../../components/quote/QuoteTable';
+import { LatestReviews } from '../../components/review/LatestReviews';
 import { ProSummaryCard } from '../../components/review/ProSummaryCard';
 import { Footnote, Header, IconButton, Notice, ResourceView, Screen } from '../../components/ui';
 import type { Tone } from '../../constants/colors';
@@ -16,6 +17,7 @@ import { getData } from '../../hooks/core/resource';
 import { useNow } from '../../hooks/core/useNow';
 import { useAcceptQuote } from '../../hooks/quote/useAcceptQuote';
 import { useQuoteDetail, type QuoteDetail } from '../../hooks/quote/useQuoteDetail';
+import { formatProName } from '../../lib/quote/comparisonRows';
 import { getQuoteStanding, type QuoteStanding } from '../../lib/quote/standing';
 
 const STANDING_TONES: Partial<Record<QuoteStanding, Tone>> = {
@@ -35,7 +37,9 @@ function LoadedQuote({ detail }: { detail: QuoteDetail }): ReactElement {
 
   return (
     <Screen
-      header={<Header title={t('quote.detail.title')} action={reportButton} />}
+      header={
+        <Header title={t('quote.detail.titleFrom', { name: formatProName(quote) })} action={reportButton} />
+      }
       footer={<QuoteActions quote={quote} standing={standing} acceptance={acceptance} />}
     >
       {standing !== 'acceptable' && (
@@ -45,7 +49,7 @@ function LoadedQuote({ detail }: { detail: QuoteDetail }): ReactElement {
           text={t(`quote.standing.${standing}.body`)}
         />
       )}
-      <QuoteAmountCard quote={quote} />
+      <QuoteAmountCard quote={quote} isAcceptable={standing === 'acceptable'} />
       <QuoteTable quote={quote} />
       {standing === 'acceptable' && (
         <QuoteMaterialsCard
@@ -62,6 +66,7 @@ function LoadedQuote({ detail }: { detail: QuoteDetail }): ReactElement {
         {quote.note ? <QuoteNote note={quote.note} /> : null}
       </ProSummaryCard>
       <Footnote text={t('quote.detail.intermediary')} />
+      <LatestReviews proId={quote.pro_id} />
       <AcceptanceSheets detail={detail} acceptance={acceptance} />
       {isReporting && (
         <ReportSheet

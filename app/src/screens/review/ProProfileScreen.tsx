@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportSheet } from '../../components/operator/ReportSheet';
-import { ProDetails } from '../../components/review/ProDetails';
+import { ProFacts } from '../../components/review/ProFacts';
+import { ProIdentity } from '../../components/review/ProIdentity';
 import { ReviewCard } from '../../components/review/ReviewCard';
 import {
+  Card,
   EmptyState,
   Footnote,
   Header,
+  HeroCard,
   IconButton,
   PagedList,
   ResourceView,
@@ -52,7 +55,13 @@ export function ProProfileScreen({ route }: ScreenProps<'ProProfile'>): ReactEle
         resource={reviews}
         header={
           <>
-            <ProDetails profile={profile} />
+            <HeroCard>
+              <ProIdentity profile={profile} size="large" />
+            </HeroCard>
+            <Card>
+              <ProFacts profile={profile} />
+            </Card>
+            <Footnote text={t('quote.detail.intermediary')} />
             <SectionTitle title={t('review.listTitle')} />
             <Footnote icon="shield" text={t('review.policy')} />
           </>
