@@ -1,5 +1,5 @@
 /* Phones break Korean between words. */
-#root * {
+body * {
   word-break: keep-all;
   scrollbar-width: none;
 }

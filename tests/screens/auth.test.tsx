@@ -145,7 +145,7 @@ describe('sign-in', () => {
     await advanceClock(DURATIONS_MS.codeLifetime);
     await screen.findByText(/That code has expired/);
     await press('Send a new code');
-    await screen.findByText('We sent a new code.');
+    await screen.findByText('We sent a new code');
     await typeText(CODE_LABEL, await getLatestCode(controls));
     await waitForRoute('SignUp');
   });

@@ -207,7 +207,7 @@ describe('the shop', () => {
     await launchAsCustomer();
     await navigate('MaterialDetail', { materialId: outlet.id });
 
-    await press('Need it installed?');
+    await press('Get free quotes');
 
     await waitFor(() =>
       expect(useDraftStore.getState().draft).toMatchObject({

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { LIMITS, parseMediaKey, Refusal } from '@bulbit/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
 import { createDraft } from '../../app/src/lib/request/draft';
+import { usePreferencesStore } from '../../app/src/stores/preferences';
 import { useDraftStore } from '../../app/src/stores/request/draft';
 import { createDocumentMediaStore } from '../../dev/fakes/documentMediaStore';
 import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
@@ -119,20 +120,20 @@ test('failure case 7: photos outlive the cache and a new document path, and a lo
   await setNetworkMode('offline');
   setNextPick([{}, {}]);
   await press('Choose from library');
-  await waitForTextCount('Uploads when online', 2);
+  await waitForTextCount('Waiting to upload', 2);
 
   await closeApp();
   clearCacheDirectory();
   moveDocumentDirectory();
   await restartApp();
-  await waitForTextCount('Uploads when online', 2);
+  await waitForTextCount('Waiting to upload', 2);
   expect(listImageUris()).toEqual(listDocumentFiles().map((file) => file.uri));
 
   await closeApp();
   deleteDocumentFile(0);
   await restartApp();
   await screen.findByText(/We removed a photo that is no longer on this phone/);
-  await waitForTextCount('Uploads when online', 1);
+  await waitForTextCount('Waiting to upload', 1);
   expect(listImageUris()).toEqual(listDocumentFiles().map((file) => file.uri));
 });
 
@@ -140,7 +141,7 @@ test('a photo that is picked offline is uploaded on reconnection', async () => {
   await openPhotosStep();
   await setNetworkMode('offline');
   await press('Choose from library');
-  await screen.findByText('Uploads when online');
+  await screen.findByText('Waiting to upload');
 
   await setNetworkMode('online');
 
@@ -192,6 +193,18 @@ test('a photo reaches its slot after Android kills the app behind the camera', a
 
   await screen.findByRole('button', { name: 'View The wall switch' });
   expect(screen.queryByRole('button', { name: 'Take a photo: The wall switch' })).toBeNull();
+});
+
+test('a filled slot stays filled after a language switch', async () => {
+  await openPhotosStep();
+  setNextPick([{}]);
+  await press('Take a photo: The wall switch');
+  await screen.findByRole('button', { name: 'View The wall switch' });
+
+  await act(() => usePreferencesStore.setState({ language: 'ko' }));
+
+  await screen.findByRole('button', { name: '벽 스위치 크게 보기' });
+  expect(screen.queryByRole('button', { name: '사진 찍기: 벽 스위치' })).toBeNull();
 });
 
 test('only a blocked camera permission points to Settings', async () => {

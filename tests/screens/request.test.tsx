@@ -161,13 +161,20 @@ describe('Request detail', () => {
     }
   });
 
-  test('cancelling needs a confirmation, and then offers Request again', async () => {
+  test('canceling needs a confirmation, and then offers Request again', async () => {
     const open = await createOpenRequest();
     await openDetail(open);
     await press('Cancel request');
     await press('Yes, cancel it');
     expect(await screen.findByRole('button', { name: 'Request again' })).toBeOnTheScreen();
     expect((await controls.get(paths.request(open.request.id))).status).toBe('cancelled');
+  });
+
+  test('an open confirmation is disabled when the connection drops', async () => {
+    await openDetail(await createOpenRequest());
+    await press('Cancel request');
+    await setNetworkMode('offline');
+    expect(await screen.findByRole('button', { name: 'Yes, cancel it' })).toBeDisabled();
   });
 
   test('an overdue request shows as expired before the sweep has run', async () => {

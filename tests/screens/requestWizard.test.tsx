@@ -127,6 +127,20 @@ describe('answering', () => {
     expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   });
 
+  test('minus brings a quantity above the limit back to the limit', async () => {
+    await resumeDraft(createSampleDraft('lighting'));
+    await typeText('Quantity', '120');
+    await press('Decrease Quantity');
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('99');
+  });
+
+  test('the second tap of a double tap on Next does not skip the optional step after it', async () => {
+    await resumeDraft(createSampleDraft('lighting'));
+    await press('Next');
+    fireEvent.press(screen.getByRole('button', { name: 'Continue without photos' }));
+    expect(await findQuestion('photos')).toBeOnTheScreen();
+  });
+
   test('the native picker adds a date beyond the grid', async () => {
     const date = addDays(await getToday(), 40);
     await resumeDraft(createSampleDraft('dates'));

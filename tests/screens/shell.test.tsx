@@ -23,7 +23,7 @@ import {
   setNetworkMode,
 } from '../support/phone';
 
-const OFFLINE_BANNER = "You're offline. We'll carry on when you reconnect.";
+const OFFLINE_BANNER = "You're offline. We'll continue when you reconnect.";
 
 test.each([
   ['customer', ['Home', 'Shop', 'Chat', 'Profile']],

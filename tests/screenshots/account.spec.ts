@@ -25,6 +25,7 @@ test("a customer's profile", async ({ page }) => {
   await capture(page, 'account-profile-customer');
   for (const [label, state] of [
     ['이름 바꾸기', 'name'],
+    ['글자 크기', 'text-size'],
     ['테마', 'theme'],
     ['로그아웃', 'sign-out'],
   ]) {
@@ -46,6 +47,9 @@ test("a professional's profile with a long name", async ({ page }) => {
   await openTab(page, await createVerifiedPro(controls, { user }), 'Profile');
   await page.getByText('인증 완료').waitFor();
   await capture(page, 'account-profile-pro');
+  await navigate(page, 'Help');
+  await pressButton(page, '수수료는 얼마인가요?');
+  await capture(page, 'account-help-pro');
 });
 
 test('requesting deletion', async ({ page }) => {

@@ -21,6 +21,9 @@ test('welcome and sign-in', async ({ page }) => {
   await capture(page, 'auth-welcome');
   await pressButton(page, '시작하기');
   await capture(page, 'auth-sign-in-empty');
+  await page.getByLabel('휴대폰 번호 또는 이메일').fill('010-123');
+  await pressButton(page, '인증번호 받기');
+  await capture(page, 'auth-sign-in-invalid');
   await page.getByLabel('휴대폰 번호 또는 이메일').fill('010-1234-5678');
   await setNetworkMode(page, 'failing');
   await pressButton(page, '인증번호 받기');
@@ -41,6 +44,7 @@ test('code', async ({ page }) => {
   await page.evaluate(() => window.bulbit.syncClock());
   await input.fill(await getLatestCode(controls));
   await page.getByText('시간이 지났거나').waitFor();
+  await page.getByRole('button', { name: '인증번호 다시 받기' }).waitFor();
   await capture(page, 'auth-code-expired');
 });
 

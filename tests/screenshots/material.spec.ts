@@ -42,6 +42,9 @@ test('picker', async ({ page }) => {
     .click();
   await page.getByRole('radio', { name: /직접 고를게요/ }).click();
 
+  await page.getByRole('radio', { name: '담은 자재' }).click();
+  await capture(page, 'material-picker-no-picks');
+  await page.getByRole('radio', { name: /^조명/ }).click();
   await getButton(page, 'LED 방등 50W (흰빛) 담기').click();
   await capture(page, 'material-picker');
   await getButton(page, 'LED 방등 60W (아이보리빛) 담기').click();

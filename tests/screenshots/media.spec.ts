@@ -175,6 +175,8 @@ test('address without a match', async ({ page }) => {
   await capture(page, 'location-picker-no-match');
 
   await clickButton(page, '목록에서 고르기');
+  await page.getByRole('button', { name: /^서울/ }).waitFor();
+  await capture(page, 'location-provinces');
   await clickButton(page, /^서울/);
   await page.getByRole('button', { name: '마포구' }).waitFor();
   await capture(page, 'location-districts');
@@ -200,4 +202,6 @@ test('states of the saved list', async ({ page }) => {
   await captureStates(page, 'location-saved', { user, route: 'SavedAddresses' });
   await page.getByText('저장한 주소가 없어요').waitFor();
   await capture(page, 'location-saved-empty');
+  await clickButton(page, '주소 추가');
+  await capture(page, 'location-saved-add');
 });

@@ -82,6 +82,17 @@ test('history and detail', async ({ page }) => {
   }
   await getButton(page, '주문 취소').click();
   await capture(page, 'order-detail-cancel');
+  await setNetworkMode(page, 'offline');
+  await capture(page, 'order-detail-cancel-offline');
+  await setNetworkMode(page, 'online');
+  await getButton(page, '돌아가기').click();
+
+  await navigate(page, 'OrderDetail', { orderId: shipped.id });
+  await getButton(page, '잘 받았어요').click();
+  await capture(page, 'order-detail-receive');
+  await getButton(page, '네, 도착했어요').click();
+  await page.getByRole('heading', { name: '자재가 도착했어요' }).last().waitFor();
+  await capture(page, 'order-detail-delivered');
 });
 
 test('operator', async ({ page }) => {
@@ -102,6 +113,9 @@ test('operator', async ({ page }) => {
   await page.getByText('작업 자재').click();
   await getButton(page, '발송 처리하기').waitFor();
   await capture(page, 'order-operator-detail');
+  await getButton(page, '주문 취소').click();
+  await capture(page, 'order-operator-cancel');
+  await getButton(page, '돌아가기').click();
   await getButton(page, '발송 처리하기').click();
   await capture(page, 'order-operator-ship');
 });

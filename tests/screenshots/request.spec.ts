@@ -1,4 +1,13 @@
-import { addDays, cancelRequestContract, getSeoulDate, paths } from '@bulbit/domain';
+import {
+  addDays,
+  cancelRequestContract,
+  CATEGORIES,
+  DURATIONS_MS,
+  getSeoulDate,
+  getTaskDetailCodes,
+  paths,
+} from '@bulbit/domain';
+import { union } from 'es-toolkit';
 
 import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
 import { advanceJob } from '../../dev/scenarios/job';
@@ -8,11 +17,13 @@ import { createQuotedRequest, sendSampleQuote } from '../../dev/scenarios/quote'
 import { submitSampleRequest } from '../../dev/scenarios/request';
 import { seedCatalog } from '../../dev/seed/catalog';
 import { controls, expect, navigate, openApp, setNetworkMode, test } from '../support/browser';
-import { capture, captureStates } from '../support/screenshots';
+import { capture, captureStates, captureTransient } from '../support/screenshots';
 import { clickControl, resumeDraft } from '../support/wizardPage';
 import { createSampleDraft } from '../support/sampleDraft';
 
 test.use({ geolocation: { latitude: 37.5556, longitude: 126.9056 }, permissions: ['geolocation'] });
+
+const LONG_NOTE = '현관 앞 센서등도 가끔 꺼져요. 지하 주차장은 높이 2.1m까지만 들어와요. '.repeat(4);
 
 const createCustomer = () => controls.createUser('customer');
 const waitForHeading = (page, name) => page.getByRole('heading', { name }).waitFor();
@@ -105,12 +116,70 @@ test('picked materials and review', async ({ page }) => {
   await capture(page, 'request-wizard-materials-picked');
 
   await clickControl(page, '닫기');
+  await capture(page, 'request-home-draft');
+
+  await clickControl(page, '지우기');
+  await capture(page, 'request-home-discard');
+
+  await clickControl(page, '돌아가기');
   await clickControl(page, '콘센트');
   await waitForHeading(page, '쓰던 요청이 있어요');
   await capture(page, 'request-wizard-conflict');
+});
 
-  await clickControl(page, '뒤로');
-  await capture(page, 'request-home-draft');
+test('the longest request, from a failed submission to its expiry', async ({ page }) => {
+  const tasks = CATEGORIES.map((category) => ({
+    category,
+    quantityText: category === 'leakage_check' ? '1' : '99',
+    detailCodes: getTaskDetailCodes(category).slice(0, 4),
+    detail: category === 'other' ? LONG_NOTE : '',
+  }));
+  const draft = createSampleDraft('review', { tasks, note: LONG_NOTE });
+  await resumeDraft(page, await createCustomer(), {
+    ...draft,
+    confirmedQuestions: union(draft.confirmedQuestions, CATEGORIES),
+  });
+  await setNetworkMode(page, 'failing');
+  await clickControl(page, '무료로 견적 받기');
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'request-wizard-review-long-failed');
+
+  await setNetworkMode(page, 'online');
+  await clickControl(page, '무료로 견적 받기');
+  await waitForHeading(page, '견적을 기다리고 있어요');
+  await capture(page, 'request-detail-long');
+
+  await controls.advanceClock(DURATIONS_MS.requestLifetime);
+  await page.evaluate(() => window.bulbit.syncClock());
+  await page.reload();
+  await page.getByText('기간 끝남').waitFor();
+  await capture(page, 'request-home-long');
+  await navigate(page, 'RequestDetail', { requestId: draft.id });
+  await waitForHeading(page, '요청 기간이 끝났어요');
+  await capture(page, 'request-detail-expired');
+
+  await navigate(page, 'RequestDetail', { requestId: 'missing' });
+  await page.getByText('찾을 수 없어요').waitFor();
+  await capture(page, 'request-detail-missing');
+});
+
+test('a removed past date, a later date and the confirmation', async ({ page }) => {
+  const yesterday = addDays(getSeoulDate(await controls.getTime()), -1);
+  await resumeDraft(
+    page,
+    await createCustomer(),
+    createSampleDraft('dates', { preferredDates: [yesterday] }),
+  );
+  await page.getByText('지난 날짜는 뺐어요.').waitFor();
+  await capture(page, 'request-wizard-dates-removed');
+
+  await clickControl(page, '다른 날짜 고르기');
+  await capture(page, 'request-wizard-dates-later');
+
+  await resumeDraft(page, await createCustomer(), createSampleDraft('review'));
+  await clickControl(page, '무료로 견적 받기');
+  await waitForHeading(page, '요청을 보냈어요');
+  await captureTransient(page, 'request-wizard-submitted');
 });
 
 test('Home with requests, and a quoted request', async ({ page }) => {
@@ -158,11 +227,15 @@ test('an open request and its cancellation', async ({ page }) => {
   await capture(page, 'request-detail-cancelled');
 });
 
-test('a completed request', async ({ page }) => {
+test('a paid and a completed request', async ({ page }) => {
   const paid = await createPaidJob(controls);
-  await advanceJob(controls, paid, 'completed');
   await openApp(page, paid.customer);
   await navigate(page, 'RequestDetail', { requestId: paid.request.id });
+  await waitForHeading(page, '작업이 확정됐어요');
+  await capture(page, 'request-detail-paid');
+
+  await advanceJob(controls, paid, 'completed');
+  await waitForHeading(page, '작업을 마쳤어요');
   await page.getByText('작업 내역 보기').waitFor();
   await capture(page, 'request-detail-completed');
 });

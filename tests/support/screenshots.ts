@@ -12,11 +12,13 @@ const SETTLE_MS = 350;
 const RELAYOUT_MS = 150;
 
 const KOREAN_LIGHT = { width: 390, height: 844, language: 'ko', theme: 'light', textSize: 'normal' };
+/** `NARROW_LANGUAGE=en` captures the two narrow views in English. */
+const NARROW = { ...KOREAN_LIGHT, width: 320, height: 568, language: process.env.NARROW_LANGUAGE ?? 'ko' };
 const VARIANTS = [
   { ...KOREAN_LIGHT, checksAccessibility: true },
   { ...KOREAN_LIGHT, language: 'en', theme: 'dark', showsAllContent: true },
-  { ...KOREAN_LIGHT, width: 320, height: 568 },
-  { ...KOREAN_LIGHT, width: 320, height: 568, textSize: 'largest', showsAllContent: true },
+  NARROW,
+  { ...NARROW, textSize: 'largest', showsAllContent: true },
 ];
 
 async function applyVariant(page, { width, height, language, theme, textSize }) {

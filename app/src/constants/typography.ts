@@ -33,6 +33,9 @@ export const TYPE_STYLES = {
   secondaryStrong: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 20, maxScale: 2 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18, maxScale: 2 },
   captionStrong: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18, maxScale: 2 },
+  /** Pinned bars grow less, so that the scrolling content keeps its share of a small screen. */
+  barTitle: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 24, maxScale: 1.5 },
+  barNote: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20, maxScale: 1.4 },
   tabLabel: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16, maxScale: 1.1 },
   /** Latin letters and digits only. */
   wordmark: { fontFamily: FONTS.numeral, fontSize: 36, lineHeight: 44, maxScale: 1.1 },

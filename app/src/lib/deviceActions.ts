@@ -10,8 +10,8 @@ export function copyText(text: string, confirmation: string): void {
   setStringAsync(text).then(() => showToast({ kind: 'success', text: confirmation }), showErrorToast);
 }
 
-function openLink(url: string): void {
-  openURL(url).catch(() => showToast({ kind: 'error', text: i18n.t('job.contact.openFailed') }));
+export function openLink(url: string, failureText: string = i18n.t('job.contact.openFailed')): void {
+  openURL(url).catch(() => showToast({ kind: 'error', text: failureText }));
 }
 
 export function callPhone(phone: string): void {

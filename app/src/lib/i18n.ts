@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 
 import type { Language, LocalizedText } from '@bulbit/domain';
-import { createInstance } from 'i18next';
+import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from '../locales/en';
@@ -26,6 +26,10 @@ void i18n.use(initReactI18next).init({
 
 export function getLanguage(): Language {
   return i18n.language === 'en' ? 'en' : 'ko';
+}
+
+export function translateToAll(key: ParseKeys): LocalizedText {
+  return { ko: i18n.t(key, { lng: 'ko' }), en: i18n.t(key, { lng: 'en' }) };
 }
 
 export function localize(text: LocalizedText): string {

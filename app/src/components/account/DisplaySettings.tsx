@@ -7,9 +7,9 @@ import { ChoiceRow, ListGroup, ListRow, Sheet, type IconName } from '../ui';
 type PreferenceName = keyof Preferences;
 
 const PREFERENCES: { [Name in PreferenceName]: { icon: IconName; options: Preferences[Name][] } } = {
+  textSize: { icon: 'type', options: ['normal', 'large', 'largest'] },
   language: { icon: 'globe', options: ['system', 'ko', 'en'] },
   theme: { icon: 'moon', options: ['system', 'light', 'dark'] },
-  textSize: { icon: 'type', options: ['normal', 'large', 'largest'] },
 };
 
 export function DisplaySettings(): ReactElement {

@@ -6,7 +6,7 @@ import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useUser } from '../../hooks/core/useUser';
 import { NameField } from '../auth/NameField';
-import { Button, Footnote, Sheet } from '../ui';
+import { Button, ButtonHint, Sheet } from '../ui';
 
 function NameForm({ onSaved }: { onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ function NameForm({ onSaved }: { onSaved: () => void }): ReactElement {
   return (
     <>
       <NameField value={name} onChangeText={setName} onSubmit={saveName} isValidated={isValidated} />
-      {!isOnline && <Footnote icon="wifi-off" text={t('common.offline.action')} />}
+      {!isOnline && <ButtonHint text={t('common.offline.action')} />}
       <Button label={t('common.save')} endIcon={null} isDisabled={!isOnline} onPress={saveName} />
     </>
   );

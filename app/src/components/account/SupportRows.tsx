@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { useServices } from '../../hooks/core/useServices';
-import { showToast } from '../../lib/toast';
+import { openLink } from '../../lib/deviceActions';
 import { ListGroup, ListRow } from '../ui';
 
 export function SupportRows(): ReactElement {
@@ -11,7 +10,7 @@ export function SupportRows(): ReactElement {
   const { supportPhone, supportEmail } = useServices().business;
 
   function openUrl(url: string): void {
-    Linking.openURL(url).catch(() => showToast({ kind: 'error', text: t('account.business.openFailed') }));
+    openLink(url, t('account.business.openFailed'));
   }
   return (
     <ListGroup title={t('account.business.support')}>

@@ -5,12 +5,36 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BUTTON_HEIGHT, SPACE } from '../../constants/layout';
-import { CheckMark, ChoiceRow, IconButton, ListGroup, Row, Text, Touchable } from '../ui';
+import { CheckMark, IconButton, ListGroup, Row, Text, Touchable } from '../ui';
 
 export const CONSENTS = ['agrees_to_terms', 'agrees_to_privacy', 'is_14_or_older'] as const;
 export type Consent = (typeof CONSENTS)[number];
 
 const DOCUMENTS = { agrees_to_terms: 'terms', agrees_to_privacy: 'privacy', is_14_or_older: null } as const;
+
+interface ConsentOptionProps {
+  label: string;
+  variant?: 'body' | 'section';
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+function ConsentOption({ label, variant, isChecked, onPress }: ConsentOptionProps): ReactElement {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      haptic="selection"
+      onPress={onPress}
+      style={styles.option}
+    >
+      <CheckMark isChecked={isChecked} />
+      <Text grow variant={variant}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 interface ConsentListProps {
   given: Consent[];
@@ -23,28 +47,26 @@ export function ConsentList({ given, onChange }: ConsentListProps): ReactElement
   const hasAll = given.length === CONSENTS.length;
   return (
     <>
-      <ChoiceRow
-        role="checkbox"
-        title={t('auth.consent.all')}
-        isSelected={hasAll}
-        onPress={() => onChange(hasAll ? [] : [...CONSENTS])}
-      />
+      <ListGroup>
+        <Row>
+          <ConsentOption
+            variant="section"
+            label={t('auth.consent.all')}
+            isChecked={hasAll}
+            onPress={() => onChange(hasAll ? [] : [...CONSENTS])}
+          />
+        </Row>
+      </ListGroup>
       <ListGroup>
         {CONSENTS.map((consent) => {
           const document = DOCUMENTS[consent];
-          const isChecked = given.includes(consent);
           return (
             <Row key={consent}>
-              <Touchable
-                role="checkbox"
-                aria-checked={isChecked}
-                haptic="selection"
+              <ConsentOption
+                label={t(`auth.consent.${consent}`)}
+                isChecked={given.includes(consent)}
                 onPress={() => onChange(xor(given, [consent]))}
-                style={styles.option}
-              >
-                <CheckMark isChecked={isChecked} />
-                <Text grow>{t(`auth.consent.${consent}`)}</Text>
-              </Touchable>
+              />
               {document && (
                 <IconButton
                   icon="chevron-right"

@@ -15,6 +15,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       description={t('auth.signOut.description')}
       confirmLabel={t('auth.signOut.label')}
       isLoading={signOut.isPending}
+      worksOffline
       onConfirm={() => signOut.run()}
       onClose={onClose}
     >

@@ -50,6 +50,7 @@ export function AddressConfirmation({
         isApproximate={address.is_approximate}
       />
       {summary}
+      <Footnote icon="lock" text={t(`location.confirm.privacy.${purpose}`)} />
       <TextField
         label={t('location.confirm.street')}
         isOptional={purpose === 'request'}
@@ -70,7 +71,6 @@ export function AddressConfirmation({
         autoCorrect={false}
         autoComplete="address-line2"
       />
-      <Footnote icon="lock" text={t(`location.confirm.privacy.${purpose}`)} />
     </Column>
   );
 }

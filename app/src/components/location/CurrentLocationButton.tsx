@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import type { CurrentAddress } from '../../hooks/location/useCurrentAddress';
 import { usePalette } from '../../hooks/ui/theme';
 import { useIsStacked } from '../../hooks/ui/typography';
-import { Button, Card, Column, IconTile, Notice, Row, Text } from '../ui';
+import { Card, Column, IconTile, Notice, OpenSettingsButton, Row, Text } from '../ui';
 
 /** "Use my location" with its reason, and why the last attempt failed. */
 export function CurrentLocationButton({ current }: { current: CurrentAddress }): ReactElement {
@@ -36,14 +36,7 @@ export function CurrentLocationButton({ current }: { current: CurrentAddress }):
       </Card>
       {failure && (
         <Notice tone="warning" text={t(`location.current.failure.${failure}`)}>
-          {failure === 'blocked' && (
-            <Button
-              size="small"
-              variant="card"
-              label={t('common.openSettings')}
-              onPress={() => void Linking.openSettings()}
-            />
-          )}
+          {failure === 'blocked' && <OpenSettingsButton />}
         </Notice>
       )}
     </>

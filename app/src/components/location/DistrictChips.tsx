@@ -1,8 +1,14 @@
 import type { DistrictOption } from '@bulbit/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { localize } from '../../lib/i18n';
+import { SPACE } from '../../constants/layout';
+import { useIsStacked } from '../../hooks/ui/typography';
+import { getLanguage, localize } from '../../lib/i18n';
 import { Chip, Row } from '../ui';
+
+/** Three columns in Korean and two in English, with room for the gaps. */
+const COLUMN_WIDTHS = { ko: '31%', en: '48%' } as const;
 
 interface DistrictChipsProps {
   options: DistrictOption[];
@@ -11,15 +17,19 @@ interface DistrictChipsProps {
 
 /** The districts within one parent, by their short names. */
 export function DistrictChips({ options, onSelect }: DistrictChipsProps): ReactElement {
+  const isStacked = useIsStacked();
   return (
     <Row wrap>
       {options.map((option) => (
         <Chip
           key={option.district.code}
           label={localize(option.district.short_name)}
+          style={isStacked ? undefined : [styles.chip, { width: COLUMN_WIDTHS[getLanguage()] }]}
           onPress={() => onSelect(option)}
         />
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ chip: { justifyContent: 'center', paddingHorizontal: SPACE.xs } });

@@ -1,4 +1,5 @@
 import { listDistrictsContract, type DistrictOption } from '@bulbit/domain';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { range } from 'es-toolkit/math/range';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,11 @@ interface DistrictSheetProps {
   initialParent: DistrictOption | null;
   onSelect: (neighborhood: DistrictOption) => void;
   onClose: () => void;
+}
+
+/** The server's order is alphabetical in Korean only. */
+function sortByName(options: DistrictOption[]): DistrictOption[] {
+  return sortBy(options, [({ district }) => localize(district.short_name)]);
 }
 
 function ChipsSkeleton(): ReactElement {
@@ -69,7 +75,12 @@ export function DistrictSheet({ initialParent, onSelect, onClose }: DistrictShee
           </Row>
         )}
         <ResourceView resource={children} skeleton={<ChipsSkeleton />}>
-          {(options) => <DistrictChips options={options} onSelect={selectOption} />}
+          {(options) => (
+            <DistrictChips
+              options={level === 'province' ? options : sortByName(options)}
+              onSelect={selectOption}
+            />
+          )}
         </ResourceView>
       </SheetScrollView>
     </Sheet>

@@ -1,6 +1,7 @@
 import type { Material } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 
+import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useMediaSource } from '../../hooks/media/useMediaSource';
 import { MediaImage } from '../media/MediaImage';
 import { IllustrationTile } from '../ui';
@@ -20,8 +21,9 @@ export function MaterialPicture({
   width = height,
   isFullSize,
 }: MaterialPictureProps): ReactElement {
-  const { hasFailed } = useMediaSource(material.image_key, isFullSize ? 'full' : 'thumbnail');
-  if (hasFailed)
+  const isOnline = useIsOnline();
+  const { source, hasFailed } = useMediaSource(material.image_key, isFullSize ? 'full' : 'thumbnail');
+  if (hasFailed || (!isOnline && !source))
     return <IllustrationTile name={`task_${material.category}`} size={height} style={{ width }} />;
   return (
     <MediaImage

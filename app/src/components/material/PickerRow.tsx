@@ -37,18 +37,18 @@ interface PickerItemProps {
 export function PickerQuantity({ store, item }: PickerItemProps): ReactElement {
   const quantity = useStore(store, ({ lines }) => getLineQuantity(lines, item.id));
   return (
-    <Column gap="xs">
-      <Row wrap gap="xs" justify="space-between">
+    <Row wrap gap="xs" justify="space-between">
+      <Column gap="xxs">
         <Amount size="small" krw={item.price_krw} />
-        <QuantityControl
-          item={item}
-          quantity={quantity}
-          onAdd={() => addPickedItem(store, item)}
-          onChange={(nextQuantity) => setPickedLine(store, createMaterialLine(item, nextQuantity))}
-        />
-      </Row>
-      <StockBadge item={item} quantity={quantity} />
-    </Column>
+        <StockBadge item={item} quantity={quantity} />
+      </Column>
+      <QuantityControl
+        item={item}
+        quantity={quantity}
+        onAdd={() => addPickedItem(store, item)}
+        onChange={(nextQuantity) => setPickedLine(store, createMaterialLine(item, nextQuantity))}
+      />
+    </Row>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { setPickedLine, type PickerStore } from '../../hooks/material/usePickerStore';
-import { EmptyState, SheetScrollView } from '../ui';
+import { Card, EmptyState, SheetScrollView } from '../ui';
 import { MaterialLines } from './MaterialLines';
 
 /** Everything that is picked, including what is on a later page or has left the catalog. */
@@ -14,7 +14,9 @@ export function PickerSelection({ store, header }: { store: PickerStore; header:
     <SheetScrollView>
       {header}
       {lines.length > 0 ? (
-        <MaterialLines lines={lines} onRemove={(line) => setPickedLine(store, { ...line, quantity: 0 })} />
+        <Card>
+          <MaterialLines lines={lines} onRemove={(line) => setPickedLine(store, { ...line, quantity: 0 })} />
+        </Card>
       ) : (
         <EmptyState
           illustration="materials_box"

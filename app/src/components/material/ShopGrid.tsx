@@ -15,6 +15,7 @@ import {
   Amount,
   Card,
   Column,
+  DarkSurface,
   IconButton,
   PagedList,
   Row,
@@ -43,7 +44,6 @@ function CartControl({ item }: { item: CatalogItem }): ReactElement {
   ) : (
     <IconButton
       icon="plus"
-      variant="primary"
       shape="round"
       haptic="selection"
       label={t('material.addItem', { name })}
@@ -65,7 +65,7 @@ const ShopCard = memo(function ShopCard({ item }: { item: CatalogItem }): ReactE
         <MaterialPicture material={item} width="100%" height={PICTURE_HEIGHT} />
         <Column gap="xs" style={styles.description}>
           <Text variant="bodyStrong">{localize(item.name)}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary">
             {localize(item.spec)}
           </Text>
           <Column gap="xs" style={styles.price}>
@@ -75,7 +75,9 @@ const ShopCard = memo(function ShopCard({ item }: { item: CatalogItem }): ReactE
         </Column>
       </Card>
       <View style={styles.control}>
-        <CartControl item={item} />
+        <DarkSurface>
+          <CartControl item={item} />
+        </DarkSurface>
       </View>
     </Column>
   );
@@ -135,5 +137,6 @@ const styles = StyleSheet.create({
   description: { flexGrow: 1, padding: SPACE.xs },
   price: { marginTop: 'auto' },
   // The control is the card's sibling, because a screen reader cannot reach a button inside a button.
+  // It is dark in both themes, because the picture's ground is light in both.
   control: { position: 'absolute', right: SPACE.sm, top: PICTURE_HEIGHT + SPACE.xl - TOUCH_TARGET },
 });

@@ -8,7 +8,7 @@ import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { formatNumber } from '../../lib/format';
 import { parseCount } from '../../lib/material/parseCount';
 import { showToast } from '../../lib/toast';
-import { Button, Chip, Column, Footnote, HeroCard, Row, Sheet, Text, TextField, ValueRow } from '../ui';
+import { Button, Chip, Column, ButtonHint, HeroCard, Row, Sheet, Text, TextField, ValueRow } from '../ui';
 
 const DIRECTIONS = ['increase', 'decrease'] as const;
 
@@ -59,7 +59,7 @@ function StockForm({ material, onDone }: { material: Material; onDone: () => voi
         label={t('material.stock.result')}
         value={formatNumber(material.stock + (isValid ? delta : 0))}
       />
-      {!isOnline && <Footnote icon="wifi-off" text={t('common.offline.action')} />}
+      {!isOnline && <ButtonHint text={t('common.offline.action')} />}
       <Button
         label={t('material.stock.confirm')}
         endIcon="check"

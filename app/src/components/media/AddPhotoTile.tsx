@@ -1,3 +1,4 @@
+import type { LocalizedText } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -5,10 +6,11 @@ import { ActivityIndicator, View } from 'react-native';
 import type { IllustrationName } from '../../constants/illustrations';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { createStylesHook, usePalette, useSurfaceScheme } from '../../hooks/ui/theme';
-import { Icon, Illustration, IllustrationTile, Row, Text, Touchable } from '../ui';
+import { localize } from '../../lib/i18n';
+import { Icon, Illustration, IllustrationTile, Text, Touchable } from '../ui';
 
 export interface PhotoSlot {
-  label: string;
+  label: LocalizedText;
   illustration: IllustrationName;
 }
 
@@ -19,19 +21,21 @@ export function CameraTile({ slot, onPress }: { slot?: PhotoSlot; onPress: () =>
   const isDark = useSurfaceScheme() === 'dark';
   return (
     <Touchable
-      aria-label={slot && t('media.takeSlot', { label: slot.label })}
+      aria-label={slot && t('media.takeSlot', { label: localize(slot.label) })}
       onPress={onPress}
       style={[styles.tile, styles.camera]}
     >
       {!slot && <Icon name="camera" size={28} />}
       {slot && isDark && <IllustrationTile name={slot.illustration} size={72} />}
       {slot && !isDark && <Illustration name={slot.illustration} size={72} />}
-      <Row gap="xs" style={styles.caption}>
-        {slot && <Icon name="camera" size={16} />}
-        <Text variant="secondaryStrong" align="center" style={styles.label}>
-          {slot?.label ?? t('media.source.camera')}
-        </Text>
-      </Row>
+      <Text variant="secondaryStrong" align="center">
+        {slot ? localize(slot.label) : t('media.source.camera')}
+      </Text>
+      {slot && (
+        <View style={styles.cameraMark}>
+          <Icon name="camera" size={16} color="onText" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -79,6 +83,12 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.card,
   },
   filled: { backgroundColor: palette.control },
-  caption: { maxWidth: '100%' },
-  label: { flexShrink: 1 },
+  cameraMark: {
+    position: 'absolute',
+    top: SPACE.sm,
+    right: SPACE.sm,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.text,
+  },
 }));

@@ -10,6 +10,7 @@ import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
 import { usePhotoUploads, type PhotoUpload } from '../../hooks/media/usePhotoUploads';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { describeError } from '../../lib/describeError';
+import { localize } from '../../lib/i18n';
 import { Column, Notice, Row } from '../ui';
 import { CameraTile, LibraryTile, PreparingTile, type PhotoSlot } from './AddPhotoTile';
 import { CameraDenialNotice } from './CameraDenialNotice';
@@ -50,6 +51,11 @@ function getViewerPhotos({ localUri, key }: PhotoUpload): ViewerPhoto[] {
   return key ? [{ mediaKey: key }] : [];
 }
 
+/** A photo stores its slot's label in the language in which it was taken. */
+function isPhotoOfSlot({ slotLabel }: PhotoUpload, slot: PhotoSlot): boolean {
+  return Object.values(slot.label).some((label) => label === slotLabel);
+}
+
 /** Takes or picks photos into the upload queue, with progress, retry, view and removal. */
 export function PhotoField({
   kind,
@@ -75,8 +81,13 @@ export function PhotoField({
     releasePhotos(media, [id]);
   }
 
+  function getPhotoLabel(photo: PhotoUpload, index: number): string {
+    const slot = slots.find((candidate) => isPhotoOfSlot(photo, candidate));
+    return slot ? localize(slot.label) : t('media.photoName', { number: index + 1 });
+  }
+
   const freeCount = Math.max(0, maxCount - photos.length - preparingCount);
-  const openSlots = slots.filter((slot) => !photos.some((photo) => photo.slotLabel === slot.label));
+  const openSlots = slots.filter((slot) => !photos.some((photo) => isPhotoOfSlot(photo, slot)));
   const failure = photos.find((photo) => photo.failure)?.failure;
 
   const tiles = [
@@ -84,8 +95,8 @@ export function PhotoField({
       <UploadTile
         key={photo.id}
         photo={photo}
-        fit={kind === 'material' ? 'contain' : 'cover'}
-        label={photo.slotLabel ?? t('media.photoName', { number: index + 1 })}
+        layout={maxCount === 1 ? 'single' : 'grid'}
+        label={getPhotoLabel(photo, index)}
         onView={() => setViewedIndex(photos.slice(0, index).flatMap(getViewerPhotos).length)}
         onRemove={() => removePhoto(photo.id)}
       />
@@ -94,7 +105,11 @@ export function PhotoField({
     ...openSlots
       .slice(0, Math.min(freeCount, MAX_SHOWN_SLOT_COUNT))
       .map((slot) => (
-        <CameraTile key={slot.label} slot={slot} onPress={() => pickPhotos('camera', slot.label)} />
+        <CameraTile
+          key={slot.illustration}
+          slot={slot}
+          onPress={() => pickPhotos('camera', localize(slot.label))}
+        />
       )),
   ];
   if (freeCount > 0) {

@@ -13,7 +13,7 @@ import type { UploadStatus } from '../../lib/media/queuedPhoto';
 import { Column, Icon, Row, Text, Touchable, type IconName } from '../ui';
 import { MediaImage } from './MediaImage';
 
-const IMAGE_HEIGHT = 106;
+const IMAGE_HEIGHTS = { grid: 106, single: 200 };
 
 const STATUS_MARKS: Record<UploadStatus, { icon: IconName; color: ColorName }> = {
   queued: { icon: 'clock', color: 'textSecondary' },
@@ -26,8 +26,8 @@ const STATUS_MARKS: Record<UploadStatus, { icon: IconName; color: ColorName }> =
 interface UploadTileProps {
   photo: PhotoUpload;
   label: string;
-  /** `contain` shows a catalog picture whole, on a light ground. */
-  fit: 'cover' | 'contain';
+  /** A `single` photo shows large and whole, so that a document can be checked. */
+  layout: keyof typeof IMAGE_HEIGHTS;
   onView: () => void;
   onRemove: () => void;
 }
@@ -53,13 +53,15 @@ function StatusLine({ status }: { status: UploadStatus }): ReactElement {
 }
 
 /** A photo of a `PhotoField`, with its upload status. */
-export function UploadTile({ photo, label, fit, onView, onRemove }: UploadTileProps): ReactElement {
+export function UploadTile({ photo, label, layout, onView, onRemove }: UploadTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const height = IMAGE_HEIGHTS[layout];
+  const fit = layout === 'single' ? 'contain' : 'cover';
   return (
     <View style={styles.tile}>
       {photo.status === 'missing' ? (
-        <Column align="center" justify="center" style={styles.image}>
+        <Column align="center" justify="center" style={[styles.image, { height }]}>
           <Icon name="image" size={28} color="textSecondary" />
         </Column>
       ) : (
@@ -70,10 +72,10 @@ export function UploadTile({ photo, label, fit, onView, onRemove }: UploadTilePr
               source={photo.localUri}
               cachePolicy="memory"
               contentFit={fit}
-              style={[styles.image, fit === 'contain' && styles.lightGround]}
+              style={[styles.image, { height }, fit === 'contain' && styles.lightGround]}
             />
           ) : (
-            <MediaImage mediaKey={photo.key} label="" width="100%" height={IMAGE_HEIGHT} fit={fit} />
+            <MediaImage mediaKey={photo.key} label="" width="100%" height={height} fit={fit} />
           )}
         </Touchable>
       )}
@@ -103,7 +105,7 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.divider,
     backgroundColor: palette.card,
   },
-  image: { height: IMAGE_HEIGHT, borderRadius: RADIUS.tile, backgroundColor: palette.control },
+  image: { borderRadius: RADIUS.tile, backgroundColor: palette.control },
   lightGround: { backgroundColor: palette.tile },
   status: { minHeight: TOUCH_TARGET, padding: SPACE.xs },
   statusText: { flexShrink: 1 },

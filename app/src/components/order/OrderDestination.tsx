@@ -16,13 +16,14 @@ export function OrderDestination({ order }: { order: MaterialOrder }): ReactElem
   const isOperator = useUser().role === 'operator';
   const { job_id: jobId } = order;
   const visitLabel = useVisitLabel(jobId);
-  const recipient = joinParts([order.recipient_name, formatPhoneNumber(order.recipient_phone)]);
+  const phone = formatPhoneNumber(order.recipient_phone);
+  const recipient = joinParts([order.recipient_name, phone]);
   return (
     <ListGroup>
       <ListRow
         icon="map-pin"
-        title={recipient || t('common.formerUser')}
-        description={order.ship_address}
+        title={order.recipient_name || t('common.formerUser')}
+        description={[phone, order.ship_address].filter(Boolean).join('\n')}
         trailing={
           isOperator &&
           order.ship_address !== '' && (

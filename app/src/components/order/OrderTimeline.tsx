@@ -19,7 +19,8 @@ export function OrderTimeline({ order }: { order: MaterialOrder }): ReactElement
   const steps = milestones.map(([name, time], index): TimelineStep => {
     const title = t(`order.detail.steps.${name}`);
     if (time !== null) return { title, detail: formatDateTime(time), state: 'done' };
-    return { title, state: index === nextIndex ? 'current' : 'upcoming' };
+    if (index !== nextIndex || name === 'placed') return { title, state: 'upcoming' };
+    return { title: t(`order.detail.currentSteps.${name}`), state: 'current' };
   });
   const cancelledStep: TimelineStep | null = cancellation && {
     title: t('order.detail.steps.cancelled'),

@@ -5,8 +5,9 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCallable } from '../../hooks/core/useCallable';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { showToast } from '../../lib/toast';
-import { Button, Chip, FormField, Row, Sheet, Text } from '../ui';
+import { Button, ButtonHint, Chip, FormField, Row, Sheet, Text } from '../ui';
 
 export interface OrderSheetProps {
   order: MaterialOrder;
@@ -15,6 +16,7 @@ export interface OrderSheetProps {
 
 function ShipmentForm({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(shipmentSchema),
     defaultValues: order.shipment ?? { carrier: CARRIERS[0], tracking_number: '' },
@@ -56,9 +58,11 @@ function ShipmentForm({ order, onClose }: OrderSheetProps): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {!isOnline && <ButtonHint text={t('common.offline.action')} />}
       <Button
         label={t('order.ship.confirm')}
         endIcon="truck"
+        isDisabled={!isOnline}
         isLoading={shipOrder.isPending}
         onPress={() => void submit()}
       />

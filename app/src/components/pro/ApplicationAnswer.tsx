@@ -8,6 +8,7 @@ import {
   type ApplicationDraft,
   type ApplicationQuestion,
 } from '../../lib/pro/applicationDraft';
+import { translateToAll } from '../../lib/i18n';
 import { PhotoField } from '../media/PhotoField';
 import { ChoiceRow, Footnote, Notice, TextField } from '../ui';
 import { ServiceAreaField } from './ServiceAreaField';
@@ -105,7 +106,7 @@ function BusinessAnswer({ draft, onChange }: AnswerProps): ReactElement {
 
 function LicensePhotoAnswer({ draft, onChange }: AnswerProps): ReactElement {
   const { t } = useTranslation();
-  const label = t('pro.field.licensePhoto');
+  const label = translateToAll('pro.field.licensePhoto');
   return (
     <>
       <PhotoField
@@ -122,7 +123,7 @@ function LicensePhotoAnswer({ draft, onChange }: AnswerProps): ReactElement {
 
 function IdPhotoAnswer({ draft, onChange }: AnswerProps): ReactElement {
   const { t } = useTranslation();
-  const label = t('pro.field.idPhoto');
+  const label = translateToAll('pro.field.idPhoto');
   return (
     <>
       <Notice tone="warning" icon="eye-off" text={t('pro.onboarding.coverIdNumber')} />

@@ -17,7 +17,9 @@ export function DraftSummary({ draft }: { draft: RequestDraft }): ReactElement {
         draft.spaceType && t(`common.space.${draft.spaceType}`),
         formatDraftTasks(draft),
       ])}
-      trailing={<Badge label={`${getStepNumber(draft.question)} / ${STEP_COUNT}`} />}
+      trailing={
+        <Badge label={t('request.draft.step', { step: getStepNumber(draft.question), total: STEP_COUNT })} />
+      }
     />
   );
 }

@@ -18,7 +18,7 @@ interface FactRowProps {
   children?: ReactNode;
 }
 
-/** One labelled answer of a request, as a row of a `ListGroup`. */
+/** One labeled answer of a request, as a row of a `ListGroup`. */
 export function FactRow({ label, value, description, action, children }: FactRowProps): ReactElement {
   const isStacked = useIsStacked();
   const labelText = (
@@ -41,7 +41,7 @@ export function FactRow({ label, value, description, action, children }: FactRow
       ) : (
         labelText
       )}
-      <AdaptiveCell gap="xxs" style={styles.value}>
+      <AdaptiveCell gap="xxs" style={[styles.value, isStacked && styles.stackedValue]}>
         {value ? <Text variant="bodyStrong">{value}</Text> : null}
         {description ? (
           <Text variant="secondary" color="textSecondary">
@@ -56,6 +56,7 @@ export function FactRow({ label, value, description, action, children }: FactRow
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, paddingVertical: SPACE.sm },
-  value: { paddingVertical: SPACE.xs },
+  row: { minHeight: 52, paddingVertical: SPACE.xs },
+  value: { paddingVertical: SPACE.sm },
+  stackedValue: { paddingTop: 0 },
 });

@@ -7,7 +7,17 @@ import { usePalette } from '../../hooks/ui/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const MAX_SHOWN_COUNT = 99;
+/** The app reads at most ten unread documents, so a higher count is only a lower bound. */
+const MAX_SHOWN_COUNT = 9;
+
+function formatBadgeCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
+/** The accessible name of a control that has a `CountBadge`. */
+export function formatBadgeLabel(label: string, count: number): string {
+  return count > 0 ? `${label}, ${formatBadgeCount(count)}` : label;
+}
 
 export function Badge({
   label,
@@ -42,7 +52,7 @@ export function CountBadge({
   return (
     <View style={[styles.count, { backgroundColor: palette.dangerFill }, style]}>
       <Text variant="tabLabel" color="onDanger">
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

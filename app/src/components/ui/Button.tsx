@@ -38,6 +38,8 @@ interface ButtonProps {
   detail?: ReactNode;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Ignores presses without looking disabled. */
+  isGuarded?: boolean;
   haptic?: HapticKind;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -53,6 +55,7 @@ export function Button({
   detail,
   isDisabled = false,
   isLoading = false,
+  isGuarded = false,
   haptic,
   accessibilityLabel,
   style,
@@ -67,7 +70,7 @@ export function Button({
     <Touchable
       onPress={onPress}
       haptic={haptic}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isGuarded}
       aria-busy={isLoading}
       aria-label={accessibilityLabel}
       style={[
@@ -83,7 +86,7 @@ export function Button({
     >
       {icon && <Icon name={icon} size={18} color={colors.label} />}
       <Text
-        variant={size === 'large' && (colors.fill ?? colors.border) ? 'title' : 'bodyStrong'}
+        variant={size === 'large' && variant !== 'link' ? 'barTitle' : 'bodyStrong'}
         color={colors.label}
         align={isLabelAtStart ? 'left' : 'center'}
         style={[styles.label, isLabelAtStart && styles.startLabel, variant === 'link' && styles.link]}

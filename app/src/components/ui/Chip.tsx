@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../../constants/colors';
 import { GUTTER, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
@@ -17,6 +17,7 @@ interface ChipProps {
   icon?: IconName;
   iconColor?: ColorName;
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -27,6 +28,7 @@ export function Chip({
   icon,
   iconColor,
   accessibilityLabel,
+  style,
 }: ChipProps): ReactElement {
   const palette = usePalette();
   const color = isSelected ? 'onText' : 'text';
@@ -38,7 +40,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       haptic="selection"
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: isSelected ? palette.text : palette.control }]}
+      style={[styles.chip, { backgroundColor: isSelected ? palette.text : palette.control }, style]}
     >
       {shownIcon && <Icon name={shownIcon} size={16} color={iconColor ?? color} />}
       <Text variant="secondaryStrong" color={color} style={styles.label}>

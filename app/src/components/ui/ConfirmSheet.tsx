@@ -2,8 +2,12 @@ import { LIMITS, requiredNoteSchema } from '@bulbit/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { Button } from './Button';
+import { Chip } from './Chip';
+import { ButtonHint } from './Footer';
 import { Sheet } from './Sheet';
+import { Row } from './Stack';
 import { TextField } from './TextField';
 
 interface ConfirmProps {
@@ -11,7 +15,9 @@ interface ConfirmProps {
   description?: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  /** Set for an asynchronous action, which is disabled offline unless `worksOffline`. */
   isLoading?: boolean;
+  worksOffline?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -20,19 +26,23 @@ function ConfirmButtons({
   confirmLabel,
   isDestructive,
   isLoading,
-  isDisabled,
+  worksOffline,
+  isDisabled = false,
+  hint,
   onConfirm,
   onClose,
-}: ConfirmProps & { isDisabled?: boolean; onConfirm: () => void }): ReactElement {
+}: ConfirmProps & { isDisabled?: boolean; hint?: string; onConfirm: () => void }): ReactElement {
   const { t } = useTranslation();
+  const isBlockedOffline = !useIsOnline() && isLoading !== undefined && !worksOffline;
   return (
     <>
+      <ButtonHint text={isBlockedOffline ? t('common.offline.action') : hint} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         endIcon={null}
         isLoading={isLoading}
-        isDisabled={isDisabled}
+        isDisabled={isDisabled || isBlockedOffline}
         onPress={onConfirm}
       />
       <Button label={t('common.goBack')} variant="plain" onPress={onClose} />
@@ -51,13 +61,28 @@ export function ConfirmSheet(props: ConfirmProps & { onConfirm: () => void }): R
 
 interface ReasonSheetProps extends ConfirmProps {
   reasonLabel: string;
+  /** Common reasons. A press on one fills the field. */
+  suggestions?: string[];
   onConfirm: (reason: string) => void;
 }
 
 function ReasonForm(props: ReasonSheetProps): ReactElement {
+  const { t } = useTranslation();
   const [reason, setReason] = useState('');
   return (
     <>
+      {props.suggestions && (
+        <Row wrap>
+          {props.suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              isSelected={suggestion === reason}
+              onPress={() => setReason(suggestion)}
+            />
+          ))}
+        </Row>
+      )}
       <TextField
         multiline
         label={props.reasonLabel}
@@ -68,6 +93,7 @@ function ReasonForm(props: ReasonSheetProps): ReactElement {
       <ConfirmButtons
         {...props}
         isDisabled={!requiredNoteSchema.safeParse(reason).success}
+        hint={reason.trim() === '' ? t('common.reasonMissing') : undefined}
         onConfirm={() => props.onConfirm(reason)}
       />
     </>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { IllustrationName } from '../../constants/illustrations';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { createStylesHook } from '../../hooks/ui/theme';
+import { createStylesHook, useSurfaceScheme } from '../../hooks/ui/theme';
 import { Button } from './Button';
 import { IllustrationTile } from './Illustration';
 import { Column } from './Stack';
@@ -17,9 +17,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, body, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isLight = useSurfaceScheme() === 'light';
   return (
     <Column align="center" justify="center" gap="lg" style={styles.container}>
-      <IllustrationTile name={illustration} size={104} style={styles.tile} />
+      <IllustrationTile name={illustration} size={104} style={[styles.tile, isLight && styles.lightTile]} />
       <Column gap="xs">
         <Text variant="title" align="center">
           {title}
@@ -36,6 +37,8 @@ export function EmptyState({ illustration, title, body, action }: EmptyStateProp
 }
 
 const useStyles = createStylesHook((palette) => ({
-  container: { flexGrow: 1, paddingVertical: SPACE.xxxl, paddingHorizontal: SPACE.md },
+  container: { flexGrow: 1, paddingVertical: SPACE.xxl, paddingHorizontal: SPACE.md },
   tile: { borderRadius: RADIUS.sheet, borderWidth: 1, borderColor: palette.divider },
+  // The light theme's tile color equals the page color.
+  lightTile: { backgroundColor: palette.card },
 }));

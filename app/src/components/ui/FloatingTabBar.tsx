@@ -6,7 +6,7 @@ import { CONTENT_COLUMN, RADIUS, SPACE, TAB_BAR_HEIGHT } from '../../constants/l
 import { createStylesHook } from '../../hooks/ui/theme';
 import { useTabBarOffset } from '../../hooks/ui/useBottomPadding';
 import { animateTo } from '../../lib/motion';
-import { CountBadge } from './Badge';
+import { CountBadge, formatBadgeLabel } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -54,7 +54,7 @@ export function FloatingTabBar({
                 key={label}
                 role="tab"
                 aria-selected={isSelected}
-                aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+                aria-label={formatBadgeLabel(label, badgeCount)}
                 haptic="selection"
                 onPress={onPress}
                 style={styles.item}

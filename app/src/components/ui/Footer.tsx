@@ -6,6 +6,16 @@ import { usePalette } from '../../hooks/ui/theme';
 import { useBottomPadding } from '../../hooks/ui/useBottomPadding';
 import { Text } from './Text';
 
+/** A line above a button. Renders nothing without `text`. */
+export function ButtonHint({ text }: { text?: string | null }): ReactElement | null {
+  if (!text) return null;
+  return (
+    <Text aria-live="polite" variant="barNote" color="textSecondary" align="center">
+      {text}
+    </Text>
+  );
+}
+
 interface FooterProps {
   /** A line above the buttons, such as what is missing while the button is disabled. */
   hint?: string | null;
@@ -18,11 +28,7 @@ export function Footer({ hint, children }: FooterProps): ReactElement {
   const paddingBottom = useBottomPadding();
   return (
     <View style={[styles.footer, { paddingBottom, borderTopColor: palette.divider }]}>
-      {hint && (
-        <Text aria-live="polite" variant="secondary" color="textSecondary" align="center">
-          {hint}
-        </Text>
-      )}
+      <ButtonHint text={hint} />
       {children}
     </View>
   );

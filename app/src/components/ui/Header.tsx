@@ -25,7 +25,7 @@ export function Header({ title, onBack, action }: HeaderProps): ReactElement {
       <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
       <Column grow align="center">
         {typeof title === 'string' ? (
-          <Text role="heading" variant="title" align="center" numberOfLines={2}>
+          <Text role="heading" variant="barTitle" align="center" numberOfLines={2}>
             {title}
           </Text>
         ) : (
@@ -81,7 +81,12 @@ export function SectionTitle({ title, children }: { title: string; children?: Re
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: GUTTER, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  header: {
+    minHeight: TOUCH_TARGET + SPACE.sm + SPACE.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
   action: { minWidth: TOUCH_TARGET },
   section: { paddingTop: SPACE.md },
 });

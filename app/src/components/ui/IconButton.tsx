@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { RADIUS, TOUCH_TARGET } from '../../constants/layout';
 import { usePalette } from '../../hooks/ui/theme';
 import type { HapticKind } from '../../lib/haptics';
-import { CountBadge } from './Badge';
+import { CountBadge, formatBadgeLabel } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -38,7 +38,7 @@ export function IconButton({
       onPress={onPress}
       haptic={haptic}
       disabled={isDisabled}
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+      aria-label={formatBadgeLabel(label, badgeCount)}
       style={{
         width: size,
         height: size,

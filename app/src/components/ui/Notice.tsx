@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { TONES, type Tone } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { usePalette } from '../../hooks/ui/theme';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -39,9 +40,7 @@ export function Notice({
       style={{ padding: SPACE.lg, borderRadius: RADIUS.card, backgroundColor: usePalette()[background] }}
     >
       <Row align="flex-start">
-        <Column style={{ paddingTop: title ? 3 : 1 }}>
-          <Icon name={icon} size={18} color={foreground} />
-        </Column>
+        <LineIcon name={icon} size={18} color={foreground} variant={title ? 'bodyStrong' : 'secondary'} />
         <Column grow gap="xs">
           {title && (
             <Text variant="bodyStrong" color={foreground}>
@@ -62,9 +61,7 @@ export function Notice({
 export function Footnote({ text, icon = 'info' }: { text: string; icon?: IconName }): ReactElement {
   return (
     <Row align="flex-start">
-      <Column style={{ paddingTop: SPACE.xxs }}>
-        <Icon name={icon} size={16} color="textSecondary" />
-      </Column>
+      <LineIcon name={icon} size={16} color="textSecondary" />
       <Text grow variant="secondary" color="textSecondary">
         {text}
       </Text>

@@ -24,7 +24,7 @@ export function OfflineBanner(): ReactElement | null {
       }}
     >
       <Icon name="wifi-off" size={16} color="warning" />
-      <Text grow variant="secondary" color="warning">
+      <Text grow variant="barNote" color="warning">
         {t('common.offline.banner')}
       </Text>
     </Row>

@@ -84,5 +84,5 @@ export function Question({ title, description, direction = 1, children }: Questi
 const styles = StyleSheet.create({
   line: { height: 3 },
   question: { gap: SPACE.md },
-  heading: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  heading: { paddingTop: SPACE.xxl, paddingBottom: SPACE.sm },
 });

@@ -138,15 +138,19 @@ export function Sheet({
   useAndroidBack(startClosing, isFocused);
 
   const heading = (
-    <Row align="flex-start" style={styles.heading}>
-      <Column grow gap="xs" style={styles.headingText}>
-        <Text role="heading" variant="heading">
+    <Column style={styles.heading}>
+      <Row align="flex-start" style={styles.titleRow}>
+        <Text grow role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
-        {description && <Text color="textSecondary">{description}</Text>}
-      </Column>
-      <IconButton icon="x" label={t('common.close')} variant="plain" onPress={startClosing} />
-    </Row>
+        <IconButton icon="x" label={t('common.close')} variant="plain" onPress={startClosing} />
+      </Row>
+      {description && (
+        <Text color="textSecondary" style={styles.description}>
+          {description}
+        </Text>
+      )}
+    </Column>
   );
 
   return (
@@ -206,8 +210,10 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADIUS.round,
     backgroundColor: palette.chartNeutral,
   },
-  heading: { paddingLeft: GUTTER, paddingRight: SPACE.sm, paddingBottom: SPACE.md },
-  headingText: { paddingTop: 6 },
+  heading: { paddingBottom: SPACE.md },
+  titleRow: { paddingLeft: GUTTER, paddingRight: SPACE.sm },
+  title: { paddingVertical: 6 },
+  description: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
   tall: { flex: 1, ...CONTENT_COLUMN },
   content: { gap: SPACE.md, paddingHorizontal: GUTTER, paddingBottom: SPACE.xl },
 }));

@@ -6,6 +6,7 @@ import type { ColorName } from '../../constants/colors';
 import type { TypeVariant } from '../../constants/typography';
 import { usePalette } from '../../hooks/ui/theme';
 import { useTypeStyle } from '../../hooks/ui/typography';
+import { bindWords } from './bindWords';
 
 interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
@@ -25,6 +26,7 @@ export function Text({
   grow,
   isInline,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const type = useTypeStyle(variant);
@@ -40,6 +42,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? bindWords(children) : children}
+    </NativeText>
   );
 }

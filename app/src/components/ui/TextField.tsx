@@ -6,7 +6,8 @@ import { createStylesHook } from '../../hooks/ui/theme';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { formatNumber } from '../../lib/format';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Stack';
+import { LineIcon } from './LineIcon';
+import { AdaptiveRow, Column, Row } from './Stack';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -26,9 +27,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
     <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
-      <Column style={{ paddingTop: SPACE.xxs }}>
-        <Icon name="alert-circle" size={16} color="danger" />
-      </Column>
+      <LineIcon name="alert-circle" size={16} color="danger" />
       <Text grow variant="secondary" color="danger">
         {message}
       </Text>
@@ -58,6 +57,7 @@ export function TextField({
 
   const length = inputProps.value?.trim().length ?? 0;
   const isTooLong = lengthLimit !== undefined && length > lengthLimit;
+  const hasCounter = Boolean(inputProps.multiline) && lengthLimit !== undefined;
   const message = isTooLong
     ? t('common.textTooLong', { max: formatNumber(lengthLimit), excess: formatNumber(length - lengthLimit) })
     : error;
@@ -65,7 +65,7 @@ export function TextField({
   return (
     <Column gap="sm">
       {!isLabelHidden && (
-        <Text variant="secondaryStrong">
+        <Text variant="secondaryStrong" style={styles.label}>
           {label}
           {isOptional && <Text variant="secondary" color="textSecondary">{` ${t('common.optional')}`}</Text>}
         </Text>
@@ -74,6 +74,7 @@ export function TextField({
         style={[
           styles.frame,
           isStacked && styles.narrowFrame,
+          Boolean(trailing) && styles.frameWithTrailing,
           isFocused && styles.focused,
           Boolean(message) && styles.invalid,
         ]}
@@ -94,23 +95,25 @@ export function TextField({
         />
         {trailing}
       </Row>
-      {message ? (
-        <FieldError message={message} />
-      ) : (
-        hint && (
-          <Text variant="caption" color="textSecondary">
-            {hint}
-          </Text>
-        )
-      )}
-      {inputProps.multiline && lengthLimit !== undefined && !message && (
-        <Text variant="mono" color="textSecondary" align="right">{`${length} / ${lengthLimit}`}</Text>
+      {message && <FieldError message={message} />}
+      {!message && (Boolean(hint) || hasCounter) && (
+        <AdaptiveRow gap="md" align="flex-start" justify="flex-end">
+          {hint && (
+            <Text grow={!isStacked} variant="caption" color="textSecondary">
+              {hint}
+            </Text>
+          )}
+          {hasCounter && (
+            <Text variant="mono" color="textSecondary" align="right">{`${length}/${lengthLimit}`}</Text>
+          )}
+        </AdaptiveRow>
       )}
     </Column>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
+  label: { paddingTop: SPACE.xs },
   frame: {
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.tile,
@@ -119,6 +122,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.card,
   },
   narrowFrame: { paddingHorizontal: SPACE.sm },
+  frameWithTrailing: { paddingRight: SPACE.xs },
   focused: { borderColor: palette.text, boxShadow: `inset 0 0 0 1px ${palette.text}` },
   invalid: { borderColor: palette.danger, boxShadow: `inset 0 0 0 1px ${palette.danger}` },
   input: { flex: 1, minHeight: BUTTON_HEIGHT - 2, paddingVertical: SPACE.sm },

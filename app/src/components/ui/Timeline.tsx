@@ -4,9 +4,12 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/ui/theme';
+import { useLineHeight } from '../../hooks/ui/typography';
 import { Icon } from './Icon';
 import { AdaptiveCell, AdaptiveRow, Column, Row } from './Stack';
 import { Text } from './Text';
+
+const DOT_SIZE = 24;
 
 export interface TimelineStep {
   title: string;
@@ -19,13 +22,15 @@ export interface TimelineStep {
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Centers each dot on its title's first line, at every text size.
+  const top = (useLineHeight('body') - DOT_SIZE) / 2;
   return (
     <View>
       {steps.map(({ title, detail, description, state }, index) => {
         const isLast = index === steps.length - 1;
         return (
           <Row key={title} accessible gap="md" align="stretch">
-            <Column align="center">
+            <Column align="center" style={{ top }}>
               <View role="img" aria-label={t(`common.timeline.${state}`)} style={[styles.dot, styles[state]]}>
                 {state === 'done' && <Icon name="check" size={14} color="onBrand" />}
                 {state === 'failed' && <Icon name="x" size={14} color="onDanger" />}
@@ -62,7 +67,13 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  dot: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
   done: { backgroundColor: palette.successFill },
   current: { backgroundColor: palette.brand, boxShadow: `0 0 0 4px ${palette.warningTint}` },
   upcoming: { borderWidth: 1.5, borderColor: palette.outline },

@@ -4,20 +4,19 @@ import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 're
 import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
 import { usePalette } from '../../hooks/ui/theme';
 import { subscribeToToasts, type ToastMessage } from '../../lib/toast';
 import { Button } from './Button';
 import { Entrance } from './Entrance';
 import { Icon } from './Icon';
 import { Row } from './Stack';
-import { InverseSurface } from './Surface';
 import { Text } from './Text';
 
 const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 /** A toast starts below the header, so that Back and Close stay reachable. */
-const TOP_OFFSET = TOUCH_TARGET + 2 * SPACE.lg;
+const TOP_OFFSET = TOUCH_TARGET + SPACE.lg;
 const ICONS = {
   info: { name: 'info', color: 'text' },
   success: { name: 'check-circle', color: 'success' },
@@ -50,7 +49,7 @@ function Toast({
   onClose: () => void;
 }): ReactElement {
   const palette = usePalette();
-  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACE.md;
   return (
     <Row
       role="alert"
@@ -61,29 +60,28 @@ function Toast({
         paddingHorizontal: SPACE.lg,
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.card,
-        // The border separates the toast from a dark card behind it.
+        // A light, raised surface stays distinct on the dark card that starts most screens.
         borderWidth: 1,
         borderColor: palette.outline,
-        backgroundColor: palette.text,
+        backgroundColor: palette.card,
+        boxShadow: `0 8px 24px ${palette.shadow}, 0 2px 6px ${palette.shadow}`,
       }}
     >
-      <InverseSurface>
-        <Icon {...ICONS[kind]} />
-        <Text grow variant="secondaryStrong">
-          {text}
-        </Text>
-        {action && (
-          <Button
-            size="small"
-            variant="link"
-            label={action.label}
-            onPress={() => {
-              onClose();
-              action.onPress();
-            }}
-          />
-        )}
-      </InverseSurface>
+      <Icon {...ICONS[kind]} />
+      <Text grow variant="bodyStrong">
+        {text}
+      </Text>
+      {action && (
+        <Button
+          size="small"
+          variant="link"
+          label={action.label}
+          onPress={() => {
+            onClose();
+            action.onPress();
+          }}
+        />
+      )}
     </Row>
   );
 }

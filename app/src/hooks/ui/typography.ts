@@ -20,6 +20,13 @@ export function useTypeStyle(variant: TypeVariant): { style: TextStyle; maxFontS
   };
 }
 
+/** The rendered line height of `variant`, with the app's and the system's text size. */
+export function useLineHeight(variant: TypeVariant): number {
+  const { fontScale } = useWindowDimensions();
+  const { lineHeight, maxScale } = TYPE_STYLES[variant];
+  return lineHeight * Math.min(fontScale * useTextScale(), maxScale);
+}
+
 /** Tells whether the text is so large for the screen that columns should stack. */
 export function useIsStacked(): boolean {
   const { width, fontScale } = useWindowDimensions();

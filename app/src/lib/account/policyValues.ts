@@ -10,5 +10,6 @@ export const POLICY_VALUES = {
   chatDays: DURATIONS_MS.chatAfterJob / DAY_MS,
   uploadDays: DURATIONS_MS.unattachedMediaLifetime / DAY_MS,
   graceDays: DURATIONS_MS.deletionGracePeriod / DAY_MS,
+  suspensionDays: DURATIONS_MS.suspensionRetention / DAY_MS,
   deadlineDays: DURATIONS_MS.deletionDeadline / DAY_MS,
 };

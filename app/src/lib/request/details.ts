@@ -1,7 +1,16 @@
-import type { CalendarDate, RequestTask, SymptomCode } from '@bulbit/domain';
+import type { CalendarDate, RequestContact, RequestTask, SymptomCode, WorkRequest } from '@bulbit/domain';
 
 import { formatDate, joinParts } from '../format';
 import { i18n } from '../i18n';
+
+/** Replaces the masked task details and note of `request` with the customer's own words. */
+export function restoreMaskedText(request: WorkRequest, contact: RequestContact): WorkRequest {
+  const tasks = request.tasks.map((task) => ({
+    ...task,
+    detail: contact.task_details[task.id] ?? task.detail,
+  }));
+  return { ...request, tasks, note: contact.note };
+}
 
 /** Gives a task's detail chips in the reader's language, then its free text. Empty without either. */
 export function formatTaskDetails({

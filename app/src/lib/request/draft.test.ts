@@ -114,7 +114,7 @@ test('a task from a Home tile alone is no answer', () => {
 });
 
 test('with all five tasks, each has one photo slot', () => {
-  expect(listPhotoSlots(CATEGORIES).map(({ label }) => label)).toEqual([
+  expect(listPhotoSlots(CATEGORIES).map(({ label }) => label.ko)).toEqual([
     '바꿀 등',
     '콘센트',
     '문을 연 두꺼비집',

@@ -1,8 +1,8 @@
-import { LIMITS, type Category } from '@bulbit/domain';
+import { LIMITS, type Category, type LocalizedText } from '@bulbit/domain';
 import { zip } from 'es-toolkit/array/zip';
 
 import type { IllustrationName } from '../../constants/illustrations';
-import { i18n } from '../i18n';
+import { translateToAll } from '../i18n';
 
 const SLOT_ILLUSTRATIONS = {
   light: 'photo_ceiling_light',
@@ -26,13 +26,15 @@ const TASK_SLOTS: Record<Category, (keyof typeof SLOT_ILLUSTRATIONS)[]> = {
 };
 
 /** Takes the tasks' prompts in turn, so that every task has its main one within the photo limit. */
-export function listPhotoSlots(categories: Category[]): { label: string; illustration: IllustrationName }[] {
+export function listPhotoSlots(
+  categories: Category[],
+): { label: LocalizedText; illustration: IllustrationName }[] {
   return zip(...categories.map((category) => TASK_SLOTS[category]))
     .flat()
     .filter(Boolean)
     .slice(0, LIMITS.photoCount)
     .map((slot) => ({
-      label: i18n.t(`request.wizard.photos.slot.${slot}`),
+      label: translateToAll(`request.wizard.photos.slot.${slot}`),
       illustration: SLOT_ILLUSTRATIONS[slot],
     }));
 }

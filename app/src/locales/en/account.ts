@@ -72,7 +72,7 @@ export const account: typeof korean = {
     body: 'Until then you can sign in and cancel.',
     stages: { now: 'Right away', grace: 'For {{graceDays}} days', erasure: 'After {{graceDays}} days' },
     customer: {
-      now: 'Open requests, unpaid acceptances and unpaid orders are cancelled.',
+      now: 'Open requests, unpaid acceptances and unpaid orders are canceled.',
       grace: 'The only thing you can do is cancel the deletion.',
       erasure: 'Your name, contact details, addresses, messages and photos are erased for good.',
       kept: 'Payment records stay, without your personal details. Your reviews show as “Former user”.',
@@ -100,7 +100,7 @@ export const account: typeof korean = {
     erasedBy: 'Your account will be erased by {{date}}',
     deletionBody: 'Changed your mind? Cancel the deletion before it happens.',
     cancel: 'Cancel deletion',
-    cancelled: 'The deletion is cancelled.',
+    cancelled: 'Deletion canceled',
     suspendedTitle: 'Account suspended',
     suspendedHeadline: "You can't use Bulbit for now",
     suspendedBody:
@@ -158,13 +158,13 @@ export const account: typeof korean = {
       adjust_stock: 'Adjusted stock',
       ship_order: 'Shipped an order',
       deliver_order: 'Marked an order delivered',
-      cancel_order: 'Cancelled an order',
+      cancel_order: 'Canceled an order',
       hide_content: 'Hid reported content',
       dismiss_report: 'Dismissed a report',
     },
   },
   errors: {
     deletion_blocked: "You have an unfinished job, so you can't delete your account yet.",
-    deletion_started: "We have started erasing your data, so it can't be cancelled.",
+    deletion_started: "We have started erasing your data, so it can't be canceled.",
   },
 };

@@ -43,7 +43,7 @@ export const help: typeof korean = {
       ],
     },
     {
-      title: 'Cancelling and refunds',
+      title: 'Canceling and refunds',
       entries: [
         {
           question: 'Can I cancel after paying?',
@@ -100,7 +100,7 @@ export const help: typeof korean = {
       ],
     },
     {
-      title: 'Cancelling and refunds',
+      title: 'Canceling and refunds',
       entries: [
         {
           question: 'I need to cancel a job',

@@ -9,9 +9,9 @@ export const auth: typeof korean = {
   },
   signIn: {
     title: "What's your phone number or e-mail?",
-    description: "No password needed. We'll send you a 6-digit code.",
+    description: 'No password, just a 6-digit code.',
     label: 'Phone number or e-mail',
-    placeholder: '010-1234-5678',
+    placeholder: 'e.g. 01012345678',
     hint: 'New here? You can sign up right after the code.',
     submit: 'Send code',
     problems: {
@@ -32,8 +32,8 @@ export const auth: typeof korean = {
     attemptsLeft_other: '{{count}} attempts left.',
     notFound: "We couldn't find a 6-digit code in what you pasted.",
     resend: 'Send a new code',
-    resendIn: 'You can get a new code in {{time}}',
-    resent: 'We sent a new code.',
+    resendIn: 'You can get a new code in {{seconds}} s.',
+    resent: 'We sent a new code',
     help: {
       phone: "If the text doesn't arrive, check your blocked messages.",
       email: "If the e-mail doesn't arrive, check your spam folder.",
@@ -42,8 +42,9 @@ export const auth: typeof korean = {
   role: {
     title: 'How will you use Bulbit?',
     description: "You can't change this after signing up.",
-    customer: { title: 'Customer', description: 'I need electrical work at my home or business' },
-    pro: { title: 'Professional', description: 'I want to quote on nearby jobs. We check your license' },
+    missing: 'Choose one to continue.',
+    customer: { title: 'Customer', description: 'I need electrical work done' },
+    pro: { title: 'Professional', description: 'I hold a license and want to send quotes' },
   },
   name: {
     title: 'What should we call you?',

@@ -28,9 +28,10 @@ export const common: typeof korean = {
   verified: 'Verified electrician',
   formerUser: 'Former user',
   openSettings: 'Open Settings',
+  reasonMissing: 'Give a reason first.',
   textTooLong: 'The limit is {{max}} characters. Remove {{excess}}.',
   offline: {
-    banner: "You're offline. We'll carry on when you reconnect.",
+    banner: "You're offline. We'll continue when you reconnect.",
     title: "You're offline",
     body: 'This will load as soon as you reconnect.',
     action: 'Connect to the internet to continue.',
@@ -38,7 +39,7 @@ export const common: typeof korean = {
   discard: { title: 'Leave without saving?', body: 'Your changes will be lost.', confirm: 'Leave' },
   failed: { title: "Couldn't load this" },
   missing: { title: 'Not found', body: "It was removed, or you can't view it." },
-  crash: { title: 'Something went wrong', body: 'Your drafts are saved. Shall we open the app again?' },
+  crash: { title: 'Something went wrong', body: 'Your drafts are saved. Try again to reopen the app.' },
   timeline: { done: 'Done', current: 'Current step', upcoming: 'Upcoming', failed: 'Stopped' },
   tabs: {
     Home: 'Home',
@@ -102,7 +103,7 @@ export const common: typeof korean = {
   },
   errors: {
     unreachable: "We couldn't reach the server. Please try again.",
-    internal: 'Something went wrong. Please try again in a moment.',
+    internal: 'Something went wrong. Please try again.',
     unauthenticated: "You've been signed out. Please sign in again.",
     forbidden: "This account can't do that.",
     account_suspended: 'This account is suspended. Please contact support.',

@@ -92,7 +92,7 @@ export const legal: typeof korean = {
         title: 'What we store about professionals',
         paragraphs: [
           'For verification: your legal name, business name, license type, number and photo, an ID photo, and optionally a registration number and an introduction. Cover the resident registration number on the ID photo, which we delete after the decision.',
-          'For matching and payouts: the centre and radius of your area, work types, quotes, job photos, ratings, your bank account and your payouts.',
+          'For matching and payouts: the center and radius of your area, work types, quotes, job photos, ratings, your bank account and your payouts.',
         ],
       },
       {
@@ -104,7 +104,7 @@ export const legal: typeof korean = {
       {
         title: 'Who can see it',
         paragraphs: [
-          'Before payment, nearby professionals see a request, its photos, its district and the distance in whole kilometres. Phone numbers, e-mail addresses and unit numbers in its text are masked.',
+          'Before payment, nearby professionals see a request, its photos, its district and the distance in whole kilometers. Phone numbers, e-mail and street addresses, unit numbers, messenger IDs and links in its text are masked.',
           "After payment the chosen professional sees the customer's name, and the address and phone number until {{chatDays}} days after the job.",
           "Members see a professional's business name, license type, registration number, introduction and reviews. A reviewer's name is partly hidden.",
           'Our staff can see account details, verification documents, requests, jobs, orders and payout accounts. They read a chat only during a dispute, or a message that was reported.',
@@ -123,6 +123,7 @@ export const legal: typeof korean = {
           'Until you delete your account. A photo that you upload and never use is deleted after {{uploadDays}} days.',
           'We erase your account, name, contact details, addresses, messages and photos {{graceDays}} days after you ask, or after {{deadlineDays}} days at the latest if a delivery or payout is open.',
           'The kind of work, its district, amounts and payment records stay, without names or contact details. Reviews stay as “Former user”, and other people keep what they wrote.',
+          'If your account is suspended when it is erased, we keep a keyed hash of your phone number or e-mail address for {{suspensionDays}} days, so that the suspension also applies to a new account.',
         ],
       },
       {
@@ -141,7 +142,7 @@ export const legal: typeof korean = {
     ],
   },
   licenses: {
-    title: 'Licences',
+    title: 'Licenses',
     districts: 'District data',
     districtNames:
       'District names, codes and populations are figures of the Ministry of the Interior and Safety.',

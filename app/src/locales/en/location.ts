@@ -3,7 +3,7 @@ import type { location as korean } from '../ko/location';
 export const location: typeof korean = {
   current: {
     title: 'Use my location',
-    reason: 'We check it once, to find your neighborhood',
+    reason: 'Used once to find your area',
     locating: 'Finding your location',
     offline: 'This needs a connection. Type the address instead.',
     failure: {
@@ -21,8 +21,7 @@ export const location: typeof korean = {
     clear: 'Clear the address',
     submit: 'Find this address',
     offline: "We'll check this address when you reconnect.",
-    noMatch:
-      'We couldn\'t find that address. Write it like "Mangwon-dong, Mapo-gu", or choose from the list.',
+    noMatch: "We couldn't find that address. Write it like “Mangwon-dong, Mapo-gu”, or choose from the list.",
     choices: 'Which of these is it?',
     needsNeighborhood: 'Which neighborhood in {{district}}?',
   },
@@ -34,7 +33,7 @@ export const location: typeof korean = {
     neighborhood: 'Choose a neighborhood',
   },
   confirm: {
-    exact: 'Found by your location',
+    exact: 'From your location',
     approximate: 'Approximate area',
     change: 'Change the address',
     street: 'Street address',
@@ -51,7 +50,7 @@ export const location: typeof korean = {
     label: 'Map: {{caption}}',
     radius: '{{radiusKm}} km radius',
     diagramNote: 'Not the real streets',
-    moveHint: 'Tap the map to move the centre.',
+    moveHint: 'Tap the map to move the center.',
   },
   saved: {
     title: 'Saved addresses',

@@ -20,7 +20,7 @@ export const media: typeof korean = {
     blocked: 'Camera access is off. Turn it on in Settings, or choose from your library.',
   },
   status: {
-    queued: 'Uploads when online',
+    queued: 'Waiting to upload',
     uploading: 'Uploading',
     uploaded: 'Uploaded',
     failed: 'Try again',

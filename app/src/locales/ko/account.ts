@@ -82,7 +82,7 @@ export const account = {
     },
     request: '탈퇴 신청하기',
     confirmTitle: '정말 탈퇴할까요?',
-    confirmBody: '지금 닫히는 요청, 견적, 주문은 탈퇴를 취소해도 다시 열리지 않아요.',
+    confirmBody: '탈퇴를 취소해도, 지금 취소되는 요청·견적·주문은 되살릴 수 없어요.',
     confirm: '탈퇴하기',
     blockedTitle: '아직 탈퇴할 수 없어요',
     blockedBody: '아래 작업이 완료되거나 환불된 뒤에 탈퇴할 수 있어요.',
@@ -93,7 +93,7 @@ export const account = {
     erasedBy: '늦어도 {{date}}까지\n계정을 지워요',
     deletionBody: '마음이 바뀌었다면 그 전에 탈퇴를 취소해 주세요.',
     cancel: '탈퇴 취소하기',
-    cancelled: '탈퇴를 취소했어요.',
+    cancelled: '탈퇴를 취소했어요',
     suspendedTitle: '이용 정지',
     suspendedHeadline: '지금은 불빛을\n이용할 수 없어요',
     suspendedBody:

@@ -7,9 +7,9 @@ export const auth = {
   },
   signIn: {
     title: '휴대폰 번호나\n이메일을 알려 주세요',
-    description: '비밀번호는 없어요. 인증번호 6자리를 보내 드릴게요.',
+    description: '비밀번호 없이 인증번호 6자리로 로그인해요.',
     label: '휴대폰 번호 또는 이메일',
-    placeholder: '010-1234-5678',
+    placeholder: '예: 01012345678',
     hint: '처음이라면 인증한 뒤 바로 가입할 수 있어요.',
     submit: '인증번호 받기',
     problems: {
@@ -30,8 +30,8 @@ export const auth = {
     attemptsLeft_other: '{{count}}번 더 입력할 수 있어요.',
     notFound: '붙여 넣은 글에서 인증번호 6자리를 찾지 못했어요.',
     resend: '인증번호 다시 받기',
-    resendIn: '{{time}} 뒤에 다시 받을 수 있어요',
-    resent: '새 인증번호를 보냈어요.',
+    resendIn: '{{seconds}}초 뒤에 다시 받을 수 있어요.',
+    resent: '새 인증번호를 보냈어요',
     help: {
       phone: '문자가 오지 않으면 스팸 메시지함을 확인해 주세요.',
       email: '메일이 오지 않으면 스팸 메일함을 확인해 주세요.',
@@ -40,8 +40,9 @@ export const auth = {
   role: {
     title: '불빛을\n어떻게 쓰실 건가요?',
     description: '가입한 뒤에는 바꿀 수 없어요.',
+    missing: '둘 중 하나를 골라 주세요.',
     customer: { title: '고객', description: '집이나 가게의 전기 일을 맡기고 싶어요' },
-    pro: { title: '기사님', description: '근처 요청에 견적을 보내고 싶어요. 자격 확인이 필요해요' },
+    pro: { title: '기사님', description: '자격이 있는 전기 기사로 견적을 보낼래요' },
   },
   name: {
     title: '어떻게\n불러 드릴까요?',

@@ -26,6 +26,7 @@ export const common = {
   verified: '인증된 기사님',
   formerUser: '탈퇴한 사용자',
   openSettings: '설정 열기',
+  reasonMissing: '사유를 적어 주세요.',
   textTooLong: '{{max}}자까지 쓸 수 있어요. {{excess}}자를 줄여 주세요.',
   offline: {
     banner: '인터넷이 끊겼어요. 연결되면 이어서 할게요.',
@@ -93,8 +94,8 @@ export const common = {
     outlet_switch_other: '콘센트·스위치 {{count}}곳',
     breaker_panel_one: '차단기 {{count}}개',
     breaker_panel_other: '차단기 {{count}}개',
-    leakage_check_one: '누전 점검',
-    leakage_check_other: '누전 점검',
+    leakage_check_one: '누전\u00A0점검',
+    leakage_check_other: '누전\u00A0점검',
     other_one: '그 밖의 일 {{count}}건',
     other_other: '그 밖의 일 {{count}}건',
   },

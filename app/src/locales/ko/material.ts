@@ -17,7 +17,7 @@ export const material = {
     shipping: '배송비와 부가세가 포함된 가격이에요.',
     safety: '전기 공사는 자격이 있는 기사님께 맡겨 주세요.',
     install: '설치가 필요하세요?',
-    installBody: '이 자재를 담아 무료로 견적을 받아요',
+    requestQuotes: '무료로 견적 받기',
     addToCart: '장바구니에 담기',
     inCart: '장바구니에 담은 수량',
     unavailable: '지금은 살 수 없는 자재예요.',
@@ -50,7 +50,7 @@ export const material = {
   },
   search: {
     label: '자재 검색',
-    placeholder: '이름·초성 검색',
+    placeholder: '예: 전등, 콘센트',
     clear: '검색어 지우기',
     emptyTitle: '찾는 자재가 없어요',
     emptyBody: '전등, 콘센트, 차단기처럼 짧은 말로 찾아보세요.',

@@ -1,7 +1,7 @@
 export const order = {
   summary_one: '{{name}} 외 {{count}}가지',
   summary_other: '{{name}} 외 {{count}}가지',
-  items: '주문한 자재',
+  items: '주문 자재',
   subtotal: '자재값',
   shipping: '배송비',
   free: '무료',
@@ -47,6 +47,7 @@ export const order = {
     addressRequired: '받을 곳을 골라 주세요.',
     streetRequired: '도로명과 건물 번호를 입력해 주세요.',
     addressTooLong: '주소가 너무 길어요. 조금 줄여 주세요.',
+    invalid: '받는 분의 이름과 번호를 확인해 주세요.',
     policy: '발송 전에는 언제든 취소하고 전액 환불받을 수 있어요.',
     submit: '결제하러 가기',
   },
@@ -69,6 +70,7 @@ export const order = {
     dueIn: '{{time}} 안에 결제',
     overdue: '결제 시간이 지났어요',
     steps: { placed: '주문', paid: '결제', shipped: '발송', delivered: '도착', cancelled: '취소' },
+    currentSteps: { paid: '결제 대기', shipped: '발송 준비 중', delivered: '배송 중' },
     cause: {
       customer: '고객 요청으로 취소했어요.',
       operator: '운영팀이 취소했어요.',

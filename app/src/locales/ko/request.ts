@@ -94,6 +94,7 @@ export const request = {
   },
   draft: {
     title: '작성 중인 요청',
+    step: '{{step}}/{{total}}단계',
     continue: '이어서 쓰기',
     discard: '지우기',
     discardTitle: '작성 중인 요청을 지울까요?',
@@ -101,7 +102,7 @@ export const request = {
     discardConfirm: '요청 지우기',
     conflictTitle: '쓰던 요청이 있어요',
     conflictBody: '이어서 쓸지, 새로 시작할지 골라 주세요.',
-    addAndContinue: '여기에 더해서 이어 쓰기',
+    addAndContinue: '방금 고른 것도 넣고 이어 쓰기',
     startOver: '지우고 새로 시작하기',
   },
   detail: {
@@ -141,7 +142,7 @@ export const request = {
     cancelTitle: '요청을 취소할까요?',
     cancelBody: '더는 견적을 받지 않고, 받은 견적도 고를 수 없어요. 취소는 무료예요.',
     cancelConfirm: '네, 취소할게요',
-    cancelled: '요청을 취소했어요.',
+    cancelled: '요청을 취소했어요',
   },
   errors: {
     too_many_open_requests:

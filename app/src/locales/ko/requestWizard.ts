@@ -7,7 +7,7 @@ export const requestWizard = {
     text_too_long: '글이 너무 길어요. 조금 줄여 주세요.',
     address_missing: '주소를 알려 주세요.',
     address_invalid: '주소가 너무 길어요. 조금 줄여 주세요.',
-    address_unresolved: '주소를 확인해 주세요.',
+    address_unresolved: '주소를 찾고 동네를 골라 주세요.',
     dates_missing: '날짜를 고르거나 ‘아무 때나 괜찮아요’를 눌러 주세요.',
   },
   notice: {
@@ -34,8 +34,8 @@ export const requestWizard = {
     reason: '‘{{symptom}}’에 맞는 작업이에요',
     notSure: '잘 모르겠어요. 증상으로 찾을래요',
     selectedCount: '{{taskCount}}개 선택',
-    materialsRemoved_one: '이 작업의 자재 {{count}}가지도 뺐어요.',
-    materialsRemoved_other: '이 작업의 자재 {{count}}가지도 뺐어요.',
+    materialsRemoved_one: '이 작업의 자재 {{count}}가지도 뺐어요',
+    materialsRemoved_other: '이 작업의 자재 {{count}}가지도 뺐어요',
   },
   symptoms: {
     title: '어떤 일이 있나요?',
@@ -113,7 +113,7 @@ export const requestWizard = {
   },
   materials: {
     title: '자재는 어떻게 할까요?',
-    description: '고르지 않아도 괜찮아요.',
+    description: '직접 고르지 않아도 돼요. 모르면 맡겨 주세요.',
     leave: '기사님께 맡길게요',
     leaveBody: '알맞은 자재를 골라 견적에 넣어 드려요',
     pick: '직접 고를게요',
@@ -123,7 +123,7 @@ export const requestWizard = {
     total: '자재값',
     count_one: '자재 {{count}}개',
     count_other: '자재 {{count}}개',
-    removed: '고른 자재를 뺐어요.',
+    removed: '고른 자재를 뺐어요',
   },
   review: {
     title: '이대로 보낼까요?',

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Header, ListGroup, ListRow, Screen, Sheet, Text } from '../../components/ui';
 import { DISTRICT_DATA_ATTRIBUTION, LICENSES, type License } from '../../lib/account/licenses';
 
+/** The rows of hyphens that frame a heading in a plain-text license. */
+const TEXT_RULE = / ?-{10,} ?/g;
 const GROUPS = ['fonts', 'libraries'] as const;
 
 export function LicensesScreen(): ReactElement {
@@ -37,7 +39,7 @@ export function LicensesScreen(): ReactElement {
       {opened && (
         <Sheet title={opened.name} description={opened.license ?? undefined} onClose={() => setOpened(null)}>
           <Text variant="secondary" color="textSecondary">
-            {opened.text}
+            {opened.text?.replace(TEXT_RULE, '')}
           </Text>
         </Sheet>
       )}

@@ -41,8 +41,8 @@ export function ProfileScreen(): ReactElement {
           />
         </ListGroup>
       )}
-      <NotificationSettings />
       <DisplaySettings />
+      <NotificationSettings />
       <AboutRows />
       <AccountRows />
     </Screen>

@@ -98,7 +98,10 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
           />
         </Card>
         {resendInMs > 0 && (
-          <Footnote icon="clock" text={t('auth.code.resendIn', { time: formatCountdown(resendInMs) })} />
+          <Footnote
+            icon="clock"
+            text={t('auth.code.resendIn', { seconds: Math.ceil(resendInMs / SECOND_MS) })}
+          />
         )}
         <Footnote text={t(`auth.code.help.${contact.kind}`)} />
       </Question>

@@ -63,7 +63,7 @@ export function SignUpScreen(): ReactElement {
         />
       </Footer>
     ) : (
-      <Footer>
+      <Footer hint={role === null ? t('auth.role.missing') : null}>
         <Button
           label={t('common.next')}
           haptic="step"
@@ -125,6 +125,7 @@ export function SignUpScreen(): ReactElement {
           description={t('auth.leave.description')}
           confirmLabel={t('auth.signOut.label')}
           isLoading={cancelSignUp.isPending}
+          worksOffline
           onConfirm={() => cancelSignUp.run()}
           onClose={() => setIsLeaving(false)}
         />

@@ -63,7 +63,7 @@ function PurchaseFooter({ item }: { item: CatalogItem }): ReactElement {
   return (
     <Footer>
       <Row>
-        <Text grow variant="secondaryStrong">
+        <Text grow variant="barNote">
           {t('material.detail.inCart')}
         </Text>
         <Stepper
@@ -112,16 +112,18 @@ export function MaterialDetailScreen({ route, navigation }: ScreenProps<'Materia
             <MaterialDetails item={item} />
             {item.is_available && (
               <HeroCard>
-                <Text variant="bodyStrong">{t('material.detail.installBody')}</Text>
+                <Text role="heading" variant="section">
+                  {t('material.detail.install')}
+                </Text>
                 <Text variant="secondary" color="textSecondary">
                   {t('material.detail.safety')}
                 </Text>
-                <Row>
+                <Row style={{ paddingTop: SPACE.xs }}>
                   <Button
                     size="small"
                     variant="brand"
                     icon="tool"
-                    label={t('material.detail.install')}
+                    label={t('material.detail.requestQuotes')}
                     onPress={() => requestInstallation(item)}
                   />
                 </Row>

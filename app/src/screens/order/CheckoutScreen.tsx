@@ -1,6 +1,7 @@
 import { getMaterialsTotal, LIMITS } from '@bulbit/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AddressPicker } from '../../components/location/AddressPicker';
@@ -29,6 +30,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactEl
   const isFocused = useIsFocused();
   const { lines, changes, unpaidOrder } = useCart();
   const checkout = useCheckout(lines);
+  const { errors } = useFormState({ control: checkout.control });
 
   // The listener reports the order also when the reply to the call is lost.
   const orderId = checkout.placedOrderId ?? unpaidOrder?.id;
@@ -52,11 +54,17 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactEl
   }
   const blocker = getBlocker();
 
+  /** Repeats what can be scrolled out of view when the button is pressed. */
+  function getWarning(): string | null {
+    if (Object.keys(errors).length > 0) return t('order.checkout.invalid');
+    return changes.length > 0 ? t('material.changes.title') : null;
+  }
+
   return (
     <Screen
       header={header}
       footer={
-        <Footer hint={blocker ?? (changes.length > 0 ? t('material.changes.title') : null)}>
+        <Footer hint={blocker ?? getWarning()}>
           <Button
             label={t('order.checkout.submit')}
             detail={<Amount size="small" krw={getMaterialsTotal(lines)} />}

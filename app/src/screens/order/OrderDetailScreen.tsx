@@ -32,10 +32,10 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
               <RefundStatus paymentId={order.payment_id} />
             )}
             <OrderTimeline order={order} />
-            <SectionTitle title={t('order.detail.destination')} />
-            <OrderDestination order={order} />
             <SectionTitle title={t('order.items')} />
             <OrderReceipt lines={order.items} />
+            <SectionTitle title={t('order.detail.destination')} />
+            <OrderDestination order={order} />
           </>
         )}
       </ResourceView>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getData } from '../../../hooks/core/resource';
 import { useLiveDocument } from '../../../hooks/core/useLiveData';
 import { getLanguage } from '../../../lib/i18n';
-import { hasJob } from '../../../lib/request/progress';
+import { restoreMaskedText } from '../../../lib/request/details';
 import { Footnote } from '../../ui';
 import { RequestFacts } from '../RequestFacts';
 
@@ -15,14 +15,14 @@ export function OwnRequestFacts({ request }: { request: WorkRequest }): ReactEle
   const contact = getData(useLiveDocument(paths.requestContact(request.id)));
   if (!contact) return <RequestFacts request={request} />;
 
-  const tasks = request.tasks.map((task) => ({ ...task, detail: contact.task_details[task.id] ?? null }));
+  const isAwaitingPayment = ['open', 'quoted', 'accepted'].includes(request.status);
   return (
     <>
       <RequestFacts
-        request={{ ...request, tasks, note: contact.note }}
+        request={restoreMaskedText(request, contact)}
         address={formatAddress(contact.address, getLanguage())}
       />
-      {!hasJob(request) && <Footnote icon="lock" text={t('request.detail.masked')} />}
+      {isAwaitingPayment && <Footnote icon="lock" text={t('request.detail.masked')} />}
     </>
   );
 }

@@ -32,5 +32,5 @@ export function AnswerChips({ draft }: { draft: RequestDraft }): ReactElement | 
   );
 }
 
-// The question below brings its own top padding, so the screen's gap is cancelled.
-const styles = StyleSheet.create({ line: { paddingTop: SPACE.md, marginBottom: -SPACE.md } });
+// The question below brings its own top padding, which replaces the screen's gap.
+const styles = StyleSheet.create({ line: { paddingTop: SPACE.md, marginBottom: -SPACE.xl } });

@@ -81,7 +81,7 @@ export function DateGrid({ weeks, today, selectedDates, onToggle }: DateGridProp
 
   return (
     <Card gap="xs" style={[styles.card, isNarrow && styles.narrowCard]}>
-      <Text variant="title" style={styles.month}>
+      <Text variant="title" style={[styles.month, isNarrow && styles.narrowMonth]}>
         {joinParts(uniq(comingDates.map((date) => formatDate(date, 'month'))))}
       </Text>
       <View aria-hidden style={styles.week}>
@@ -120,9 +120,16 @@ export function DateGrid({ weeks, today, selectedDates, onToggle }: DateGridProp
 
 const useStyles = createStylesHook((palette) => ({
   card: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
-  narrowCard: { marginHorizontal: SPACE.xs - GUTTER, paddingHorizontal: 0 },
+  narrowCard: {
+    marginHorizontal: -GUTTER,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   week: { flexDirection: 'row' },
   month: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.xs },
+  narrowMonth: { paddingHorizontal: GUTTER - SPACE.xs },
   cell: {
     flex: 1,
     minHeight: 54,

@@ -10,8 +10,14 @@ import { advanceFrom, findCurrentProblem } from '../../../lib/request/draftNavig
 import { updateDraft } from '../../../stores/request/draft';
 import { Amount, Button, Footer } from '../../ui';
 
+interface NextFooterProps {
+  draft: RequestDraft;
+  lines: MaterialLine[];
+  isGuarded: boolean;
+}
+
 /** The pinned button of every question before the review. */
-export function NextFooter({ draft, lines }: { draft: RequestDraft; lines: MaterialLine[] }): ReactElement {
+export function NextFooter({ draft, lines, isGuarded }: NextFooterProps): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
   const problem = findCurrentProblem(draft, useIsOnline());
@@ -37,6 +43,7 @@ export function NextFooter({ draft, lines }: { draft: RequestDraft; lines: Mater
         variant={isSkipping ? 'outline' : 'primary'}
         detail={renderDetail()}
         isDisabled={problem !== null}
+        isGuarded={isGuarded}
         haptic="step"
         onPress={() => updateDraft((latest) => advanceFrom(latest, question))}
       />

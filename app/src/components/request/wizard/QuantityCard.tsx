@@ -29,6 +29,8 @@ export function QuantityCard({ category, text, onChangeText }: QuantityCardProps
   const label = t('request.wizard.quantity.label');
   const unit = t(`request.wizard.quantity.unit.${category}`);
   const quantity = parseQuantity(text);
+  // A typed number above the limit keeps the minus button, which then returns to the limit.
+  const baseQuantity = quantity ?? (Number(text) > LIMITS.quantity ? LIMITS.quantity + 1 : 0);
   const pictureCount = Math.min(quantity ?? 1, MAX_PICTURE_COUNT);
   const pictureSize = Math.min(PICTURE_SIZE, PICTURE_ROW_WIDTH / pictureCount);
   const inputWidth = DIGIT_WIDTH * Math.min(text.length, MAX_SHOWN_LENGTH) + SPACE.sm;
@@ -47,8 +49,8 @@ export function QuantityCard({ category, text, onChangeText }: QuantityCardProps
           size={BUTTON_SIZE}
           label={t('common.decrease', { label })}
           haptic="selection"
-          isDisabled={quantity === null || quantity === 1}
-          onPress={() => onChangeText(String((quantity ?? 0) - 1))}
+          isDisabled={baseQuantity <= 1}
+          onPress={() => onChangeText(String(baseQuantity - 1))}
         />
         <Row gap="xxs" justify="center" align="flex-end" style={styles.number}>
           <TextInput
@@ -73,8 +75,8 @@ export function QuantityCard({ category, text, onChangeText }: QuantityCardProps
           size={BUTTON_SIZE}
           label={t('common.increase', { label })}
           haptic="selection"
-          isDisabled={quantity === LIMITS.quantity}
-          onPress={() => onChangeText(String((quantity ?? 0) + 1))}
+          isDisabled={baseQuantity >= LIMITS.quantity}
+          onPress={() => onChangeText(String(baseQuantity + 1))}
         />
       </Row>
       <Text variant="secondary" color="textSecondary" align="center">

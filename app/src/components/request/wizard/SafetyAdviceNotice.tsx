@@ -1,10 +1,9 @@
 import { SAFETY_PHONE_NUMBERS, type SafetyAdvice } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import type { Tone } from '../../../constants/colors';
-import { showToast } from '../../../lib/toast';
+import { openLink } from '../../../lib/deviceActions';
 import { Button, Notice } from '../../ui';
 
 const ADVICE_TONES: Record<SafetyAdvice, Tone> = {
@@ -19,9 +18,7 @@ export function SafetyAdviceNotice({ advice }: { advice: SafetyAdvice }): ReactE
   const phoneNumber = SAFETY_PHONE_NUMBERS[advice];
 
   function openDialer(): void {
-    Linking.openURL(`tel:${phoneNumber}`).catch(() =>
-      showToast({ kind: 'error', text: t('request.wizard.advice.callFailed', { phoneNumber }) }),
-    );
+    openLink(`tel:${phoneNumber}`, t('request.wizard.advice.callFailed', { phoneNumber }));
   }
 
   return (

@@ -10,10 +10,11 @@ import { Button, FieldError, Footer } from '../../ui';
 interface SubmitFooterProps {
   draft: RequestDraft;
   lines: MaterialLine[];
+  isGuarded: boolean;
   onSubmitted: () => void;
 }
 
-export function SubmitFooter({ draft, lines, onSubmitted }: SubmitFooterProps): ReactElement {
+export function SubmitFooter({ draft, lines, isGuarded, onSubmitted }: SubmitFooterProps): ReactElement {
   const { t } = useTranslation();
   const { submit, blockedReason, isPending, error } = useSubmitDraft(draft, lines, onSubmitted);
   return (
@@ -24,6 +25,7 @@ export function SubmitFooter({ draft, lines, onSubmitted }: SubmitFooterProps): 
         endIcon="send"
         isDisabled={blockedReason !== null}
         isLoading={isPending}
+        isGuarded={isGuarded}
         onPress={submit}
       />
     </Footer>

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentLines, type CurrentLines } from '../../../hooks/material/useCurrentLines';
 import { useDraftValidation } from '../../../hooks/request/useDraftValidation';
 import { useWizardNavigation } from '../../../hooks/request/useWizardNavigation';
+import { useRepeatGuard } from '../../../hooks/ui/useRepeatGuard';
 import type { QuestionId, RequestDraft } from '../../../lib/request/draft';
 import { getStepNumber, isAnswered, STEP_COUNT } from '../../../lib/request/draftNavigation';
 import { MaterialChangesNotice } from '../../material/MaterialChangesNotice';
-import { Notice, Question, QuestionHeader, Screen } from '../../ui';
+import { EdgeSwipeArea, Notice, Question, QuestionHeader, Screen } from '../../ui';
 import { AddressStep } from './AddressStep';
 import { AnswerChips } from './AnswerChips';
 import { DatesStep } from './DatesStep';
-import { EdgeSwipeArea } from './EdgeSwipeArea';
 import { MaterialsStep } from './MaterialsStep';
 import { NextFooter } from './NextFooter';
 import { PhotosStep } from './PhotosStep';
@@ -59,6 +59,7 @@ export function Wizard({
   const { question } = draft;
   const { direction, isFirstQuestion, goBack, close } = useWizardNavigation(draft);
   const materials = useCurrentLines(draft.materials);
+  const isGuarded = useRepeatGuard(question);
   useDraftValidation(draft);
 
   const textKey = isQuantityQuestion(question) ? (`quantity.${question}` as const) : question;
@@ -66,10 +67,12 @@ export function Wizard({
 
   function renderFooter(): ReactElement | null {
     if (question === 'review')
-      return <SubmitFooter draft={draft} lines={materials.lines} onSubmitted={onSubmitted} />;
+      return (
+        <SubmitFooter draft={draft} lines={materials.lines} isGuarded={isGuarded} onSubmitted={onSubmitted} />
+      );
     const isSingleChoice = question === 'space' || (question === 'materials' && materials.lines.length === 0);
     return isSingleChoice && !isAnswered(draft, question) ? null : (
-      <NextFooter draft={draft} lines={materials.lines} />
+      <NextFooter draft={draft} lines={materials.lines} isGuarded={isGuarded} />
     );
   }
 

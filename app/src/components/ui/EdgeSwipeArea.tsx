@@ -4,8 +4,8 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { GUTTER } from '../../../constants/layout';
-import type { RootParams } from '../../../constants/routes';
+import { GUTTER } from '../../constants/layout';
+import type { RootParams } from '../../constants/routes';
 
 const ACTIVATION_DISTANCE = 12;
 const MIN_DISTANCE = 56;
