@@ -44,6 +44,8 @@ export async function createSampleCalls(controls) {
   const target = { kind: 'order', id: order.id };
   const items = [{ material_id: material.id, quantity: 1, price_krw: material.price_krw }];
 
+  const account = { bank_code: '004', account_no: '123456789012', holder_name: '박정호' };
+
   const owned = {
     submitRequest: {
       request_id: request.id,
@@ -144,7 +146,7 @@ export async function createSampleCalls(controls) {
     revokePushToken: { user_id: customer.id, token: 'token' },
     markAllNotificationsRead: {},
     setUserBlock: { user_id: pro.id, is_blocked: true },
-    saveBankAccount: { bank_code: '004', account_no: '123456789012', holder_name: '박정호' },
+    saveBankAccount: account,
     updateProSettings: { area: SAMPLE_AREA, categories: ['lighting'], introduction: '소개' },
     listFeed: { category: 'lighting', cursor: { created_at: now, id: request.id } },
     getNearbyRequest: { request_id: request.id },
@@ -155,7 +157,7 @@ export async function createSampleCalls(controls) {
     restoreCustomer: { user_id: customer.id, reason },
     resolveDispute: { job_id, outcome: 'refunded', reason },
     resolveReport: { report_id: randomUUID(), decision: 'dismiss', reason },
-    recordPayout: { payout_id: job.id },
+    recordPayout: { payout_id: job.id, account },
     retryRefund: { refund_id: 'refund' },
     shipOrder: { order_id, carrier: 'cj', tracking_number: '123456789012' },
     cancelOrderAsOperator: { order_id, reason },

@@ -21,5 +21,9 @@ export const saveBankAccountContract = defineContract()({
 export const recordPayoutContract = defineContract()({
   name: 'recordPayout',
   access: ['operator'],
-  input: z.object({ payout_id: documentIdSchema }),
+  input: z.object({
+    payout_id: documentIdSchema,
+    /** The account that the operator saw. The professional can have saved another one since the transfer. */
+    account: bankAccountSchema.nullish(),
+  }),
 });

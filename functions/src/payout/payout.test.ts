@@ -17,7 +17,8 @@ const { controls } = setUpBackend();
 async function createPayout(jobStatus) {
   const parties = await createJobInStatus(controls, jobStatus);
   const operator = await controls.createUser('operator');
-  const recordPayout = () => controls.call(operator, recordPayoutContract, { payout_id: parties.job.id });
+  const recordPayout = (account) =>
+    controls.call(operator, recordPayoutContract, { payout_id: parties.job.id, account });
   return { ...parties, recordPayout };
 }
 
@@ -71,6 +72,14 @@ test('a transfer names the account that received it, until the professional is e
 
   await eraseSampleAccount(controls, pro);
   expect((await controls.get(paths.payout(job.id))).account).toBeNull();
+});
+
+test('a transfer names the account that the operator saw, and not one that was saved since', async () => {
+  const { pro, job, recordPayout } = await createPayout('completed');
+  const seenAccount = { bank_code: '004', account_no: '123456789012', holder_name: pro.display_name };
+  await saveSampleAccount(controls, pro);
+  await recordPayout(seenAccount);
+  expect((await controls.get(paths.payout(job.id))).account).toEqual(seenAccount);
 });
 
 test('the payout of an erased professional can be recorded, and restores none of their data', async () => {

@@ -16,7 +16,7 @@ export const recordPayout = defineCallable(recordPayoutContract, (input, context
     // The debt to an erased professional remains, and the operator settles it without a stored account.
     if (!(await transaction.find(paths.user(payout.pro_id)))) return null;
 
-    const account = await transaction.find(paths.bankAccount(payout.pro_id));
+    const account = input.account ?? (await transaction.find(paths.bankAccount(payout.pro_id)));
     if (!account) throw new Refusal('bank_account_missing');
     transaction.update(paths.payout(payout.id), { account });
     notifyUser(transaction, {
