@@ -1,6 +1,7 @@
 import {
   collections,
   DAY_MS,
+  DURATIONS_MS,
   isPreferredDateAllowed,
   LIMITS,
   OPEN_REQUEST_STATUSES,
@@ -35,6 +36,8 @@ async function lookUpDistrict(address: Address): Promise<District> {
   return option.district;
 }
 
+const MAX_UNEXPIRED_REQUEST_COUNT = LIMITS.requestsPerDay * (DURATIONS_MS.requestLifetime / DAY_MS);
+
 function getRateLimitKey(customerId: string): string {
   return `request:${customerId}`;
 }
@@ -47,15 +50,16 @@ async function enforceRequestLimits(transaction: Transaction, customerId: string
     windowMs: DAY_MS,
     reason: 'daily_request_limit',
   });
-  const openRequests = await transaction.list({
+  // A customer has few recent requests, and an `in` filter on the status would run one scan for each value.
+  const recentRequests = await transaction.list({
     collection: collections.requests,
     where: [
       ['customer_id', '==', customerId],
-      ['status', 'in', OPEN_REQUEST_STATUSES],
       ['expires_at', '>', transaction.now],
     ],
-    limit: LIMITS.openRequestCount,
+    limit: MAX_UNEXPIRED_REQUEST_COUNT,
   });
+  const openRequests = recentRequests.filter(({ status }) => OPEN_REQUEST_STATUSES.includes(status));
   if (openRequests.length >= LIMITS.openRequestCount) {
     throw new Refusal('too_many_open_requests', { max_count: LIMITS.openRequestCount });
   }
