@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
-import { JobCard } from '../../app/src/components/job/JobCard';
+import { ActiveJobList } from '../../app/src/components/job/WorkLists';
+import { PagedList } from '../../app/src/components/ui';
 import { formatDate } from '../../app/src/lib/format';
 import { advanceJob, createJobInStatus } from '../../dev/scenarios/job';
 import { saveSampleAccount } from '../../dev/scenarios/payout';
@@ -180,7 +181,12 @@ test('My work lists the jobs in progress, to schedule, by visit, finished and di
   await launchApp({ user: pro });
   await navigate('Tabs', { screen: 'Work' });
 
-  const listJobIds = () => screen.UNSAFE_getAllByType(JobCard).map(({ props }) => props.job.id);
+  // The list recycles its views, so their order in the tree is not their order on the screen.
+  const listJobIds = () =>
+    screen
+      .UNSAFE_getByType(ActiveJobList)
+      .findByType(PagedList)
+      .props.resource.data.map(({ id }) => id);
   await waitFor(() => expect(listJobIds()).toEqual(Object.keys(changesById)));
 });
 
