@@ -60,7 +60,7 @@ test('a customer buys from the shop, and the cart is then empty', async () => {
   setCheckoutOutcome(controls, 'success');
   await press(/^Pay/);
 
-  await screen.findByText('Being prepared for shipping');
+  await screen.findByText("We're packing the order");
   expect(await listOrders()).toMatchObject([
     { status: 'paid', total_krw: 50_000, recipient_phone: '+821098765432' },
   ]);

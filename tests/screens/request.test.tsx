@@ -141,7 +141,7 @@ describe('starting with an unfinished draft', () => {
     await launchCustomer({ draft: createSampleDraft() });
     await navigate('Tabs', { screen: 'Shop' });
     await press(/^LED room light/);
-    await press(/Need it installed/);
+    await press('Get free quotes');
     await press('Add to it and continue');
     expect(await screen.findByText('1 material · ₩25,000')).toBeOnTheScreen();
   });
