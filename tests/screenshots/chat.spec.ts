@@ -120,7 +120,7 @@ test('reporting and blocking', async ({ page }) => {
   await page.getByText('차단한 상대예요').waitFor();
   await capture(page, 'chat-thread-blocked');
   await navigate(page, 'BlockedUsers');
-  await page.getByText(/일 차단$/).waitFor();
+  await page.getByText(/일\s차단$/).waitFor();
   await capture(page, 'operator-blocked-users');
 });
 

@@ -85,7 +85,7 @@ test('the customer cancels a job', async ({ page }) => {
   await clickLast(page, '더 보기');
   await captureWithText(page, 'job-menu', '작업 취소하기');
   await clickLast(page, '작업 취소하기');
-  await page.getByLabel('취소 이유').fill('이사 날짜가 바뀌었어요.');
+  await clickLast(page, '일정이 맞지 않아요');
   await capture(page, 'job-cancel-sheet');
   await clickLast(page, '취소하고 환불하기');
   await captureWithText(page, 'job-detail-customer-refunded', '고객님이 취소했어요');
@@ -233,10 +233,10 @@ test('the operator records a transfer', async ({ page }) => {
     extraLaborKrw: 9_000_000,
   });
   await captureWithText(page, 'payout-transfers', '2건 대기');
-  await clickLast(page, '이체하고 기록하기');
+  await clickLast(page, '이체 처리');
   await captureWithText(page, 'payout-transfer-no-account', '등록하지 않았어요');
   await closeSheet(page);
-  await page.getByRole('button', { name: '이체하고 기록하기' }).first().click();
+  await page.getByRole('button', { name: '이체 처리' }).first().click();
   await captureWithText(page, 'payout-transfer-sheet', '보낼 금액');
   await clickLast(page, '보냈어요');
   await waitForToastEnd(page, '이체를 기록했어요');
@@ -248,7 +248,7 @@ test('the operator records the payout of an erased professional', async ({ page 
   await eraseSampleAccount(controls, (await createJobInStatus(controls, 'completed')).pro);
   await openApp(page, await controls.createUser('operator'));
   await navigate(page, 'OperatorPayouts');
-  await clickLast(page, '이체하고 기록하기');
+  await clickLast(page, '이체 처리');
   await captureWithText(page, 'payout-transfer-erased', '탈퇴한 기사님이라');
   await clickLast(page, '보냈어요');
   await page.getByText('보낼 정산이 없어요').waitFor();

@@ -13,7 +13,7 @@ test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 /** Each tab's label, and a text of the seed data that it shows. */
 const TABS_BY_ROLE = {
   customer: {
-    home: ['홈', /차단기 2개/],
+    home: ['홈', '차단기 2개'],
     shop: ['자재', /LED/],
     threads: ['채팅', '한결전기'],
     profile: ['내 정보', TEST_LOGINS.customer.name],
@@ -85,7 +85,7 @@ async function sendQuote(page) {
 async function rescheduleVisit(page) {
   await signInAs(page, 'pro');
   await clickLast(page, /다음 방문/);
-  await clickLast(page, '주소 복사');
+  await clickLast(page, '복사');
   await expect.poll(() => readClipboard(page)).toContain('망원동');
 
   await clickLast(page, '방문 시간 바꾸기');
@@ -98,7 +98,7 @@ async function rescheduleVisit(page) {
 
   await clickLast(page, '채팅하기');
   await clickLast(page, '주차할 수 있나요?');
-  await waitForText(page, /방문 일정: .*08:30/);
+  await waitForText(page, /방문 일정:.*08:30/);
   await clickLast(page, /작업 진행 보기/);
   await captureWithText(page, 'marketplace-pro-job', '견적과 정산');
   await clickLast(page, '뒤로');
@@ -170,7 +170,7 @@ async function copyPayoutAccount(page) {
   await signInAs(page, 'operator');
   await openTab(page, '더 보기');
   await clickLast(page, /정산/);
-  await page.getByRole('button', { name: '이체하고 기록하기' }).first().click();
+  await page.getByRole('button', { name: '이체 처리' }).first().click();
   await clickLast(page, '계좌번호 복사');
   await expect.poll(() => readClipboard(page)).toMatch(/^\d{10,16}$/);
 }

@@ -173,7 +173,7 @@ test('a request with every task and a long note', async ({ page }) => {
     note: '건물 전체를 고치고 있어서 층마다 상태가 달라요. '.repeat(12),
   });
   await openApp(page, pro);
-  await captureWithText(page, 'pro-feed-long', /조명 99개/);
+  await captureWithText(page, 'pro-feed-long', '조명 99개');
   await clickLast(page, /조명 99개/);
   await captureWithText(page, 'pro-request-long', /자세한 주소/);
   await clickLast(page, '견적 쓰기');
@@ -241,6 +241,7 @@ test('verification queue', async ({ page }) => {
   await clickLast(page, /한빛전기공사/);
   await captureWithText(page, 'pro-queue-detail', '신분증 사진');
   await clickLast(page, '반려');
+  await clickLast(page, '사진이 흐려서 읽을 수 없어요');
   await capture(page, 'pro-queue-reject');
   await closeSheet(page);
   await clickLast(page, '승인');

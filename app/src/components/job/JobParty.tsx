@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getData, mapResource, type Resource } from '../../hooks/core/resource';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { useIsStacked } from '../../hooks/ui/typography';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { getLanguage, localize } from '../../lib/i18n';
 import { callPhone, copyText, openInMaps } from '../../lib/deviceActions';
 import {
@@ -19,6 +20,7 @@ import {
   ResourceView,
   Row,
   Text,
+  type IconName,
 } from '../ui';
 
 interface PartyRowProps {
@@ -72,6 +74,8 @@ function ContactDetails({ contact, onChat }: { contact: RequestContact; onChat: 
   const { t } = useTranslation();
   const { address, phone, customer_name } = contact;
   const addressText = formatAddress(address, getLanguage());
+  const isNarrow = useIsNarrow();
+  const getIcon = (icon: IconName): IconName | undefined => (isNarrow ? undefined : icon);
   const buttonProps = { variant: 'soft', size: 'small', style: { flexGrow: 1 } } as const;
   return (
     <>
@@ -92,21 +96,21 @@ function ContactDetails({ contact, onChat }: { contact: RequestContact; onChat: 
       <Row wrap>
         <Button
           {...buttonProps}
-          icon="copy"
+          icon={getIcon('copy')}
           label={t('job.contact.copy')}
           onPress={() => copyText(addressText, t('job.contact.copied'))}
         />
         {phone && (
           <Button
             {...buttonProps}
-            icon="phone"
+            icon={getIcon('phone')}
             label={t('job.contact.call')}
             onPress={() => callPhone(phone)}
           />
         )}
         <Button
           {...buttonProps}
-          icon="map"
+          icon={getIcon('map')}
           label={t('job.contact.openMap')}
           onPress={() => openInMaps(address)}
         />

@@ -4,21 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useUser } from '../../hooks/core/useUser';
 import { useJobRecords } from '../../hooks/job/useJob';
+import { restoreMaskedText } from '../../lib/request/details';
 import { PayoutBreakdown } from '../payout/PayoutBreakdown';
 import { QuoteTable } from '../quote/QuoteTable';
 import { RequestFacts } from '../request/RequestFacts';
 import { Card, CardsSkeleton, ResourceView, SectionTitle } from '../ui';
 import { JobPhotos } from './JobPhotos';
 import { JobReceipt } from './JobReceipt';
-
-/** The chosen professional reads the customer's own words, where others see masked contact details. */
-function restoreMaskedText(request: WorkRequest, contact: RequestContact): WorkRequest {
-  const tasks = request.tasks.map((task) => ({
-    ...task,
-    detail: contact.task_details[task.id] ?? task.detail,
-  }));
-  return { ...request, tasks, note: contact.note };
-}
 
 function RequestSection({
   request,
@@ -53,6 +45,8 @@ export function JobRecordSections({
 }): ReactElement {
   const { t } = useTranslation();
   const isPro = useUser().role === 'pro';
+  // Until the work is done, the professional needs the request more than the amounts.
+  const isRequestFirst = isPro && (job.status === 'scheduled' || job.status === 'in_progress');
   return (
     <ResourceView resource={useJobRecords(job)} skeleton={<CardsSkeleton cardCount={2} />}>
       {({ request, quote, order, payout }) => {
@@ -60,8 +54,7 @@ export function JobRecordSections({
         return (
           <>
             <JobPhotos beforeKeys={request?.photo_keys ?? []} afterKeys={job.after_photo_keys} />
-            {/* On site the professional needs the request before the amounts. */}
-            {isPro && requestSection}
+            {isRequestFirst && requestSection}
             <SectionTitle title={t(isPro ? 'job.receipt.quoteTitle' : 'job.receipt.title')} />
             {quote && <QuoteTable quote={quote} />}
             {payout && (
@@ -70,7 +63,7 @@ export function JobRecordSections({
               </Card>
             )}
             {!isPro && <JobReceipt job={job} order={order} />}
-            {!isPro && requestSection}
+            {!isRequestFirst && requestSection}
           </>
         );
       }}

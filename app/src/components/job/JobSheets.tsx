@@ -10,6 +10,8 @@ import { formatKrw } from '../../lib/format';
 import { formatTasks } from '../../lib/request/summary';
 import { ConfirmSheet, ListGroup, ListRow, ReasonSheet, Sheet } from '../ui';
 
+const CANCEL_REASONS = ['schedule', 'unneeded', 'unreachable'] as const;
+
 interface JobSheetsProps {
   job: Job;
   actions: JobAction[];
@@ -93,6 +95,7 @@ export function JobSheets(props: JobSheetsProps): ReactNode {
           isDestructive
           title={t('job.cancel.title')}
           description={t(`job.cancel.${refundKind}`, { amount: formatKrw(job.quote_krw) })}
+          suggestions={CANCEL_REASONS.map((reason) => t(`job.cancel.suggestion.${reason}`))}
           reasonLabel={t('job.cancel.reason')}
           confirmLabel={t('job.cancel.confirm')}
           onConfirm={commands.cancel}

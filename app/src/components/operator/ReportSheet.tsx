@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useReportForm } from '../../hooks/operator/useReportForm';
-import { Button, Chip, Column, FieldError, Footnote, Row, Sheet, SwitchRow, TextField } from '../ui';
+import { Button, ButtonHint, Chip, Column, FieldError, Row, Sheet, SwitchRow, TextField } from '../ui';
 
 interface ReportSheetProps {
   target: ReportTarget;
@@ -66,7 +66,7 @@ function ReportForm({ target, onClose }: ReportSheetProps): ReactElement {
           )}
         />
       )}
-      {!isOnline && <Footnote icon="wifi-off" text={t('common.offline.action')} />}
+      {!isOnline && <ButtonHint text={t('common.offline.action')} />}
       <Button
         label={t('operator.report.submit')}
         endIcon="flag"

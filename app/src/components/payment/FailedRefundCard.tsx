@@ -8,7 +8,7 @@ import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { formatDateTime, formatKrw } from '../../lib/format';
 import { showToast } from '../../lib/toast';
 import { CopyableValue } from '../operator/CopyableValue';
-import { Badge, Button, Card, Divider, Footnote, IllustrationTile, ItemRow, ValueRow } from '../ui';
+import { Badge, Button, ButtonHint, Card, Divider, IllustrationTile, ItemRow, ValueRow } from '../ui';
 
 export function FailedRefundCard({ refund }: { refund: Refund }): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +56,7 @@ export function FailedRefundCard({ refund }: { refund: Refund }): ReactElement {
         isLoading={retry.isPending}
         onPress={() => retry.run({ refund_id: refund.id })}
       />
-      {!isOnline && <Footnote icon="wifi-off" text={t('common.offline.action')} />}
+      {!isOnline && <ButtonHint text={t('common.offline.action')} />}
     </Card>
   );
 }

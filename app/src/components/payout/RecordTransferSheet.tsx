@@ -12,6 +12,7 @@ import { showToast } from '../../lib/toast';
 import {
   Amount,
   Button,
+  ButtonHint,
   Card,
   CardsSkeleton,
   Divider,
@@ -59,17 +60,14 @@ function TransferForm({ payout, currentAccount, onClose }: TransferFormProps): R
       {!isEqual(account, currentAccount) && (
         <Notice tone="warning" text={t('payout.transfer.accountChanged')} />
       )}
-      {isOnline ? (
-        <Footnote text={t('payout.transfer.confirmNote')} />
-      ) : (
-        <Footnote icon="wifi-off" text={t('common.offline.action')} />
-      )}
+      {account && <Footnote text={t('payout.transfer.confirmNote')} />}
+      {!isOnline && <ButtonHint text={t('common.offline.action')} />}
       <Button
         label={t('payout.transfer.confirm')}
         endIcon="check"
         isDisabled={!isOnline}
         isLoading={record.isPending}
-        onPress={() => record.run({ payout_id: payout.id })}
+        onPress={() => record.run({ payout_id: payout.id, account })}
       />
     </>
   );

@@ -41,7 +41,7 @@ export function TransferCard({ payout, now, onRecord }: TransferCardProps): Reac
           <Badge tone="success" icon="check" label={formatDateTime(payout.paid_at)} />
         )}
         {payout.status === 'eligible' && (
-          <Button size="small" label={t('payout.transfer.record')} onPress={onRecord} />
+          <Button size="small" variant="soft" label={t('payout.transfer.record')} onPress={onRecord} />
         )}
       </Row>
     </Card>

@@ -9,6 +9,7 @@ import { AdaptiveCell, AdaptiveRow, Button, ConfirmSheet, Footer, ReasonSheet } 
 
 const DECISION_KINDS: DecisionKind[] = ['reject', 'suspend', 'approve', 'restore'];
 
+const REJECT_REASONS = ['unreadable', 'mismatch', 'uncovered'] as const;
 const isAdverse = (kind: DecisionKind): boolean => kind === 'reject' || kind === 'suspend';
 
 export function DecisionActions({ record: { profile, credentials } }: { record: ProRecord }): ReactElement {
@@ -32,6 +33,11 @@ export function DecisionActions({ record: { profile, credentials } }: { record: 
       <ReasonSheet
         {...props}
         isDestructive={isAdverse(kind)}
+        suggestions={
+          kind === 'reject'
+            ? REJECT_REASONS.map((reason) => t(`pro.decision.rejectReason.${reason}`))
+            : undefined
+        }
         reasonLabel={t('pro.decision.reason')}
         onConfirm={confirm}
       />

@@ -33,7 +33,7 @@ export function FeedCard({ request, now }: { request: NearbyRequest; now: EpochM
     <Card onPress={() => navigation.navigate('ProRequest', { requestId: request.id })}>
       <Row gap="md">
         {!isStacked && <IllustrationTile name={getTasksIllustration(request.tasks)} />}
-        <Column grow>
+        <Column grow gap="xxs">
           <AdaptiveRow gap={isStacked ? 'xxs' : 'md'}>
             <Text grow={!isStacked} variant="title">
               {formatTasks(request.tasks)}

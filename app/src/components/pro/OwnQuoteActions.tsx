@@ -64,7 +64,12 @@ export function OwnQuoteActions({ quote, job, canRequote, newerQuoteId }: OwnQuo
           </Column>
         </Row>
       ) : (
-        <Button variant="soft" icon="message-circle" label={t('pro.quote.chat')} onPress={openChat} />
+        <Button
+          variant="soft"
+          icon="message-circle"
+          label={t(status === 'declined' ? 'job.dispute.readChat' : 'pro.quote.chat')}
+          onPress={openChat}
+        />
       )}
       {canWithdraw && (
         <Button

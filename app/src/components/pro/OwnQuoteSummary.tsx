@@ -60,9 +60,13 @@ export function OwnQuoteSummary({ quote, job }: OwnQuote): ReactElement {
       <Card>
         <ValueRow label={t('pro.quote.earliestVisit')} value={formatDate(quote.earliest_visit)} />
         <ValueRow label={t('pro.quote.validUntil')} value={formatDate(quote.valid_until)} />
-        <ValueRow label={t('pro.quote.fee')} value={`−${formatKrw(quote.fee_krw)}`} />
-        <Divider />
-        <ValueRow isStrong label={t('pro.quote.net')} value={<Amount krw={getQuoteNet(quote)} />} />
+        {(status === 'sent' || status === 'accepted') && (
+          <>
+            <ValueRow label={t('pro.quote.fee')} value={`−${formatKrw(quote.fee_krw)}`} />
+            <Divider />
+            <ValueRow isStrong label={t('pro.quote.net')} value={<Amount krw={getQuoteNet(quote)} />} />
+          </>
+        )}
       </Card>
       {quote.note ? (
         <Card gap="xs">

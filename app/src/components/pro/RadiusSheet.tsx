@@ -7,7 +7,7 @@ import { useCallable } from '../../hooks/core/useCallable';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { localize } from '../../lib/i18n';
 import { AreaMap } from '../location/AreaMap';
-import { Button, Footnote, Sheet } from '../ui';
+import { Button, ButtonHint, Sheet } from '../ui';
 import { RadiusField } from './RadiusField';
 
 export function RadiusSheet({ area, onClose }: { area: ServiceArea; onClose: () => void }): ReactElement {
@@ -27,7 +27,7 @@ export function RadiusSheet({ area, onClose }: { area: ServiceArea; onClose: () 
     <Sheet title={t('pro.feed.radiusTitle')} onClose={onClose}>
       <AreaMap center={centre} label={localize(area.district.name)} radiusKm={radiusKm} />
       <RadiusField radiusKm={radiusKm} onChange={setRadiusKm} />
-      {!isOnline && <Footnote icon="wifi-off" text={t('common.offline.action')} />}
+      {!isOnline && <ButtonHint text={t('common.offline.action')} />}
       <Button
         label={t('common.save')}
         endIcon="check"

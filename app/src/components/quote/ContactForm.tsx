@@ -15,7 +15,7 @@ import { useIsOnline } from '../../hooks/core/useIsOnline';
 import type { QuoteAcceptance } from '../../hooks/quote/useAcceptQuote';
 import { getLanguage } from '../../lib/i18n';
 import { createContactFormSchema } from '../../lib/quote/contactForm';
-import { Amount, Button, Footnote, FormField } from '../ui';
+import { Amount, Button, ButtonHint, Footnote, FormField } from '../ui';
 
 const FIELD_PROPS: Record<
   ContactField,
@@ -59,7 +59,7 @@ export function ContactForm({ fields, address, spaceType, acceptance }: ContactF
           invalidMessage={t(`quote.contact.${name}.error`)}
         />
       ))}
-      {!isOnline && <Footnote icon="wifi-off" text={t('quote.detail.offline')} />}
+      {!isOnline && <ButtonHint text={t('quote.detail.offline')} />}
       <Button
         label={t('quote.contact.submit')}
         detail={<Amount krw={totalKrw} size="small" />}

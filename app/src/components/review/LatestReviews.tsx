@@ -13,7 +13,7 @@ const REVIEW_COUNT = 2;
 export function LatestReviews({ proId }: { proId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reviews = getData(useProReviews(proId))?.slice(0, REVIEW_COUNT);
+  const reviews = getData(useProReviews(proId, REVIEW_COUNT));
   if (!reviews?.length) return null;
   return (
     <>

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsStacked } from '../../hooks/ui/typography';
 import { joinParts } from '../../lib/format';
-import { Avatar, Badge, Column, Row, Star, Text } from '../ui';
+import { Avatar, Badge, Column, InverseSurface, Row, Star, Text } from '../ui';
 
 interface ProIdentityProps {
   profile: ProProfile;
-  size?: 'medium' | 'large';
+  isOnHero?: boolean;
   trailing?: ReactNode;
 }
 
 /** The name, the rating and the verification badges. A professional without reviews is new, not 0 stars. */
-export function ProIdentity({ profile, size = 'medium', trailing }: ProIdentityProps): ReactElement {
+export function ProIdentity({ profile, isOnHero = false, trailing }: ProIdentityProps): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
   const { business_name, rating_avg, rating_count, license_type } = profile;
@@ -22,10 +22,12 @@ export function ProIdentity({ profile, size = 'medium', trailing }: ProIdentityP
     <Column gap="md">
       <Row gap="md">
         {!isStacked && (
-          <Avatar name={business_name} size={size === 'large' ? 64 : 48} isVerified={isVerified} />
+          <InverseSurface isInverse={isOnHero}>
+            <Avatar name={business_name} size={isOnHero ? 64 : 48} isVerified={isVerified} />
+          </InverseSurface>
         )}
         <Column grow gap="xxs">
-          <Text variant={size === 'large' ? 'heading' : 'title'}>{business_name}</Text>
+          <Text variant={isOnHero ? 'heading' : 'title'}>{business_name}</Text>
           <Row gap="xs">
             {rating_count > 0 && <Star />}
             <Text grow variant="secondary" color="textSecondary">

@@ -26,7 +26,7 @@ export const job: typeof korean = {
     },
     pro: {
       unscheduled: { title: 'Choose a visit time', note: 'The customer has paid' },
-      scheduled: { title: 'Start the job when you arrive', note: 'Your visit' },
+      scheduled: { title: 'Start when you arrive', note: 'Your visit' },
       in_progress: { title: 'Tell us when you finish', note: 'Take photos of the result' },
       finished: { title: 'Waiting for the customer to approve', note: 'Your payout follows' },
       completed: { title: 'The job is approved. Well done', note: 'Your payout is shown below' },
@@ -87,6 +87,7 @@ export const job: typeof korean = {
     customerWithMaterials:
       "You get back the quote's {{amount}} and any materials that haven't shipped. This can't be undone.",
     pro: "The customer gets back the quote's {{amount}}, and there is no payout. This can't be undone.",
+    suggestion: { schedule: 'No time works', unneeded: 'No longer needed', unreachable: 'No reply' },
     reason: 'Reason (the other person sees it)',
     confirm: 'Cancel and refund',
   },

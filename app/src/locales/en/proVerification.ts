@@ -167,6 +167,11 @@ export const proVerification: typeof korean = {
   },
   decision: {
     reason: 'Reason',
+    rejectReason: {
+      unreadable: 'The photo is too blurry to read',
+      mismatch: "The name or number doesn't match",
+      uncovered: 'Please cover the resident number',
+    },
     resubmissionBody: 'No documents are approved, so they will have to apply again.',
     approve: {
       label: 'Approve',

@@ -82,13 +82,18 @@ export const job = {
     customerWithMaterials:
       '견적 금액 {{amount}}과 아직 발송하지 않은 자재값을 돌려드려요. 취소는 되돌릴 수 없어요.',
     pro: '고객님께 견적 금액 {{amount}}이 모두 환불되고 정산은 없어요. 취소는 되돌릴 수 없어요.',
+    suggestion: {
+      schedule: '일정이 맞지 않아요',
+      unneeded: '작업이 필요 없어졌어요',
+      unreachable: '연락이 되지 않아요',
+    },
     reason: '취소 이유 (상대방에게 보여요)',
     confirm: '취소하고 환불하기',
   },
   party: { pro: '담당 기사님', customer: '고객님' },
   contact: {
     address: '방문 주소',
-    copy: '주소 복사',
+    copy: '복사',
     copied: '주소를 복사했어요',
     call: '전화',
     openMap: '지도',

@@ -46,7 +46,7 @@ export const payout = {
     copied: '계좌번호를 복사했어요',
     proDeleted: '탈퇴한 기사님이라 계좌 정보가 없어요. 다른 방법으로 정산한 뒤에 기록해 주세요.',
     accountChanged: '기사님이 방금 계좌를 바꿨어요. 아직 보내지 않았다면 닫았다가 다시 열어 주세요.',
-    record: '이체하고 기록하기',
+    record: '이체 처리',
     amount: '보낼 금액',
     confirmTitle: '정산금 이체',
     confirmNote: '은행에서 먼저 보낸 뒤에 기록해 주세요. 기사님께 알림이 가고, 되돌릴 수 없어요.',

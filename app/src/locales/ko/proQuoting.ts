@@ -16,7 +16,7 @@ export const proQuoting = {
     draft: '작성 중',
     quoted: '견적 보냄',
     anyDay: '아무 때나',
-    moreDates: '{{date}} 외 {{extra}}일',
+    moreDates: '{{date}} 외\u00a0{{extra}}일',
     photos_one: '사진 {{count}}장',
     photos_other: '사진 {{count}}장',
     quoteSlots: '견적 {{taken}}/{{max}}',

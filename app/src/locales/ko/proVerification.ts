@@ -163,6 +163,11 @@ export const proVerification = {
   },
   decision: {
     reason: '사유',
+    rejectReason: {
+      unreadable: '사진이 흐려서 읽을 수 없어요',
+      mismatch: '이름이나 번호가 서류와 달라요',
+      uncovered: '주민등록번호를 가려 주세요',
+    },
     resubmissionBody: '승인된 서류가 없어서, 정지를 풀면 다시 신청해야 해요.',
     approve: {
       label: '승인',

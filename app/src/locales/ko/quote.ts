@@ -14,7 +14,7 @@ export const quote = {
     open: '나란히 비교하기',
     title: '견적 비교',
     legend_one: '견적이 더 오면 나란히 보여 드려요. 금액은 원 단위예요.',
-    legend_other: '항목마다 가장 좋은 조건이에요 (단위:\u00a0원)',
+    legend_other: '항목마다 가장 좋은 조건이에요. (단위:\u00a0원)',
     scrollHint: '옆으로 넘기면 견적이 더 있어요.',
     rating: '평점',
     visit: '방문일',

@@ -8,6 +8,7 @@ import { ApplicationReview } from '../../components/pro/ApplicationReview';
 import { VerificationProgress } from '../../components/pro/VerificationProgress';
 import {
   Button,
+  EdgeSwipeArea,
   Footer,
   FormSkeleton,
   Header,
@@ -81,43 +82,47 @@ function ApplicationFlow({ record }: { record: ProRecord | null }): ReactElement
   const application = useApplication(record);
   const { draft, direction } = application;
   const { step } = draft;
+  const hasPreviousStep = step !== (draft.hasReachedReview ? 'review' : APPLICATION_STEPS[0]);
   return (
-    <Screen
-      scrollKey={step}
-      header={
-        <QuestionHeader
-          step={APPLICATION_STEPS.indexOf(step) + 1}
-          stepCount={APPLICATION_STEPS.length}
-          onBack={application.goBack}
-          onClose={navigation.goBack}
-        />
-      }
-      footer={
-        step === 'review' ? (
-          <SubmitFooter application={application} />
-        ) : (
-          <QuestionFooter application={application} question={step} />
-        )
-      }
-    >
-      <Question
-        key={step}
-        title={t(`pro.question.${step}.title`)}
-        description={t(`pro.question.${step}.description`)}
-        direction={direction}
-      >
-        {step === 'review' ? (
-          <ApplicationReview application={application} record={record} />
-        ) : (
-          <ApplicationAnswer
-            question={step}
-            draft={draft}
-            onChange={application.updateDraft}
-            onSubmit={application.unansweredQuestions.includes(step) ? undefined : application.goForward}
+    <>
+      <Screen
+        scrollKey={step}
+        header={
+          <QuestionHeader
+            step={APPLICATION_STEPS.indexOf(step) + 1}
+            stepCount={APPLICATION_STEPS.length}
+            onBack={application.goBack}
+            onClose={navigation.goBack}
           />
-        )}
-      </Question>
-    </Screen>
+        }
+        footer={
+          step === 'review' ? (
+            <SubmitFooter application={application} />
+          ) : (
+            <QuestionFooter application={application} question={step} />
+          )
+        }
+      >
+        <Question
+          key={step}
+          title={t(`pro.question.${step}.title`)}
+          description={t(`pro.question.${step}.description`)}
+          direction={direction}
+        >
+          {step === 'review' ? (
+            <ApplicationReview application={application} record={record} />
+          ) : (
+            <ApplicationAnswer
+              question={step}
+              draft={draft}
+              onChange={application.updateDraft}
+              onSubmit={application.unansweredQuestions.includes(step) ? undefined : application.goForward}
+            />
+          )}
+        </Question>
+      </Screen>
+      {hasPreviousStep && <EdgeSwipeArea onSwipe={application.goBack} />}
+    </>
   );
 }
 

@@ -56,7 +56,7 @@ export function ProProfileScreen({ route }: ScreenProps<'ProProfile'>): ReactEle
         header={
           <>
             <HeroCard>
-              <ProIdentity profile={profile} size="large" />
+              <ProIdentity profile={profile} isOnHero />
             </HeroCard>
             <Card>
               <ProFacts profile={profile} />
