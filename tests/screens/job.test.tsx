@@ -6,6 +6,7 @@ import { openURL } from 'expo-linking';
 import { ActiveJobList } from '../../app/src/components/job/WorkLists';
 import { PagedList } from '../../app/src/components/ui';
 import { formatDate } from '../../app/src/lib/format';
+import { eraseSampleAccount } from '../../dev/scenarios/account';
 import { advanceJob, createJobInStatus } from '../../dev/scenarios/job';
 import { saveSampleAccount } from '../../dev/scenarios/payout';
 import { submitSampleReview } from '../../dev/scenarios/review';
@@ -142,6 +143,17 @@ test('the operator records a transfer, and Earnings shows it with total, fee and
   await press(/Paid out/);
   await screen.findByText('₩137,000');
   expect(screen.getByText('−₩13,700')).toBeOnTheScreen();
+});
+
+test('the operator records the payout of an erased professional', async () => {
+  const { pro } = await createJobInStatus(controls, 'completed');
+  await eraseSampleAccount(controls, pro);
+  await launchApp({ user: await controls.createUser('operator') });
+  await navigate('OperatorPayouts');
+  await press('Record the transfer');
+  await screen.findByText(/deleted their account/);
+  await press("Yes, it's sent");
+  expect(await screen.findByText('Nothing to transfer')).toBeOnTheScreen();
 });
 
 test('a short account number is explained, and a pasted one is saved', async () => {

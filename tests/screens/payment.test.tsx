@@ -94,6 +94,17 @@ describe('quotes', () => {
     expect(await screen.findByRole('button', { name: /^Pay/ })).toHaveTextContent(/137,000/);
   });
 
+  test('a material that the customer removes is not charged', async () => {
+    const material = await createMaterial(controls);
+    const materials = [{ material_id: material.id, quantity: 2, price_krw: 25_000 }];
+    await openQuote(await createQuotedRequest(controls, { request: { materials } }));
+    await screen.findByText('Registration number');
+
+    await press(/^Remove/);
+    await press(/^Accept/);
+    expect(await screen.findByRole('button', { name: /^Pay/ })).toHaveTextContent(/137,000/);
+  });
+
   test('a quote past its validity says so and cannot be accepted', async () => {
     const scenario = await createQuotedRequest(controls);
     await advanceClock(6 * DAY_MS);

@@ -50,7 +50,7 @@ export function PagedList<T extends { id: string }>({
       // New rows arrive at the top, and must show there.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom }}
     />
   );
 }

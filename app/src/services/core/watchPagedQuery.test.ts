@@ -94,6 +94,14 @@ test('a further page ignores the cache until the server has answered', () => {
   expect(list.states.at(-1).rows).toEqual(rows);
 });
 
+test('a page that is requested after cached rows starts where the confirmed rows end', () => {
+  const list = openList(range(100));
+  [...list.targets][0].listener.onData(list.listAll().slice(-PAGE_SIZE), true);
+  list.states.at(-1).loadMore();
+  expect(list.flush().rows).toEqual(list.listAll().slice(0, 2 * PAGE_SIZE));
+  expect(list.readCount).toBe(2 * PAGE_SIZE);
+});
+
 test('an error of one page stops every page', () => {
   const list = openPages(3);
   [...list.targets][1].listener.onError('forbidden');

@@ -17,6 +17,7 @@ interface Page<T> {
   limit: number;
   /** Null until the first snapshot. */
   rows: T[] | null;
+  isFromCache: boolean;
   unsubscribe?: Unsubscribe;
 }
 
@@ -33,6 +34,7 @@ export function watchPagedQuery<T extends Row>(
 ): Unsubscribe {
   const pages: Page<T>[] = [];
   let isStopped = false;
+  let isLoadDeferred = false;
 
   function getEndRow(page: Page<T>): T | null {
     return pages[pages.indexOf(page) + 1]?.cursorRow ?? null;
@@ -72,7 +74,9 @@ export function watchPagedQuery<T extends Row>(
         onData(pageRows, isFromCache) {
           if (isFromCache && !acceptsCache) return;
           acceptsCache = true;
+          page.isFromCache = isFromCache;
           updatePage(page, pageRows);
+          if (isLoadDeferred) loadMore();
           if (isStopped) return;
           // A row that moves is in two pages until both have their snapshot.
           const rows = uniqBy(pages.flatMap(listOwnRows), (row) => row.id);
@@ -88,14 +92,16 @@ export function watchPagedQuery<T extends Row>(
   }
 
   function addPage(cursorRow: T | null): void {
-    const page = { cursorRow, limit: query.limit, rows: null };
+    const page = { cursorRow, limit: query.limit, rows: null, isFromCache: false };
     pages.push(page);
     watchPage(page);
   }
 
   function loadMore(): void {
     const cursorRow = findNextCursorRow();
-    if (cursorRow && !isStopped) addPage(cursorRow);
+    // A cached row can lie far down the list, and the page before it would have to grow that far.
+    isLoadDeferred = cursorRow !== undefined && pages.at(-1)?.isFromCache === true;
+    if (cursorRow && !isLoadDeferred && !isStopped) addPage(cursorRow);
   }
 
   function stop(): void {
