@@ -1,5 +1,6 @@
 import { LIMITS, type DocumentPath, type DocumentQuery } from '@bulbit/domain';
-import { isNull, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { isNull } from 'es-toolkit/predicate/isNull';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { SnapshotListener, Unsubscribe } from '../../services/core/backend';

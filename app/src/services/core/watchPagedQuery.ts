@@ -1,5 +1,5 @@
 import type { DocumentQuery } from '@bulbit/domain';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Backend, SnapshotListener, Unsubscribe } from './backend';
 import { compareRows, createNextPageQuery, type Row } from './queryCursor';
