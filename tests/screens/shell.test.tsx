@@ -28,7 +28,7 @@ const OFFLINE_BANNER = "You're offline. We'll continue when you reconnect.";
 test.each([
   ['customer', ['Home', 'Shop', 'Chat', 'Profile']],
   ['operator', ['Verification', 'Disputes', 'Orders', 'Catalog', 'More']],
-])('a %s gets the tabs of that role', async (role, expectedLabels) => {
+])('the %s role gets its own tabs', async (role, expectedLabels) => {
   await launchApp({ user: await controls.createUser(role) });
   const tabs = await screen.findAllByRole('tab');
   expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(expectedLabels);
@@ -39,6 +39,17 @@ test('the app opens offline with the stored session and shows the banner', async
   await setNetworkMode('offline');
   await launchApp();
   expect(await screen.findByText(OFFLINE_BANNER)).toBeOnTheScreen();
+});
+
+test('the app opens on Home while Auth has not confirmed the stored session', async () => {
+  await launchApp({ user: await controls.createUser('customer') });
+  await launchApp({
+    wrapServices: (services) => ({
+      ...services,
+      backend: { ...services.backend, watchUserId: () => () => {} },
+    }),
+  });
+  expect(getRouteName()).toBe('Home');
 });
 
 test('a link that launches the app opens its screen above the tabs', async () => {

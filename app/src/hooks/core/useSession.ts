@@ -1,6 +1,7 @@
 import { paths, type User } from '@bulbit/domain';
 import { useEffect, useState } from 'react';
 
+import { useLastUserStore } from '../../stores/auth/lastUser';
 import { closeUserStores, openUserStores } from '../../stores/persistence';
 import { useSessionStore } from '../../stores/session';
 import { getData, type Resource } from './resource';
@@ -13,14 +14,20 @@ export function useSessionUserId(): string | null | undefined {
   const [userId, setUserId] = useState<string | null>();
 
   useEffect(() => {
-    let latestUserId: string | null = null;
-    const unsubscribe = backend.watchUserId(async (nextUserId) => {
+    let latestUserId: string | null | undefined;
+    async function openSession(nextUserId: string | null): Promise<void> {
+      if (nextUserId === latestUserId) return;
       latestUserId = nextUserId;
       setUserId(undefined);
       closeUserStores();
       if (nextUserId) await openUserStores(nextUserId);
       if (latestUserId === nextUserId) setUserId(nextUserId);
-    });
+    }
+
+    // Auth reports its stored user only after a request, which a weak signal delays by up to a minute.
+    const lastUserId = useLastUserStore.getState().userId;
+    if (lastUserId) void openSession(lastUserId);
+    const unsubscribe = backend.watchUserId(openSession);
     return () => {
       unsubscribe();
       closeUserStores();
