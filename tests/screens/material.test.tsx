@@ -56,12 +56,12 @@ function createReadLog() {
   return { reads, wrapServices };
 }
 
-/** Adds 999 lights and other items after the sample light, for 1,000 materials. */
-async function createLargeCatalog() {
+/** Adds lights and other items after the sample light, for `size` materials. */
+async function createLargeCatalog({ size = 1000, englishName = 'Item' } = {}) {
   const light = await createMaterial(controls);
-  const copies = range(1, 1000).map((index) => {
+  const copies = range(1, size).map((index) => {
     const fields = {
-      name: { ko: `품목 ${index}`, en: `Item ${index}` },
+      name: { ko: `품목 ${index}`, en: `${englishName} ${index}` },
       category: index % 2 ? 'lighting' : 'other',
     };
     const search_tokens = createMaterialSearchTokens({ ...fields, category: 'other' });
@@ -187,6 +187,19 @@ describe('the shop', () => {
     expect(await screen.findByText('Double wall outlet')).toBeTruthy();
     expect(screen.queryByText(LIGHT_NAME)).toBeNull();
     expect(reads.at(-1).count).toBe(1);
+  });
+
+  test('finds a long name behind 120 materials that start the same way', async () => {
+    await createLargeCatalog({ size: 120, englishName: 'Extension cord' });
+    await controls.advanceClock(1000);
+    await createMaterial(controls, { name: { ko: '전선 릴', en: 'Extension cable reel' } });
+    await launchAsCustomer();
+    await navigate('Tabs', { screen: 'Shop' });
+
+    await typeText('Search materials', 'extension cable');
+
+    expect(await screen.findByText('Extension cable reel')).toBeTruthy();
+    expect(screen.queryByText(/Extension cord/)).toBeNull();
   });
 
   test('finds words that are not adjacent in the name', async () => {

@@ -24,12 +24,9 @@ console.error = (message, ...values) => {
 
 // @react-navigation/stack and @gluestack-ui/toast still import two deprecated React Native modules,
 // the bottom sheet finds no native view under Jest, and phone.tsx handles the emulator's stream errors.
+const EXPECTED_WARNINGS =
+  /^(InteractionManager|SafeAreaView) has been deprecated|scrollable node handle|RPC 'Listen' stream/;
 const logWarning = console.warn;
-console.warn = (message, ...values) => {
-  if (
-    !/^(InteractionManager|SafeAreaView) has been deprecated|scrollable node handle|RPC 'Listen' stream/.test(
-      message,
-    )
-  )
-    logWarning(message, ...values);
+console.warn = (...values) => {
+  if (!EXPECTED_WARNINGS.test(values.join(' '))) logWarning(...values);
 };

@@ -5,37 +5,42 @@ import {
   type Material,
   type MaterialSearch,
 } from '@bulbit/domain';
+import { useEffect } from 'react';
 
 import { createCatalogQuery, type CatalogFilter } from '../../lib/material/catalogQuery';
-import type { PagedResource } from '../core/resource';
+import { getData, type PagedResource } from '../core/resource';
 import { useDebouncedText } from '../core/useDebouncedText';
 import { useLiveList } from '../core/useLiveData';
 
-/** The most that a search reads when the device has to narrow the result down. */
-const SEARCH_SCAN_LIMIT = 100;
+/** Lists the materials of `filter` that match `search`. A null `filter` lists nothing. */
+function useMatchingList(
+  filter: CatalogFilter | null,
+  search: MaterialSearch | null,
+): PagedResource<Material> {
+  const candidates = useLiveList(filter && createCatalogQuery(filter, LIMITS.pageSize));
+  const isMatch = (material: Material): boolean => !search || matchesMaterialSearch(material, search);
 
-function selectMatches(candidates: PagedResource<Material>, search: MaterialSearch): PagedResource<Material> {
-  if (candidates.status !== 'ready') return candidates;
-  const data = candidates.data.filter((material) => matchesMaterialSearch(material, search));
-  return { ...candidates, data, hasMore: false, loadMore: () => {} };
+  // A page without a match adds no row, so the list would not ask for the next page.
+  const shouldLoadMore = candidates.hasMore && !getData(candidates)?.slice(-LIMITS.pageSize).some(isMatch);
+  useEffect(() => {
+    if (shouldLoadMore) candidates.loadMore();
+  });
+
+  return candidates.status === 'ready'
+    ? { ...candidates, data: candidates.data.filter(isMatch) }
+    : candidates;
 }
 
 /** Lists the catalog by page. `searchText` is looked up as a phrase, and else by its separate words. */
 export function useCatalogList(filter: CatalogFilter, searchText: string): PagedResource<Material> {
   const search = parseMaterialSearch(useDebouncedText(searchText));
-  const isScan = search !== null && !search.isPhraseExact;
-  const phraseList = useLiveList(
-    createCatalogQuery(
-      { ...filter, searchToken: search?.phraseToken },
-      isScan ? SEARCH_SCAN_LIMIT : LIMITS.pageSize,
-    ),
+  const phraseList = useMatchingList(
+    { ...filter, searchToken: search?.phraseToken },
+    search?.isPhraseExact ? null : search,
   );
-  const phraseMatches = isScan ? selectMatches(phraseList, search) : phraseList;
 
-  const hasNoMatch = phraseMatches.status === 'ready' && phraseMatches.data.length === 0;
+  const hasNoMatch = getData(phraseList)?.length === 0 && !phraseList.hasMore;
   const wordToken = hasNoMatch ? search?.wordToken : null;
-  const wordList = useLiveList(
-    wordToken ? createCatalogQuery({ ...filter, searchToken: wordToken }, SEARCH_SCAN_LIMIT) : null,
-  );
-  return search && wordToken ? selectMatches(wordList, search) : phraseMatches;
+  const wordList = useMatchingList(wordToken ? { ...filter, searchToken: wordToken } : null, search);
+  return wordToken ? wordList : phraseList;
 }
