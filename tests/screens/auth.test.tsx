@@ -30,13 +30,13 @@ import {
   pressAndroidBack,
   setNetworkMode,
   typeText,
+  waitForRoute,
 } from '../support/phone';
 
 const PHONE = '010-1234-5678';
 const CONTACT_LABEL = 'Phone number or e-mail';
 const CODE_LABEL = '6-digit code';
 
-const waitForRoute = (name) => waitFor(() => expect(getRouteName()).toBe(name));
 const listStoredKeys = async (user) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id));
 

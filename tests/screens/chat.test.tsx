@@ -25,12 +25,12 @@ import {
   setAppState,
   setNetworkMode,
   typeText,
+  waitForRoute,
 } from '../support/phone';
 
 const listMessages = (threadId) =>
   controls.list({ collection: collections.messages(threadId), orderBy: [['sequence', 'asc']] });
 const waitUntilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
-const waitForRoute = (name) => waitFor(() => expect(getRouteName()).toBe(name));
 const waitForToken = (user, token) =>
   waitFor(async () => expect((await controls.get(paths.user(user.id))).push_token).toBe(token));
 

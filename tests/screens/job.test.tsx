@@ -212,6 +212,19 @@ test('leaving an edited bank account asks first', async () => {
   await waitFor(() => expect(getRouteName()).not.toBe('BankAccount'));
 });
 
+test("a posted review counts in the professional's rating", async () => {
+  const { customer, pro, job } = await createJobInStatus(controls, 'completed');
+  await openJob(customer, job);
+
+  await press('Write a review');
+  await press('4 stars', 'radio');
+  await typeText('Your review', 'Quick and tidy');
+  await press('Post the review');
+
+  await screen.findByText('Thanks for your review');
+  expect(await controls.get(paths.pro(pro.id))).toMatchObject({ rating_avg: 4, rating_count: 1 });
+});
+
 test('a profile is new until its first review, whose deleted author is "Former user"', async () => {
   const parties = await createJobInStatus(controls, 'scheduled');
   await launchApp({ user: await controls.createUser('customer') });

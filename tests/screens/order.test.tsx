@@ -1,5 +1,5 @@
 import { collections, paths, placeOrderContract, Refusal, shipOrderContract } from '@bulbit/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { advanceJob } from '../../dev/scenarios/job';
@@ -9,12 +9,12 @@ import { createPaidJob, payForTarget } from '../../dev/scenarios/payment';
 import { setCheckoutOutcome } from '../support/mocks/payment';
 import {
   controls,
-  getRouteName,
   launchApp,
   navigate,
   press,
   setNetworkMode,
   typeText,
+  waitForRoute,
 } from '../support/phone';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -30,7 +30,6 @@ beforeEach(async () => {
 });
 
 const listOrders = () => controls.list({ collection: collections.orders });
-const waitForRoute = (name) => waitFor(() => expect(getRouteName()).toBe(name));
 
 async function fillCart(launchOptions) {
   await launchApp({ user: customer, ...launchOptions });

@@ -1,5 +1,5 @@
 import { cancelOrderContract, collections, DAY_MS, MINUTE_MS, paths } from '@bulbit/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { SAMPLE_ADDRESS } from '../../dev/scenarios/location';
@@ -11,7 +11,6 @@ import { setCheckoutOutcome } from '../support/mocks/payment';
 import {
   advanceClock,
   controls,
-  getRouteName,
   launchApp,
   navigate,
   press,
@@ -19,10 +18,10 @@ import {
   setAppState,
   setNetworkMode,
   typeText,
+  waitForRoute,
 } from '../support/phone';
 
 const listPayments = () => controls.list({ collection: collections.payments });
-const waitForRoute = (name) => waitFor(() => expect(getRouteName()).toBe(name));
 
 async function createUnpaidOrder() {
   const customer = await controls.createUser('customer');

@@ -50,6 +50,10 @@ export function getRouteName() {
   return navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
 }
 
+export function waitForRoute(name) {
+  return waitFor(() => expect(getRouteName()).toBe(name));
+}
+
 export function navigate(name, params) {
   return act(async () =>
     navigationRef.dispatch(
