@@ -27,7 +27,7 @@ const OFFLINE_BANNER = "You're offline. We'll continue when you reconnect.";
 
 test.each([
   ['customer', ['Home', 'Shop', 'Chat', 'Profile']],
-  ['operator', ['Verification', 'Disputes', 'Orders', 'Catalog', 'More']],
+  ['operator', ['Verify', 'Disputes', 'Orders', 'Catalog', 'More']],
 ])('the %s role gets its own tabs', async (role, expectedLabels) => {
   await launchApp({ user: await controls.createUser(role) });
   const tabs = await screen.findAllByRole('tab');

@@ -150,8 +150,7 @@ test('the longest request, from a failed submission to its expiry', async ({ pag
   await capture(page, 'request-detail-long');
 
   await controls.advanceClock(DURATIONS_MS.requestLifetime);
-  await page.evaluate(() => window.bulbit.syncClock());
-  await page.reload();
+  await openApp(page);
   await page.getByText('기간 끝남').waitFor();
   await capture(page, 'request-home-long');
   await navigate(page, 'RequestDetail', { requestId: draft.id });
@@ -178,7 +177,7 @@ test('a removed past date, a later date and the confirmation', async ({ page }) 
 
   await resumeDraft(page, await createCustomer(), createSampleDraft('review'));
   await clickControl(page, '무료로 견적 받기');
-  await waitForHeading(page, '요청을 보냈어요');
+  await page.getByText('요청을 보냈어요').first().waitFor();
   await captureTransient(page, 'request-wizard-submitted');
 });
 

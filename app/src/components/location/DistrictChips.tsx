@@ -7,7 +7,7 @@ import { useIsStacked } from '../../hooks/ui/typography';
 import { getLanguage, localize } from '../../lib/i18n';
 import { Chip, Row } from '../ui';
 
-/** Three columns in Korean and two in English, with room for the gaps. */
+/** Three columns in Korean and two in English, with room for the gaps. A long name widens its chip. */
 const COLUMN_WIDTHS = { ko: '31%', en: '48%' } as const;
 
 interface DistrictChipsProps {
@@ -24,7 +24,7 @@ export function DistrictChips({ options, onSelect }: DistrictChipsProps): ReactE
         <Chip
           key={option.district.code}
           label={localize(option.district.short_name)}
-          style={isStacked ? undefined : [styles.chip, { width: COLUMN_WIDTHS[getLanguage()] }]}
+          style={isStacked ? undefined : [styles.chip, { minWidth: COLUMN_WIDTHS[getLanguage()] }]}
           onPress={() => onSelect(option)}
         />
       ))}
@@ -32,4 +32,4 @@ export function DistrictChips({ options, onSelect }: DistrictChipsProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ chip: { justifyContent: 'center', paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({ chip: { justifyContent: 'center', paddingHorizontal: SPACE.md } });

@@ -1,7 +1,7 @@
 import type { CatalogItem, Category } from '@bulbit/domain';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -17,6 +17,9 @@ import { PickerFooter } from './PickerFooter';
 import { PickerList } from './PickerList';
 import { PickerQuantity } from './PickerRow';
 import { PickerSelection } from './PickerSelection';
+
+/** Below this window height the filters scroll with the list. */
+const MIN_PINNED_FILTERS_HEIGHT = 640;
 
 interface PickerFiltersProps {
   categories: Category[];
@@ -54,6 +57,7 @@ function PickerFilters({ categories, selected, onSelect }: PickerFiltersProps): 
 const Picker = memo(function Picker({ store }: { store: PickerStore }): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
+  const hasPinnedFilters = useWindowDimensions().height >= MIN_PINNED_FILTERS_HEIGHT && !isStacked;
   const categories = useStore(
     store,
     useShallow(({ tasks }) => tasks.map((task) => task.category)),
@@ -62,18 +66,18 @@ const Picker = memo(function Picker({ store }: { store: PickerStore }): ReactEle
   const [openItem, setOpenItem] = useState<CatalogItem | null>(null);
 
   const filters = <PickerFilters categories={categories} selected={category} onSelect={setCategory} />;
-  // With large text, pinned filters and a pinned note would leave no room for the list.
-  const listHeader = isStacked && (
+  // With large text or a short window, pinned filters and a pinned note would leave no room for the list.
+  const listHeader = !hasPinnedFilters && (
     <>
       {filters}
-      <Footnote text={t('material.picker.payLater')} />
+      {isStacked && <Footnote text={t('material.picker.payLater')} />}
     </>
   );
 
   return (
     <>
       <Sheet height="tall" title={t('material.picker.title')} onClose={() => store.getState().onClose()}>
-        {!isStacked && <Column style={styles.filters}>{filters}</Column>}
+        {hasPinnedFilters && <Column style={styles.filters}>{filters}</Column>}
         {category ? (
           <PickerList
             key={category}

@@ -33,7 +33,7 @@ export function CameraTile({ slot, onPress }: { slot?: PhotoSlot; onPress: () =>
       </Text>
       {slot && (
         <View style={styles.cameraMark}>
-          <Icon name="camera" size={16} color="onText" />
+          <Icon name="camera" size={16} color="onBrand" />
         </View>
       )}
     </Touchable>
@@ -89,6 +89,6 @@ const useStyles = createStylesHook((palette) => ({
     right: SPACE.sm,
     padding: SPACE.sm,
     borderRadius: RADIUS.round,
-    backgroundColor: palette.text,
+    backgroundColor: palette.brand,
   },
 }));

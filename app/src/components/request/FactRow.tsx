@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { getLanguage } from '../../lib/i18n';
-import { AdaptiveCell, AdaptiveRow, Row, Text } from '../ui';
+import { Column, Row, Text } from '../ui';
 
 const LABEL_WIDTHS = { ko: 36, en: 64 };
+/** Below these window widths the value has too little room between the label and the action. */
+const MIN_THREE_COLUMN_WIDTHS = { ko: 320, en: 360 };
 
 interface FactRowProps {
   label: string;
@@ -20,7 +22,9 @@ interface FactRowProps {
 
 /** One labeled answer of a request, as a row of a `ListGroup`. */
 export function FactRow({ label, value, description, action, children }: FactRowProps): ReactElement {
-  const isStacked = useIsStacked();
+  const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WIDTHS[getLanguage()];
+  const isStacked = useIsStacked() || (isNarrow && Boolean(action));
+  const Container = isStacked ? Column : Row;
   const labelText = (
     <Text
       variant="secondary"
@@ -32,7 +36,7 @@ export function FactRow({ label, value, description, action, children }: FactRow
     </Text>
   );
   return (
-    <AdaptiveRow gap={isStacked ? 'xxs' : 'md'} style={styles.row}>
+    <Container gap={isStacked ? 'xxs' : 'md'} style={styles.row}>
       {isStacked ? (
         <Row>
           {labelText}
@@ -41,7 +45,7 @@ export function FactRow({ label, value, description, action, children }: FactRow
       ) : (
         labelText
       )}
-      <AdaptiveCell gap="xxs" style={[styles.value, isStacked && styles.stackedValue]}>
+      <Column grow={!isStacked} gap="xxs" style={[styles.value, isStacked && styles.stackedValue]}>
         {value ? <Text variant="bodyStrong">{value}</Text> : null}
         {description ? (
           <Text variant="secondary" color="textSecondary">
@@ -49,9 +53,9 @@ export function FactRow({ label, value, description, action, children }: FactRow
           </Text>
         ) : null}
         {children}
-      </AdaptiveCell>
+      </Column>
       {!isStacked && action}
-    </AdaptiveRow>
+    </Container>
   );
 }
 

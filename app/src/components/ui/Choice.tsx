@@ -73,19 +73,20 @@ function ChoiceCard({
   );
 }
 
-function ChoiceLabel({ title, description, isSelected, role = 'radio' }: ChoiceProps): ReactElement {
+function ChoiceMark({ isSelected, role = 'radio' }: ChoiceProps): ReactNode {
+  return (isSelected || role === 'checkbox') && <CheckMark isChecked={isSelected} role={role} />;
+}
+
+function ChoiceLabel({ title, description }: ChoiceProps): ReactElement {
   return (
-    <>
-      <Column grow gap="xxs">
-        <Text variant="title">{title}</Text>
-        {description && (
-          <Text variant="secondary" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </Column>
-      {(isSelected || role === 'checkbox') && <CheckMark isChecked={isSelected} role={role} />}
-    </>
+    <Column grow gap="xxs">
+      <Text variant="title">{title}</Text>
+      {description && (
+        <Text variant="secondary" color="textSecondary">
+          {description}
+        </Text>
+      )}
+    </Column>
   );
 }
 
@@ -103,6 +104,7 @@ export function ChoiceRow({
         {hasPicture && illustration && <IllustrationTile name={illustration} />}
         {hasPicture && icon && <IconTile name={icon} size={52} />}
         <ChoiceLabel {...props} />
+        <ChoiceMark {...props} />
       </Row>
     </ChoiceCard>
   );
@@ -120,6 +122,9 @@ export function ChoiceTile({
       <Row style={styles.textRow}>
         <ChoiceLabel {...props} />
       </Row>
+      <View style={styles.tileMark}>
+        <ChoiceMark {...props} />
+      </View>
     </ChoiceCard>
   );
 }
@@ -137,6 +142,8 @@ const useStyles = createStylesHook((palette) => ({
   pictureRow: { paddingRight: SPACE.xs },
   textRow: { padding: SPACE.xs },
   tilePicture: { width: '100%' },
+  // On the picture, because beside the label it would rewrap the words of a narrow tile.
+  tileMark: { position: 'absolute', top: SPACE.lg, right: SPACE.lg },
   mark: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center' },
   checkbox: { borderRadius: RADIUS.badge },
   radio: { borderRadius: RADIUS.round },

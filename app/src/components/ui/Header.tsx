@@ -52,7 +52,7 @@ export function TabHeader({ title, caption, hasUserText, children }: TabHeaderPr
     <Row style={styles.header}>
       <Column grow>
         {caption && (
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          <Text variant="barNote" color="textSecondary" numberOfLines={2}>
             {caption}
           </Text>
         )}

@@ -5,7 +5,7 @@ import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
-import { usePalette } from '../../hooks/ui/theme';
+import { ColorSchemeContext, usePalette } from '../../hooks/ui/theme';
 import { subscribeToToasts, type ToastMessage } from '../../lib/toast';
 import { Button } from './Button';
 import { Entrance } from './Entrance';
@@ -60,7 +60,6 @@ function Toast({
         paddingHorizontal: SPACE.lg,
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.card,
-        // A light, raised surface stays distinct on the dark card that starts most screens.
         borderWidth: 1,
         borderColor: palette.outline,
         backgroundColor: palette.card,
@@ -94,7 +93,12 @@ function ToastListener(): null {
     toast.show({
       placement: 'top',
       duration: message.action ? ACTION_DURATION_MS : DURATION_MS,
-      render: ({ id }) => <Toast message={message} onClose={() => toast.close(id)} />,
+      render: ({ id }) => (
+        // A light, raised surface stays distinct on the dark card that starts most screens, in both themes.
+        <ColorSchemeContext value="light">
+          <Toast message={message} onClose={() => toast.close(id)} />
+        </ColorSchemeContext>
+      ),
     });
   });
   useEffect(() => subscribeToToasts((message) => handleMessage(message)), []);

@@ -6,7 +6,7 @@ const UNBREAKABLE_PHRASE = new RegExp(
     /(?:\b(?:Sun|Mon|Tue|Wed|Thu|Fri|Sat) )?\d+ (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b/,
     /\d월 \d+일(?: \(.\))?/,
     /\d동 \d+호/,
-    /\([a-z]+ [a-z]+\)/,
+    /\([a-z]{1,4} [a-z]{1,5}\)/,
     / × \d/,
     / ·(?= )/,
   ]

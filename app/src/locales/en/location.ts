@@ -17,7 +17,7 @@ export const location: typeof korean = {
   },
   search: {
     label: 'Type an address',
-    placeholder: 'e.g. Mangwon-dong',
+    placeholder: 'e.g. Seogyo-dong',
     clear: 'Clear the address',
     submit: 'Find this address',
     offline: "We'll check this address when you reconnect.",
@@ -37,7 +37,7 @@ export const location: typeof korean = {
     approximate: 'Approximate area',
     change: 'Change the address',
     street: 'Street address',
-    streetPlaceholder: 'e.g. 54 Mangwon-ro',
+    streetPlaceholder: 'e.g. 54 Poeun-ro',
     unit: 'Unit number',
     unitPlaceholder: 'e.g. 101-502',
     privacy: {
@@ -66,8 +66,8 @@ export const location: typeof korean = {
     deleteAddress: 'Delete {{address}}',
     deleteTitle: 'Delete this address?',
     deleteNote: 'Requests and orders that you already sent keep their address.',
-    missingAddress: 'Find the address first',
-    tooLong: 'Shorten the address',
+    missingAddress: 'Find the address first.',
+    tooLong: 'Shorten the address.',
     savedToast: 'Address saved',
   },
   errors: {},

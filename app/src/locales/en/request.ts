@@ -109,7 +109,7 @@ export const request: typeof korean = {
   detail: {
     title: 'My request',
     sent: 'Request sent',
-    sentBody: 'Electricians nearby can now see it. There is nothing to pay.',
+    sentBody: 'Now just wait for quotes.',
     headline: {
       open: 'Waiting for quotes',
       quoted_one: 'You have {{count}} quote',

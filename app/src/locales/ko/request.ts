@@ -108,7 +108,7 @@ export const request = {
   detail: {
     title: '내 요청',
     sent: '요청을 보냈어요',
-    sentBody: '근처 기사님들이 이제 요청을 볼 수 있어요. 낼 돈은 없어요.',
+    sentBody: '이제 견적을 기다리기만 하면 돼요.',
     headline: {
       open: '견적을 기다리고 있어요',
       quoted_one: '견적 {{count}}개가 도착했어요',

@@ -9,7 +9,7 @@ import { createStylesHook } from '../../../hooks/ui/theme';
 import { useIsStacked } from '../../../hooks/ui/typography';
 import { formatDate, formatWeekday, joinParts } from '../../../lib/format';
 import { WEEKDAY_INDEXES } from '../../../lib/request/calendar';
-import { Card, Chip, DimmingTouchable, Row, Text } from '../../ui';
+import { Card, Chip, Column, DimmingTouchable, Text } from '../../ui';
 
 const SUNDAY_INDEX = 0;
 /** Below this window width the card takes the gutters too, so that each day stays a full touch target. */
@@ -65,7 +65,7 @@ export function DateGrid({ weeks, today, selectedDates, onToggle }: DateGridProp
 
   if (useIsStacked()) {
     return (
-      <Row wrap>
+      <Column gap="sm">
         {comingDates.map((date) => (
           <Chip
             key={date}
@@ -75,7 +75,7 @@ export function DateGrid({ weeks, today, selectedDates, onToggle }: DateGridProp
             onPress={() => onToggle(date)}
           />
         ))}
-      </Row>
+      </Column>
     );
   }
 
