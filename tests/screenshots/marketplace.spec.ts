@@ -170,7 +170,8 @@ async function copyPayoutAccount(page) {
   await signInAs(page, 'operator');
   await openTab(page, '더 보기');
   await clickLast(page, /정산/);
-  await page.getByRole('button', { name: '이체 처리' }).first().click();
+  // The newest payout is that of the resolved dispute, whose professional has a bank account.
+  await clickLast(page, '이체 처리');
   await clickLast(page, '계좌번호 복사');
   await expect.poll(() => readClipboard(page)).toMatch(/^\d{10,16}$/);
 }
