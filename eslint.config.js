@@ -77,7 +77,7 @@ export default defineConfig([
         'error',
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
-          message: 'Use a colour of the palette.',
+          message: 'Use a color of the palette.',
         },
       ],
     },

@@ -15,8 +15,8 @@ const RANDOM_RANGE = 1_000_000;
 const START_TIME = getSeoulInstant('2027-03-01', '09:00');
 
 /** Exceeds every delay of the gateway and of the refund retries. */
-const DRAIN_JUMP_MS = 7 * HOUR_MS;
-const DRAIN_ROUND_COUNT = 4;
+const FINAL_CLOCK_JUMP_MS = 7 * HOUR_MS;
+const FINAL_SWEEP_COUNT = 4;
 
 export interface ModelResult {
   callCount: number;
@@ -95,8 +95,8 @@ export async function runPaymentModel(
     }
 
     await controls.setGatewayFault('none');
-    for (let round = 0; round < DRAIN_ROUND_COUNT; round += 1) {
-      await controls.advanceClock(DRAIN_JUMP_MS);
+    for (let round = 0; round < FINAL_SWEEP_COUNT; round += 1) {
+      await controls.advanceClock(FINAL_CLOCK_JUMP_MS);
       await controls.runSweeps();
       await checkStep();
     }

@@ -16,7 +16,7 @@ textarea {
   field-sizing: content;
 }
 
-/* react-native-web ignores the thumb colour of a switch that is on. */
+/* react-native-web ignores the thumb color of a switch that is on. */
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }

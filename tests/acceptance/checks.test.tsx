@@ -18,8 +18,8 @@ import {
   controls,
   getRouteName,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   setNetworkMode,
   typeText,
 } from '../support/phone';
@@ -38,23 +38,23 @@ test('acceptance check 1: a new customer sees the empty state and the New reques
 test('acceptance check 2: the wizard creates an open request with two tasks and charges nothing', async () => {
   const customer = await launchCustomer();
 
-  await press('New request');
-  await press(/Apartment/, 'radio');
-  await press(/Replace a light/, 'checkbox');
-  await press(/Leakage check/, 'checkbox');
-  await press(/^Next/);
-  await press('Increase Quantity');
-  await press('Increase Quantity');
-  await press('Next');
-  await press('When it rains', 'checkbox');
-  await press('Next');
-  await press('Continue without photos');
+  await pressControl('New request');
+  await pressControl(/Apartment/, 'radio');
+  await pressControl(/Replace a light/, 'checkbox');
+  await pressControl(/Leakage check/, 'checkbox');
+  await pressControl(/^Next/);
+  await pressControl('Increase Quantity');
+  await pressControl('Increase Quantity');
+  await pressControl('Next');
+  await pressControl('When it rains', 'checkbox');
+  await pressControl('Next');
+  await pressControl('Continue without photos');
   await typeText('Type an address', '서울 마포구 망원동');
-  await press('Find this address');
-  await press('Next');
-  await press(/Any day/, 'radio');
-  await press(/Leave it to the electrician/, 'radio');
-  await press('Get free quotes');
+  await pressControl('Find this address');
+  await pressControl('Next');
+  await pressControl(/Any day/, 'radio');
+  await pressControl(/Leave it to the electrician/, 'radio');
+  await pressControl('Get free quotes');
 
   expect(await waitForSubmission()).toMatchObject([
     {
@@ -81,12 +81,12 @@ test('acceptance check 3: with only outlets and switches chosen, the picker list
     createItem('breaker_panel', 'Main breaker'),
   ]);
   await resumeDraft(addTask(removeTask(createSampleDraft(), 'lighting'), 'outlet_switch'));
-  await press(/^Next/);
+  await pressControl(/^Next/);
   await findQuestion('outlet_switch');
-  await press('Next');
-  await press('Change Materials');
+  await pressControl('Next');
+  await pressControl('Change Materials');
 
-  await press(/I'll pick them myself/, 'radio');
+  await pressControl(/I'll pick them myself/, 'radio');
 
   expect(await screen.findByText('Double outlet')).toBeOnTheScreen();
   expect(screen.getByText('Dimmer switch')).toBeOnTheScreen();
@@ -102,9 +102,9 @@ test('acceptance check 4: a request 12 km away is listed only after the radius g
   await screen.findByText('No requests nearby.');
   expect(screen.queryByText('3 lights · Leakage check')).toBeNull();
 
-  await press('Within 10 km');
-  await press('15 km', 'radio');
-  await press('Save');
+  await pressControl('Within 10 km');
+  await pressControl('15 km', 'radio');
+  await pressControl('Save');
 
   expect(await screen.findByText('3 lights · Leakage check')).toBeOnTheScreen();
   expect(screen.getByLabelText('About 12 km')).toBeOnTheScreen();
@@ -135,12 +135,12 @@ test('acceptance check 6: a quote totals 137,000, and the customer gets a push a
   ];
 
   await launchApp({ user: await createVerifiedPro(controls) });
-  await press(/3 lights · Leakage check/);
-  await press('Write a quote');
+  await pressControl(/3 lights · Leakage check/);
+  await pressControl('Write a quote');
   for (const [label, amount] of amounts) await typeText(label, amount);
   expect(screen.getByLabelText('₩137,000')).toBeOnTheScreen();
   expect(screen.getByText('You receive ₩123,300 after the 10% fee')).toBeOnTheScreen();
-  await press(/Send quote/);
+  await pressControl(/Send quote/);
   await screen.findByText('Awaiting reply');
 
   const quotes = await controls.list({ collection: collections.quotes });
@@ -150,7 +150,7 @@ test('acceptance check 6: a quote totals 137,000, and the customer gets a push a
   ]);
 
   await launchApp({ user: customer });
-  await navigate('QuoteDetail', { quoteId: quotes[0].id });
+  await openRoute('QuoteDetail', { quoteId: quotes[0].id });
   for (const [label, amount] of amounts) {
     expect(await screen.findByLabelText(`${label}, ₩${amount}`)).toBeOnTheScreen();
   }
@@ -160,9 +160,9 @@ test('acceptance check 7: a declined payment fails, shows Retry and creates no j
   const { customer, target } = await createAcceptedRequest(controls);
   setCheckoutOutcome(controls, 'decline');
   await launchApp({ user: customer });
-  await navigate('Payment', { target });
+  await openRoute('Payment', { target });
 
-  await press(/^Pay/);
+  await pressControl(/^Pay/);
 
   expect(
     await screen.findByText('It was declined for insufficient funds. Try another card.'),
@@ -176,10 +176,10 @@ test('acceptance check 8: a capture schedules the job, declines the other quotes
   const { customer, pros, request, quotes } = await createQuotedRequest(controls, { quoteCount: 3 });
   setCheckoutOutcome(controls, 'success');
   await launchApp({ user: customer });
-  await navigate('QuoteDetail', { quoteId: quotes[0].id });
+  await openRoute('QuoteDetail', { quoteId: quotes[0].id });
 
-  await press(/^Accept/);
-  await press(/^Pay/);
+  await pressControl(/^Accept/);
+  await pressControl(/^Pay/);
 
   await waitFor(() => expect(getRouteName()).toBe('JobDetail'));
   expect((await controls.get(paths.job(request.id))).status).toBe('scheduled');
@@ -187,7 +187,7 @@ test('acceptance check 8: a capture schedules the job, declines the other quotes
   expect(storedQuotes.map(({ status }) => status)).toEqual(['accepted', 'declined', 'declined']);
 
   await launchApp({ user: pros[0] });
-  await navigate('JobDetail', { jobId: request.id });
+  await openRoute('JobDetail', { jobId: request.id });
   expect(await screen.findByText(new RegExp(SAMPLE_ADDRESS.street))).toBeOnTheScreen();
   expect(screen.getByText(new RegExp(SAMPLE_ADDRESS.unit))).toBeOnTheScreen();
 });
@@ -195,19 +195,19 @@ test('acceptance check 8: a capture schedules the job, declines the other quotes
 test('acceptance check 9: start, finish and approval complete the job and open the review', async () => {
   const { customer, pro, job } = await createJobInStatus(controls, 'scheduled');
   await launchApp({ user: pro });
-  await navigate('JobDetail', { jobId: job.id });
-  await press('Start work');
-  await press('Start now');
-  await press('Mark finished');
-  await press('Choose from library');
+  await openRoute('JobDetail', { jobId: job.id });
+  await pressControl('Start work');
+  await pressControl('Start now');
+  await pressControl('Mark finished');
+  await pressControl('Choose from library');
   await screen.findByText('Uploaded');
-  await press('Ask for approval');
+  await pressControl('Ask for approval');
   await screen.findByText('Waiting for the customer to approve');
 
   await launchApp({ user: customer });
-  await navigate('JobDetail', { jobId: job.id });
-  await press('Approve completion');
-  await press('Yes, approve');
+  await openRoute('JobDetail', { jobId: job.id });
+  await pressControl('Approve completion');
+  await pressControl('Yes, approve');
 
   await screen.findByText('How did 밝은전기 do?');
   expect(getRouteName()).toBe('Review');
@@ -220,7 +220,7 @@ test('acceptance check 9: start, finish and approval complete the job and open t
 test('acceptance check 10: the scheduled check completes a job after 72 hours', async () => {
   const { customer, job } = await createJobInStatus(controls, 'finished');
   await launchApp({ user: customer });
-  await navigate('JobDetail', { jobId: job.id });
+  await openRoute('JobDetail', { jobId: job.id });
   await screen.findByText(/^Auto-approves in 7[12] hours$/);
 
   await advanceClock(72 * HOUR_MS);
@@ -233,30 +233,30 @@ test('acceptance check 10: the scheduled check completes a job after 72 hours', 
 test('acceptance check 11: a message sent offline shows a retry icon, then arrives once', async () => {
   const { customer, pro, threadId } = await createSampleThread(controls);
   await launchApp({ user: customer });
-  await navigate('Chat', { threadId });
+  await openRoute('Chat', { threadId });
   await screen.findByText('Send the first message');
 
   await setNetworkMode('offline');
   await typeText('Message', "I'm home at 10");
-  await press('Send');
+  await pressControl('Send');
   expect(await screen.findByRole('button', { name: 'Resend' })).toBeVisible();
 
   await setNetworkMode('online');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Resend' })).toBeNull());
 
   await launchApp({ user: pro });
-  await navigate('Chat', { threadId });
+  await openRoute('Chat', { threadId });
   expect(await screen.findAllByText("I'm home at 10")).toHaveLength(1);
 });
 
 test('acceptance check 12: a second review is refused with "Already reviewed"', async () => {
   const { customer, job } = await createJobInStatus(controls, 'completed');
   await launchApp({ user: customer });
-  await navigate('Review', { jobId: job.id });
-  await press('2 stars', 'radio');
+  await openRoute('Review', { jobId: job.id });
+  await pressControl('2 stars', 'radio');
   await submitSampleReview(controls, job, { stars: 5 });
 
-  await press('Post the review');
+  await pressControl('Post the review');
 
   await screen.findByText('Already reviewed');
   expect((await controls.get(paths.review(job.id))).stars).toBe(5);

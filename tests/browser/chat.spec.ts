@@ -1,11 +1,11 @@
 import { createSampleThread, writeMessageHistory } from '../../dev/scenarios/chat';
-import { controls, expect, navigate, openApp, test } from '../support/browser';
+import { controls, expect, openRoute, openApp, test } from '../support/browser';
 
 async function openLongThread(page) {
   const thread = await createSampleThread(controls);
   await writeMessageHistory(controls, thread, 70);
   await openApp(page, thread.customer);
-  await navigate(page, 'Chat', { threadId: thread.threadId });
+  await openRoute(page, 'Chat', { threadId: thread.threadId });
   await expect(page.getByText('Message 70')).toBeInViewport();
 }
 

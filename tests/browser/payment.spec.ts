@@ -3,7 +3,7 @@ import { collections } from '@bulbit/domain';
 import { createVerifiedPro } from '../../dev/scenarios/pro';
 import { sendSampleQuote } from '../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../dev/scenarios/request';
-import { controls, expect, findSeriousViolations, navigate, openApp, test } from '../support/browser';
+import { controls, expect, findSeriousViolations, openRoute, openApp, test } from '../support/browser';
 
 const BUSINESS_NAME = '<b>밝은</b>전기';
 
@@ -24,7 +24,7 @@ test('a customer accepts a quote, is declined, retries on the checkout page and 
     request,
   );
   await openApp(page, customer);
-  await navigate(page, 'RequestDetail', { requestId: request.id });
+  await openRoute(page, 'RequestDetail', { requestId: request.id });
   await page.getByRole('button', { name: BUSINESS_NAME }).click();
   await page.getByRole('button', { name: '수락하고 결제' }).click();
 

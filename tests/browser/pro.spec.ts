@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 
 import { createVerifiedPro } from '../../dev/scenarios/pro';
 import { submitSampleRequest } from '../../dev/scenarios/request';
-import { controls, expect, navigate, openApp, test } from '../support/browser';
+import { controls, expect, openRoute, openApp, test } from '../support/browser';
 
 // A browser has no keyboard, so the viewport is what a 300-high one leaves of a 360 × 640 screen.
 test('failure case 12: every focused quote field and Send stay visible above the keyboard', async ({
@@ -12,7 +12,7 @@ test('failure case 12: every focused quote field and Send stay visible above the
   const request = await submitSampleRequest(controls, await controls.createUser('customer'));
   await page.setViewportSize({ width: 360, height: 340 });
   await openApp(page, await createVerifiedPro(controls));
-  await navigate(page, 'QuoteEditor', { requestId: request.id });
+  await openRoute(page, 'QuoteEditor', { requestId: request.id });
   await page.getByRole('textbox').first().waitFor();
 
   const fields = await page.getByRole('textbox').all();

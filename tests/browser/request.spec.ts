@@ -3,7 +3,7 @@ import { collections, paths } from '@bulbit/domain';
 import { createMaterial } from '../../dev/scenarios/material';
 import { createPaidJob } from '../../dev/scenarios/payment';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
-import { controls, expect, navigate, openApp, test } from '../support/browser';
+import { controls, expect, openRoute, openApp, test } from '../support/browser';
 import { createSampleDraft } from '../support/sampleDraft';
 import { clickControl, findControl, resumeDraft } from '../support/wizardPage';
 
@@ -108,7 +108,7 @@ test('failure case 4: Hangul composes in the note while the draft saves', async 
 test('failure case 4: Hangul composes inside a bottom sheet while snapshots arrive', async ({ page }) => {
   const { customer, job } = await createPaidJob(controls);
   await openApp(page, customer);
-  await navigate(page, 'JobDetail', { jobId: job.id });
+  await openRoute(page, 'JobDetail', { jobId: job.id });
   await clickControl(page, '더 보기');
   await clickControl(page, /작업 취소하기/);
   await expectStableComposition(page, page.getByLabel(/취소 이유/), async (index) => {
@@ -122,7 +122,7 @@ test.describe('200% text on 320 × 568', () => {
 
   const enlargeText = (page) => page.evaluate(() => window.bulbit.setPreferences({ textSize: 'largest' }));
 
-  async function tapWhenWhole(page, name, role) {
+  async function clickFullyVisibleControl(page, name, role) {
     const control = findControl(page, name, role);
     await control.scrollIntoViewIfNeeded();
     await expect(control).toBeInViewport({ ratio: 0.98 });
@@ -130,7 +130,7 @@ test.describe('200% text on 320 × 568', () => {
   }
 
   /** Expects the element's text on one line, unclipped and inside the screen. */
-  async function expectWholeText(locator) {
+  async function expectUnclippedText(locator) {
     await locator.scrollIntoViewIfNeeded();
     await expect(locator).toBeInViewport({ ratio: 0.98 });
     const shape = await locator.evaluate((element) => ({
@@ -145,19 +145,19 @@ test.describe('200% text on 320 × 568', () => {
   }) => {
     await openApp(page, await controls.createUser('customer'));
     await enlargeText(page);
-    await tapWhenWhole(page, '새 견적 요청');
-    await tapWhenWhole(page, '그 밖의 곳', 'radio');
-    await expectWholeText(page.getByText('차단기·두꺼비집'));
-    await tapWhenWhole(page, /^차단기·두꺼비집/, 'checkbox');
-    await tapWhenWhole(page, '다음');
-    await tapWhenWhole(page, '잘 모르겠어요', 'checkbox');
-    await tapWhenWhole(page, '다음');
-    await tapWhenWhole(page, '사진 없이 다음');
-    await tapWhenWhole(page, /현재 위치로 찾기/);
-    await tapWhenWhole(page, '다음');
-    await tapWhenWhole(page, /아무 때나/, 'radio');
-    await tapWhenWhole(page, /기사님께 맡길게요/, 'radio');
-    await tapWhenWhole(page, '무료로 견적 받기');
+    await clickFullyVisibleControl(page, '새 견적 요청');
+    await clickFullyVisibleControl(page, '그 밖의 곳', 'radio');
+    await expectUnclippedText(page.getByText('차단기·두꺼비집'));
+    await clickFullyVisibleControl(page, /^차단기·두꺼비집/, 'checkbox');
+    await clickFullyVisibleControl(page, '다음');
+    await clickFullyVisibleControl(page, '잘 모르겠어요', 'checkbox');
+    await clickFullyVisibleControl(page, '다음');
+    await clickFullyVisibleControl(page, '사진 없이 다음');
+    await clickFullyVisibleControl(page, /현재 위치로 찾기/);
+    await clickFullyVisibleControl(page, '다음');
+    await clickFullyVisibleControl(page, /아무 때나/, 'radio');
+    await clickFullyVisibleControl(page, /기사님께 맡길게요/, 'radio');
+    await clickFullyVisibleControl(page, '무료로 견적 받기');
     await expect(findControl(page, '견적을 기다리고 있어요', 'heading')).toBeVisible();
   });
 
@@ -166,6 +166,6 @@ test.describe('200% text on 320 × 568', () => {
     await controls.write({ [paths.request(request.id)]: { lowest_quote_krw: 10_000_000 } });
     await openApp(page, customer);
     await enlargeText(page);
-    await expectWholeText(findControl(page, '10,000,000원', 'img'));
+    await expectUnclippedText(findControl(page, '10,000,000원', 'img'));
   });
 });

@@ -21,20 +21,20 @@ const OVERSIZED_NUMBER = 2 ** 60;
 const UNBOUNDED_NUMBER_FIELDS = ['submitted_at', 'created_at'];
 const OVERSIZED_LENGTH = 1000;
 
-let samples, strangers, strangerPhotoKeys, suspendedUsers, deletingUsers, initialState;
+let samples, otherUsers, strangerPhotoKeys, suspendedUsers, deletingUsers, initialState;
 
 beforeAll(async () => {
   samples = await createSampleCalls(controls);
-  strangers = {
+  otherUsers = {
     customer: await controls.createUser('customer'),
     pro: await createVerifiedPro(controls),
     operator: await controls.createUser('operator'),
   };
   strangerPhotoKeys = {
-    request: await uploadSamplePhoto(controls, strangers.customer, 'request'),
-    dispute: await uploadSamplePhoto(controls, strangers.customer, 'dispute'),
-    job: await uploadSamplePhoto(controls, strangers.pro, 'job'),
-    chat: await uploadSamplePhoto(controls, strangers.pro, 'chat'),
+    request: await uploadSamplePhoto(controls, otherUsers.customer, 'request'),
+    dispute: await uploadSamplePhoto(controls, otherUsers.customer, 'dispute'),
+    job: await uploadSamplePhoto(controls, otherUsers.pro, 'job'),
+    chat: await uploadSamplePhoto(controls, otherUsers.pro, 'chat'),
   };
   suspendedUsers = await createUsersByRole({ suspended_at: 1 });
   deletingUsers = await createUsersByRole({ deletion_requested_at: 1 });
@@ -65,7 +65,7 @@ function getRefusalReason(user, contract, input = samples.inputs[contract.name])
 }
 
 function getAllowedCaller({ access }) {
-  return strangers[Array.isArray(access) ? access[0] : 'customer'];
+  return otherUsers[Array.isArray(access) ? access[0] : 'customer'];
 }
 
 /** Returns `[path, copy]` pairs, each with one nested value of `input` replaced by `replaceValue(value, key)`. */
@@ -149,14 +149,14 @@ test.each(
     ROLES.filter((role) => !contract.access.includes(role)).map((role) => [contract.name, role, contract]),
   ),
 )('%s refuses the role %s', async (_name, role, contract) => {
-  expect(await getRefusalReason(strangers[role], contract)).toBe('forbidden');
+  expect(await getRefusalReason(otherUsers[role], contract)).toBe('forbidden');
 });
 
 test("every callable refuses another user's documents", async () => {
   const unexpectedResults = [];
   for (const contract of ROLE_CONTRACTS.filter(({ name }) => name in samples.owned)) {
     for (const role of contract.access.filter((name) => name !== 'operator')) {
-      const reason = await getRefusalReason(strangers[role], contract);
+      const reason = await getRefusalReason(otherUsers[role], contract);
       if (reason !== 'forbidden') unexpectedResults.push([contract.name, role, reason]);
     }
   }

@@ -25,8 +25,8 @@ import {
   controls,
   getRouteName,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   pressAndroidBack,
   setNetworkMode,
   typeText,
@@ -41,9 +41,9 @@ const listStoredKeys = async (user) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id));
 
 async function requestCode(contact = PHONE) {
-  await press('Get started');
+  await pressControl('Get started');
   await typeText(CONTACT_LABEL, contact);
-  await press('Send code');
+  await pressControl('Send code');
 }
 
 async function openCodeScreen(contact) {
@@ -74,17 +74,17 @@ describe('sign-in', () => {
     await launchApp();
     await openCodeScreen(' Kim@Example.com ');
     await typeText(CODE_LABEL, await getLatestCode(controls));
-    await press(/^Customer/, 'radio');
-    await press('Next');
+    await pressControl(/^Customer/, 'radio');
+    await pressControl('Next');
     await typeText('Name', name);
-    await press('Next');
+    await pressControl('Next');
     expect(await screen.findByRole('button', { name: 'Agree and start' })).toBeDisabled();
     await pressAndroidBack();
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue(name);
-    await press('Next');
-    await press('Agree to all', 'checkbox');
-    await press('Agree and start');
-    await press('Profile', 'tab');
+    await pressControl('Next');
+    await pressControl('Agree to all', 'checkbox');
+    await pressControl('Agree and start');
+    await pressControl('Profile', 'tab');
     expect(await screen.findByText(name)).toBeOnTheScreen();
     expect(screen.getByText('kim@example.com')).toBeOnTheScreen();
   });
@@ -114,7 +114,7 @@ describe('sign-in', () => {
     await screen.findByRole('button', { name: 'Try again' });
     expect(screen.getByLabelText(CONTACT_LABEL)).toHaveDisplayValue(PHONE);
     await setNetworkMode('online');
-    await press('Try again');
+    await pressControl('Try again');
     await screen.findByLabelText(CODE_LABEL);
     expect(await controls.listCodes()).toHaveLength(1);
   });
@@ -126,7 +126,7 @@ describe('sign-in', () => {
     await typeText(CODE_LABEL, await getLatestCode(controls));
     await screen.findByRole('button', { name: 'Try again' });
     await setNetworkMode('online');
-    await press('Try again');
+    await pressControl('Try again');
     expect(await screen.findByText('How will you use Bulbit?')).toBeOnTheScreen();
   });
 
@@ -144,7 +144,7 @@ describe('sign-in', () => {
     expect(screen.getByText(/You can get a new code in/)).toBeOnTheScreen();
     await advanceClock(DURATIONS_MS.codeLifetime);
     await screen.findByText(/That code has expired/);
-    await press('Send a new code');
+    await pressControl('Send a new code');
     await screen.findByText('We sent a new code');
     await typeText(CODE_LABEL, await getLatestCode(controls));
     await waitForRoute('SignUp');
@@ -177,14 +177,14 @@ describe('the session', () => {
     const { uris } = await media.picker.pickPhotos('library', 1);
     await media.files.save(uris[0], getPhotoFileName(first.id, 'photo', 'request', uris[0]));
 
-    await press('Profile', 'tab');
-    await press('Sign out');
+    await pressControl('Profile', 'tab');
+    await pressControl('Sign out');
     await screen.findByText(/erased from this device/);
     fireEvent.press(within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }));
     await openCodeScreen(second.phone);
     expect((await controls.get(paths.user(first.id))).push_token).toBeNull();
     await typeText(CODE_LABEL, await getLatestCode(controls));
-    await press('Profile', 'tab');
+    await pressControl('Profile', 'tab');
     await screen.findByText('최민준');
 
     expect(await listStoredKeys(first)).toEqual([]);
@@ -197,16 +197,16 @@ describe('settings', () => {
   async function openProfile() {
     const user = await controls.createUser('customer', { language: 'en' });
     await launchApp({ user });
-    await press('Profile', 'tab');
+    await pressControl('Profile', 'tab');
     return (expected) =>
       waitFor(async () => expect(await controls.get(paths.user(user.id))).toMatchObject(expected));
   }
 
   test('a new name is saved trimmed', async () => {
     const waitForProfile = await openProfile();
-    await press('Change name');
+    await pressControl('Change name');
     await typeText('Name', ' 김하늘 ');
-    await press('Save');
+    await pressControl('Save');
     await waitForProfile({ display_name: '김하늘' });
   });
 
@@ -218,8 +218,8 @@ describe('settings', () => {
 
   test('the chosen language applies to the app and to the profile', async () => {
     const waitForProfile = await openProfile();
-    await press(/^Language/);
-    await press('한국어', 'radio');
+    await pressControl(/^Language/);
+    await pressControl('한국어', 'radio');
     await screen.findByText('글자 크기');
     await waitForProfile({ language: 'ko' });
   });
@@ -229,19 +229,19 @@ describe('account deletion', () => {
   test('a blocked deletion names the job and opens it', async () => {
     const { customer } = await createPaidJob(controls);
     await launchApp({ user: customer });
-    await navigate('DeleteAccount');
+    await openRoute('DeleteAccount');
     await screen.findByText("You can't delete your account yet");
-    await press(/3 lights/);
+    await pressControl(/3 lights/);
     await waitForRoute('JobDetail');
   });
 
   test('a requested deletion restricts the account until it is cancelled', async () => {
     await launchApp({ user: await controls.createUser('customer') });
-    await navigate('DeleteAccount');
-    await press('Request deletion');
-    await press('Delete my account');
+    await openRoute('DeleteAccount');
+    await pressControl('Request deletion');
+    await pressControl('Delete my account');
     await screen.findByText(/Your account will be erased on/);
-    await press('Cancel deletion');
+    await pressControl('Cancel deletion');
     await waitForRoute('Home');
   });
 
@@ -270,10 +270,10 @@ describe('account deletion', () => {
   }
 
   async function expectScreenText(name, params, text) {
-    await navigate(name, params);
+    await openRoute(name, params);
     expect(await screen.findAllByText(text)).not.toHaveLength(0);
     expect(screen.queryByText("Couldn't load this")).toBeNull();
-    await navigate('Tabs');
+    await openRoute('Tabs');
   }
 
   test("the professional's screens open after the customer is erased", async () => {
@@ -300,12 +300,12 @@ describe('account deletion', () => {
     const { pro } = await createCompletedJob();
     await controls.call(pro, requestDeletionContract, {});
     await launchApp({ user: await controls.createUser('operator') });
-    await press('More', 'tab');
+    await pressControl('More', 'tab');
     await within(await screen.findByRole('button', { name: 'Delayed deletions' })).findByText('1');
-    await press('Delayed deletions');
+    await pressControl('Delayed deletions');
     expect(await screen.findByText('Not paid out')).toBeOnTheScreen();
-    await navigate('ActionLog');
-    await press('Approved a professional');
+    await openRoute('ActionLog');
+    await pressControl('Approved a professional');
     await waitForRoute('VerificationDetail');
   });
 });

@@ -20,8 +20,8 @@ import {
   controls,
   getRouteName,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   setAppState,
   setNetworkMode,
   typeText,
@@ -36,13 +36,13 @@ const waitForToken = (user, token) =>
 
 async function openChat(user, threadId, wrapServices) {
   await launchApp({ user, wrapServices });
-  await navigate('Chat', { threadId });
+  await openRoute('Chat', { threadId });
   await screen.findByText(/^View the (quote|job)$/);
 }
 
 async function sendText(text) {
   await typeText('Message', text);
-  await press('Send');
+  await pressControl('Send');
 }
 
 /** Records each listener on a thread's messages, with the most documents that it has received. */
@@ -106,12 +106,12 @@ describe('sending', () => {
     await typeText('Message', 'Still typing');
 
     await launchApp();
-    await navigate('Chat', { threadId });
+    await openRoute('Chat', { threadId });
     expect(await screen.findAllByRole('button', { name: 'Resend' })).toHaveLength(2);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Still typing');
 
     fireEvent.press(screen.getAllByRole('button', { name: 'Delete the unsent message' })[0]);
-    await press('Delete');
+    await pressControl('Delete');
     await setNetworkMode('online');
     await waitUntilGone(/^(Resend|Sending)$/);
     expect(await listMessages(threadId)).toMatchObject([{ body: 'Keep this' }]);
@@ -121,8 +121,8 @@ describe('sending', () => {
     const { customer, threadId } = await createSampleThread(controls);
     await openChat(customer, threadId);
     await setNetworkMode('offline');
-    await press('Add a photo');
-    await press('Choose from library');
+    await pressControl('Add a photo');
+    await pressControl('Choose from library');
     await screen.findByRole('button', { name: 'Resend' });
     await sendText('This one');
 
@@ -160,7 +160,7 @@ describe('sending', () => {
     const { customer, pro, request, threadId } = await createSampleThread(controls);
     await openChat(pro, threadId);
     await setNetworkMode('offline');
-    await press('What time works for you?');
+    await pressControl('What time works for you?');
     await controls.call(customer, cancelRequestContract, { request_id: request.id });
     await setNetworkMode('online');
 
@@ -227,7 +227,7 @@ describe('reading', () => {
     await controls.write({ [paths.thread(threadId)]: { pro_name: '{{name}} $t(common.next)' } });
     await sendSampleMessage(controls, customer, threadId, text);
     await launchApp({ user: customer });
-    await navigate('Tabs', { screen: 'Threads' });
+    await openRoute('Tabs', { screen: 'Threads' });
 
     fireEvent.press(await screen.findByText(`You: ${text}`));
     expect(await screen.findByText(text)).toBeVisible();
@@ -239,8 +239,8 @@ describe('reading', () => {
     await sendSampleMessage(controls, pro, threadId, 'Hello');
     await sendSampleMessage(controls, pro, threadId, 'Is Wednesday fine?');
     await launchApp({ user: customer });
-    await press(/^Chat, 2$/, 'tab');
-    await press(/2 unread messages/);
+    await pressControl(/^Chat, 2$/, 'tab');
+    await pressControl(/2 unread messages/);
     await waitFor(async () =>
       expect((await controls.get(paths.thread(threadId))).customer_unread_count).toBe(0),
     );
@@ -255,7 +255,7 @@ describe('reading', () => {
     await sendSampleMessage(controls, parties.customer, threadId, 'It still flickers');
     await advanceJob(controls, parties, 'disputed');
     await launchApp({ user: await controls.createUser('operator') });
-    await navigate('Chat', { threadId });
+    await openRoute('Chat', { threadId });
 
     expect(await screen.findByText('It still flickers')).toBeVisible();
     expect(screen.getByText('Work is finished')).toBeVisible();
@@ -270,22 +270,22 @@ describe('notifications', () => {
     await sendSampleMessage(controls, pro, threadId, 'Hello');
     await sendSampleMessage(controls, pro, threadId, 'Hello again');
     await launchApp({ user: customer });
-    await navigate('Tabs', { screen: 'Threads' });
+    await openRoute('Tabs', { screen: 'Threads' });
     await screen.findByText('Notifications are off on this phone');
 
-    await press('Notifications, 2');
+    await pressControl('Notifications, 2');
     expect(await screen.findAllByText('You have a new message')).toHaveLength(1);
-    await press('Mark all as read');
+    await pressControl('Mark all as read');
     await waitUntilGone('Mark all as read');
-    await press(/^You have a new quote/);
+    await pressControl(/^You have a new quote/);
     await waitForRoute('QuoteDetail');
   });
 
   test('granting the permission registers the token, and a refreshed token replaces it', async () => {
     const { customer } = await createSampleThread(controls);
     await launchApp({ user: customer });
-    await navigate('Tabs', { screen: 'Threads' });
-    await press('Turn on notifications');
+    await openRoute('Tabs', { screen: 'Threads' });
+    await pressControl('Turn on notifications');
     await waitForToken(customer, 'device-token-1');
     await devicePush.changeToken('device-token-2');
     await waitForToken(customer, 'device-token-2');
@@ -331,11 +331,11 @@ describe('notifications', () => {
     const user = await controls.createUser('customer');
     await launchApp({ user });
     await waitForToken(user, 'device-token-1');
-    await navigate('Tabs', { screen: 'Profile' });
+    await openRoute('Tabs', { screen: 'Profile' });
     await setNetworkMode('offline');
-    await press('Sign out');
+    await pressControl('Sign out');
     await screen.findByText('Go back');
-    await press('Sign out');
+    await pressControl('Sign out');
     await waitForRoute('Welcome');
 
     await setNetworkMode('online');
@@ -348,21 +348,21 @@ describe('moderation', () => {
     const { customer, pro, threadId } = await createSampleThread(controls);
     await sendSampleMessage(controls, pro, threadId, 'Pay me in cash');
     await openChat(customer, threadId);
-    await press('Chat menu');
-    await press('Report a message');
-    await press('Report this message');
-    await press('Send the report');
+    await pressControl('Chat menu');
+    await pressControl('Report a message');
+    await pressControl('Report this message');
+    await pressControl('Send the report');
     await screen.findByText('Choose a reason.');
-    await press('Payment outside the app', 'radio');
-    await press('Send the report');
+    await pressControl('Payment outside the app', 'radio');
+    await pressControl('Send the report');
     await screen.findByText("Thanks. We'll look into your report.");
 
     await launchApp({ user: await controls.createUser('operator') });
-    await navigate('Reports');
-    await press(/Pay me in cash/);
-    await press('Hide the content');
+    await openRoute('Reports');
+    await pressControl(/Pay me in cash/);
+    await pressControl('Hide the content');
     await typeText('Reason', 'Asks for cash');
-    await press('Hide the content');
+    await pressControl('Hide the content');
     await screen.findByText('No reports are waiting');
     expect(await listMessages(threadId)).toMatchObject([{ is_hidden: true }]);
   });
@@ -370,14 +370,14 @@ describe('moderation', () => {
   test('blocking replaces the composer until the block is lifted', async () => {
     const { customer, threadId } = await createSampleThread(controls);
     await openChat(customer, threadId);
-    await press('Chat menu');
-    await press('Block');
+    await pressControl('Chat menu');
+    await pressControl('Block');
     await screen.findByText('Block this user?');
-    await press('Block');
+    await pressControl('Block');
     await screen.findByText('You blocked this person. Unblock them to chat again.');
     expect(screen.queryByLabelText('Message')).toBeNull();
 
-    await press('Unblock 밝은전기');
+    await pressControl('Unblock 밝은전기');
     expect(await screen.findByLabelText('Message')).toBeVisible();
   });
 
@@ -385,8 +385,8 @@ describe('moderation', () => {
     const { customer, pro } = await createSampleThread(controls);
     await controls.call(customer, setUserBlockContract, { user_id: pro.id, is_blocked: true });
     await launchApp({ user: customer });
-    await navigate('BlockedUsers');
-    await press('Unblock 밝은전기');
+    await openRoute('BlockedUsers');
+    await pressControl('Unblock 밝은전기');
     expect(await screen.findByText("You haven't blocked anyone")).toBeVisible();
   });
 });

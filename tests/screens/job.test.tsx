@@ -15,8 +15,8 @@ import {
   controls,
   getRouteName,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   pressAndroidBack,
   setNetworkMode,
   typeText,
@@ -30,16 +30,16 @@ jest.mock('expo-linking', () => ({
 
 async function openJob(user, job, route = 'JobDetail') {
   await launchApp({ user });
-  await navigate(route, { jobId: job.id });
+  await openRoute(route, { jobId: job.id });
 }
 
 test('the professional copies the address, calls the customer and opens the map without the unit', async () => {
   const { pro, job } = await createJobInStatus(controls, 'scheduled');
   const { address, phone } = await controls.get(paths.requestContact(job.id));
   await openJob(pro, job);
-  await press('Call');
-  await press('Map');
-  await press('Copy');
+  await pressControl('Call');
+  await pressControl('Map');
+  await pressControl('Copy');
 
   await screen.findByText('Address copied');
   expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining(address.unit));
@@ -62,13 +62,13 @@ test('a visit time replaces "To be confirmed" and leads My work', async () => {
   const date = addDays(getSeoulDate(await controls.getTime()), 2);
   await openJob(pro, job);
   await screen.findByText('To be confirmed');
-  await press('Set the visit time');
-  await press(formatDate(date), 'radio');
-  await press('14:00', 'radio');
-  await press('Confirm this time');
+  await pressControl('Set the visit time');
+  await pressControl(formatDate(date), 'radio');
+  await pressControl('14:00', 'radio');
+  await pressControl('Confirm this time');
   await screen.findByText('Start when you arrive');
 
-  await navigate('Tabs', { screen: 'Work' });
+  await openRoute('Tabs', { screen: 'Work' });
   await screen.findByText(`Next visit · ${formatDate(date)}`);
   expect((await controls.get(paths.job(job.id))).visit_at).toBe(getSeoulInstant(date, '14:00'));
 });
@@ -76,10 +76,10 @@ test('a visit time replaces "To be confirmed" and leads My work', async () => {
 test('a cancellation shows its reason and the refund', async () => {
   const { customer, job } = await createJobInStatus(controls, 'scheduled');
   await openJob(customer, job);
-  await press('More');
-  await press('Cancel the job');
+  await pressControl('More');
+  await pressControl('Cancel the job');
   await typeText('Reason (the other person sees it)', 'We are moving');
-  await press('Cancel and refund');
+  await pressControl('Cancel and refund');
 
   await screen.findByText('Canceled by the customer');
   expect(screen.getByText('We are moving')).toBeOnTheScreen();
@@ -98,12 +98,12 @@ test('approval is disabled offline, with the reason', async () => {
 test('a problem report survives a restart and is then sent', async () => {
   const { customer, job } = await createJobInStatus(controls, 'finished');
   await openJob(customer, job, 'ReportProblem');
-  await press('The work is faulty', 'radio');
+  await pressControl('The work is faulty', 'radio');
   await typeText('What happened?', 'The light flickers');
 
   await openJob(customer, job);
-  await press('Report a problem');
-  await press('Send the report');
+  await pressControl('Report a problem');
+  await pressControl('Send the report');
 
   await screen.findByText("We're looking into the problem");
   expect((await controls.get(paths.job(job.id))).dispute).toEqual({
@@ -116,11 +116,11 @@ test('a problem report survives a restart and is then sent', async () => {
 test("the operator refunds a dispute, and the professional sees the decision's reason", async () => {
   const { pro, job } = await createJobInStatus(controls, 'disputed');
   await launchApp({ user: await controls.createUser('operator') });
-  await navigate('Tabs', { screen: 'Disputes' });
-  await press(/The work is faulty/);
-  await press('Resolve as refunded');
+  await openRoute('Tabs', { screen: 'Disputes' });
+  await pressControl(/The work is faulty/);
+  await pressControl('Resolve as refunded');
   await typeText('Reason (both parties see it)', 'The wiring is loose');
-  await press('Refund the customer');
+  await pressControl('Refund the customer');
   await screen.findByText('No open disputes');
 
   await openJob(pro, job);
@@ -132,15 +132,15 @@ test('the operator records a transfer, and Earnings shows it with total, fee and
   const { pro } = await createJobInStatus(controls, 'completed');
   await saveSampleAccount(controls, pro);
   await launchApp({ user: await controls.createUser('operator') });
-  await navigate('OperatorPayouts');
-  await press('Record the transfer');
-  await press("Yes, it's sent");
+  await openRoute('OperatorPayouts');
+  await pressControl('Record the transfer');
+  await pressControl("Yes, it's sent");
   await screen.findByText('Nothing to transfer');
 
   await launchApp({ user: pro });
-  await navigate('Tabs', { screen: 'Earnings' });
+  await openRoute('Tabs', { screen: 'Earnings' });
   await screen.findByText('₩123,300 received');
-  await press(/Paid out/);
+  await pressControl(/Paid out/);
   await screen.findByText('₩137,000');
   expect(screen.getByText('−₩13,700')).toBeOnTheScreen();
 });
@@ -149,26 +149,26 @@ test('the operator records the payout of an erased professional', async () => {
   const { pro } = await createJobInStatus(controls, 'completed');
   await eraseSampleAccount(controls, pro);
   await launchApp({ user: await controls.createUser('operator') });
-  await navigate('OperatorPayouts');
-  await press('Record the transfer');
+  await openRoute('OperatorPayouts');
+  await pressControl('Record the transfer');
   await screen.findByText(/deleted their account/);
-  await press("Yes, it's sent");
+  await pressControl("Yes, it's sent");
   expect(await screen.findByText('Nothing to transfer')).toBeOnTheScreen();
 });
 
 test('a short account number is explained, and a pasted one is saved', async () => {
   const pro = await controls.createUser('pro');
   await launchApp({ user: pro });
-  await navigate('BankAccount');
-  await press(/Choose a bank/);
-  await press('Shinhan Bank', 'radio');
+  await openRoute('BankAccount');
+  await pressControl(/Choose a bank/);
+  await pressControl('Shinhan Bank', 'radio');
   await typeText('Account holder', '박정호');
   await typeText('Account number', '110-123');
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText(/has 10 to 16 digits/);
 
   await typeText('Account number', '신한 110-123-456789');
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText('Bank account saved');
   await waitFor(() => expect(getRouteName()).not.toBe('BankAccount'));
   expect((await controls.get(paths.bankAccount(pro.id))).account_no).toBe('110123456789');
@@ -191,7 +191,7 @@ test('My work lists the jobs in progress, to schedule, by visit, finished and di
   ]);
   await controls.write(Object.fromEntries(entries));
   await launchApp({ user: pro });
-  await navigate('Tabs', { screen: 'Work' });
+  await openRoute('Tabs', { screen: 'Work' });
 
   // The list recycles its views, so their order in the tree is not their order on the screen.
   const listJobIds = () =>
@@ -204,11 +204,11 @@ test('My work lists the jobs in progress, to schedule, by visit, finished and di
 
 test('leaving an edited bank account asks first', async () => {
   await launchApp({ user: await controls.createUser('pro') });
-  await navigate('BankAccount');
+  await openRoute('BankAccount');
   await typeText('Account number', '110');
   await pressAndroidBack();
   await screen.findByText('Leave without saving?');
-  await press('Leave');
+  await pressControl('Leave');
   await waitFor(() => expect(getRouteName()).not.toBe('BankAccount'));
 });
 
@@ -216,10 +216,10 @@ test("a posted review counts in the professional's rating", async () => {
   const { customer, pro, job } = await createJobInStatus(controls, 'completed');
   await openJob(customer, job);
 
-  await press('Write a review');
-  await press('4 stars', 'radio');
+  await pressControl('Write a review');
+  await pressControl('4 stars', 'radio');
   await typeText('Your review', 'Quick and tidy');
-  await press('Post the review');
+  await pressControl('Post the review');
 
   await screen.findByText('Thanks for your review');
   expect(await controls.get(paths.pro(pro.id))).toMatchObject({ rating_avg: 4, rating_count: 1 });
@@ -228,7 +228,7 @@ test("a posted review counts in the professional's rating", async () => {
 test('a profile is new until its first review, whose deleted author is "Former user"', async () => {
   const parties = await createJobInStatus(controls, 'scheduled');
   await launchApp({ user: await controls.createUser('customer') });
-  await navigate('ProProfile', { proId: parties.pro.id });
+  await openRoute('ProProfile', { proId: parties.pro.id });
   await screen.findByText('New electrician');
   await screen.findByText('No reviews yet');
 

@@ -12,8 +12,8 @@ import {
   controls,
   getRouteName,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   setNetworkMode,
   typeText,
 } from '../support/phone';
@@ -45,17 +45,17 @@ async function openAddressStep(wrapServices?) {
       question: 'address',
     },
   });
-  await navigate('RequestWizard', { isResuming: true });
+  await openRoute('RequestWizard', { isResuming: true });
 }
 
 async function openSavedAddresses() {
   await launchApp({ user: customer });
-  await navigate('SavedAddresses');
+  await openRoute('SavedAddresses');
 }
 
 async function searchAddress(text) {
   await typeText('Type an address', text);
-  await press('Find this address');
+  await pressControl('Find this address');
 }
 
 async function getConfirmedAddress() {
@@ -71,7 +71,7 @@ describe('the address step', () => {
     }));
     setGpsPosition({ lat: 37.5543, lng: 126.9051 });
 
-    await press(/Use my location/);
+    await pressControl(/Use my location/);
 
     await screen.findByText('Mangwon 1-dong, Mapo-gu');
     expect(screen.getByTestId('native-map-marker').props.coordinate).toEqual({
@@ -92,7 +92,7 @@ describe('the address step', () => {
     for (const [permission, position, expectedText] of failures) {
       setLocationPermission(permission);
       setGpsPosition(position);
-      await press(/Use my location/);
+      await pressControl(/Use my location/);
       await screen.findByText(expectedText);
     }
 
@@ -105,13 +105,13 @@ describe('the address step', () => {
     await openAddressStep();
     let reportPosition;
     setGpsPosition(new Promise((resolve) => (reportPosition = resolve)));
-    await press(/Use my location/);
+    await pressControl(/Use my location/);
     await screen.findByText('Finding your location');
 
     await typeText('Type an address', '역삼');
     await act(async () => reportPosition({ lat: 37.5543, lng: 126.9051 }));
 
-    await press('Yeoksam-dong, Gangnam-gu, Seoul');
+    await pressControl('Yeoksam-dong, Gangnam-gu, Seoul');
     expect(await getConfirmedAddress()).toMatchObject({
       district: { name: { ko: '강남구 역삼동' } },
       street: '',
@@ -123,8 +123,8 @@ describe('the address step', () => {
     await searchAddress('중구');
     await screen.findByText('Which of these is it?');
 
-    await press('Jung-gu, Seoul');
-    await press(/^Myeong-dong$/);
+    await pressControl('Jung-gu, Seoul');
+    await pressControl(/^Myeong-dong$/);
 
     expect(await getConfirmedAddress()).toMatchObject({ district: { name: { ko: '중구 명동' } } });
   });
@@ -134,7 +134,7 @@ describe('the address step', () => {
     await searchAddress('서울 마포구 월드컵로13길 22 502호');
     await screen.findByText('Which neighborhood in Mapo-gu?');
 
-    await press('Mangwon 1-dong');
+    await pressControl('Mangwon 1-dong');
 
     expect(await getConfirmedAddress()).toMatchObject({ street: '월드컵로13길 22', unit: '502호' });
   });
@@ -144,7 +144,7 @@ describe('the address step', () => {
     await searchAddress('zzzz');
     await screen.findByText(/couldn't find that address/);
 
-    for (const name of ['Choose from a list', 'Seoul', 'Mapo-gu', 'Mangwon 2-dong']) await press(name);
+    for (const name of ['Choose from a list', 'Seoul', 'Mapo-gu', 'Mangwon 2-dong']) await pressControl(name);
 
     expect(await getConfirmedAddress()).toMatchObject({ district: { name: { ko: '마포구 망원2동' } } });
   });
@@ -164,7 +164,7 @@ describe('the address step', () => {
     await openAddressStep();
     await searchAddress('서울 강남구 역삼동');
 
-    await press('Change the address');
+    await pressControl('Change the address');
 
     expect(await screen.findByLabelText('Type an address')).toHaveDisplayValue('서울 강남구 역삼동');
   });
@@ -175,9 +175,9 @@ describe('the address step', () => {
     await screen.findByRole('radio', { name: /Mangwon-dong/ });
     await setNetworkMode('offline');
     await launchApp();
-    await navigate('RequestWizard', { isResuming: true });
+    await openRoute('RequestWizard', { isResuming: true });
 
-    await press(/Mangwon-dong/, 'radio');
+    await pressControl(/Mangwon-dong/, 'radio');
 
     await waitFor(() => expect(useDraftStore.getState().draft.question).toBe('dates'));
     expect(useDraftStore.getState().draft.address.address).toEqual(SAMPLE_ADDRESS);
@@ -189,10 +189,10 @@ describe('saved addresses', () => {
     await openSavedAddresses();
     await screen.findByText('No saved addresses');
 
-    await press('Add an address');
+    await pressControl('Add an address');
     await searchAddress('서울 강남구 역삼동');
     await typeText('Unit number', ' 301호 ');
-    await press('Save');
+    await pressControl('Save');
 
     await waitFor(() => expect(getRouteName()).toBe('SavedAddresses'));
     expect(await screen.findByText('301호')).toBeOnTheScreen();
@@ -203,9 +203,9 @@ describe('saved addresses', () => {
     await openSavedAddresses();
     await screen.findByText('Mangwon-dong, Mapo-gu');
 
-    await press('Add an address');
+    await pressControl('Add an address');
     await searchAddress('망원동 월드컵로13길 22 101동 502호');
-    await press('Save');
+    await pressControl('Save');
 
     await screen.findByText('Address saved');
     expect(await listSavedAddresses()).toHaveLength(1);
@@ -214,13 +214,13 @@ describe('saved addresses', () => {
   test('an edit replaces the address, and leaving before saving asks first', async () => {
     await saveSampleAddress();
     await openSavedAddresses();
-    await press(/^Edit /);
+    await pressControl(/^Edit /);
     await typeText('Unit number', '102동 101호');
 
-    await press('Back');
+    await pressControl('Back');
     await screen.findByText('Leave without saving?');
-    await press('Go back');
-    await press('Save');
+    await pressControl('Go back');
+    await pressControl('Save');
 
     await screen.findByText('Address saved');
     expect(await listSavedAddresses()).toMatchObject([{ id: 'home', unit: '102동 101호' }]);
@@ -230,8 +230,8 @@ describe('saved addresses', () => {
     await saveSampleAddress();
     await openSavedAddresses();
 
-    await press(/^Delete /);
-    await press('Delete');
+    await pressControl(/^Delete /);
+    await pressControl('Delete');
 
     await screen.findByText('No saved addresses');
     expect(await listSavedAddresses()).toEqual([]);

@@ -16,8 +16,8 @@ import {
   controls,
   getRouteName,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   setNetworkMode,
   typeText,
 } from '../support/phone';
@@ -92,8 +92,8 @@ async function openPicker(quantityByCategory) {
     confirmedQuestions: ['space', 'tasks', ...Object.keys(quantityByCategory), 'photos', 'address', 'dates'],
   };
   await act(async () => useDraftStore.setState({ draft }));
-  await press('Continue');
-  await press(/pick them myself/, 'radio');
+  await pressControl('Continue');
+  await pressControl(/pick them myself/, 'radio');
 }
 
 describe('the picker', () => {
@@ -127,7 +127,7 @@ describe('the picker', () => {
     const renderFooter = jest.spyOn(footerModule, 'PickerFooter');
     await launchAsCustomer();
     await openPicker({ lighting: 3 });
-    await press(`Add ${LIGHT_NAME}`);
+    await pressControl(`Add ${LIGHT_NAME}`);
     const increaseButton = await screen.findByRole('button', { name: `Increase ${LIGHT_NAME}` });
     expect(new Set(renderControl.mock.calls.map(([{ item }]) => item.id)).size).toBeGreaterThan(5);
     [renderControl, renderPicture, renderFooter].forEach((spy) => spy.mockClear());
@@ -146,11 +146,11 @@ describe('the picker', () => {
     await launchAsCustomer();
     await openPicker({ lighting: 3 });
 
-    await press(`Add ${LIGHT_NAME}`);
+    await pressControl(`Add ${LIGHT_NAME}`);
     expect(
       within(await screen.findByRole('button', { name: /Continue with 3 items/ })).getByLabelText('₩75,000'),
     ).toBeTruthy();
-    await press(`Increase ${LIGHT_NAME}`);
+    await pressControl(`Increase ${LIGHT_NAME}`);
 
     expect(await screen.findByText("That's 1 more than 3 lights. Spares are fine.")).toBeTruthy();
     expect(screen.getByRole('button', { name: `Increase ${LIGHT_NAME}` })).toBeDisabled();
@@ -165,7 +165,7 @@ describe('the picker', () => {
     await launchApp();
 
     await openPicker({ outlet_switch: 2 });
-    await press('Add Double wall outlet');
+    await pressControl('Add Double wall outlet');
 
     expect(await screen.findByRole('button', { name: /Continue with 2 items/ })).toBeTruthy();
     expect(screen.getByText(/This is a saved list/)).toBeTruthy();
@@ -179,7 +179,7 @@ describe('the shop', () => {
     await createMaterial(controls, OUTLET);
     const { reads, wrapServices } = createReadLog();
     await launchAsCustomer({ wrapServices });
-    await navigate('Tabs', { screen: 'Shop' });
+    await openRoute('Tabs', { screen: 'Shop' });
     await screen.findByText(LIGHT_NAME);
 
     await typeText('Search materials', 'ㅋㅅㅌ');
@@ -194,7 +194,7 @@ describe('the shop', () => {
     await controls.advanceClock(1000);
     await createMaterial(controls, { name: { ko: '전선 릴', en: 'Extension cable reel' } });
     await launchAsCustomer();
-    await navigate('Tabs', { screen: 'Shop' });
+    await openRoute('Tabs', { screen: 'Shop' });
 
     await typeText('Search materials', 'extension cable');
 
@@ -206,7 +206,7 @@ describe('the shop', () => {
     await createMaterial(controls);
     await createMaterial(controls, OUTLET);
     await launchAsCustomer();
-    await navigate('Tabs', { screen: 'Shop' });
+    await openRoute('Tabs', { screen: 'Shop' });
     await screen.findByText(LIGHT_NAME);
 
     await typeText('Search materials', 'OUTLET double');
@@ -218,9 +218,9 @@ describe('the shop', () => {
   test('"Need it installed?" opens the wizard with the task and the item', async () => {
     const outlet = await createMaterial(controls, OUTLET);
     await launchAsCustomer();
-    await navigate('MaterialDetail', { materialId: outlet.id });
+    await openRoute('MaterialDetail', { materialId: outlet.id });
 
-    await press('Get free quotes');
+    await pressControl('Get free quotes');
 
     await waitFor(() =>
       expect(useDraftStore.getState().draft).toMatchObject({
@@ -234,20 +234,20 @@ describe('the shop', () => {
 describe('the catalog editor', () => {
   async function openEditor(params) {
     await launchApp({ user: await controls.createUser('operator') });
-    await navigate('Tabs', { screen: 'Catalog' });
-    await navigate('MaterialEditor', params);
+    await openRoute('Tabs', { screen: 'Catalog' });
+    await openRoute('MaterialEditor', params);
   }
 
   test('creates a material, which the catalog then lists', async () => {
     await openEditor();
-    await press('Choose from library');
+    await pressControl('Choose from library');
     for (const label of ['Name', 'Specification', 'One-line hint']) {
       await typeText(`${label} (Korean)`, '무선 초인종');
       await typeText(`${label} (English)`, 'Wireless doorbell');
     }
     await typeText('Price (₩)', '1만8천');
     await typeText('Starting stock', '1,200');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('₩18,000 · 1,200 in stock')).toBeTruthy();
   });
@@ -255,11 +255,11 @@ describe('the catalog editor', () => {
   test('adds stock on top of a sale that happens while the sheet is open', async () => {
     const light = await createMaterial(controls, { stock: 5 });
     await openEditor({ materialId: light.id });
-    await press('Adjust stock');
+    await pressControl('Adjust stock');
     await typeText('Quantity', '10');
     await placeSampleOrder(controls, await controls.createUser('customer'), [{ ...light, quantity: 2 }]);
 
-    await press('Update stock');
+    await pressControl('Update stock');
 
     expect(await screen.findByText('The stock is now 13')).toBeTruthy();
   });
@@ -267,11 +267,11 @@ describe('the catalog editor', () => {
   test('names an invalid price, and asks before it drops the edit', async () => {
     await openEditor({ materialId: (await createMaterial(controls)).id });
     await typeText('Price (₩)', '35.5');
-    await press('Save');
+    await pressControl('Save');
     await screen.findByText('Enter an amount from ₩1 to ₩10,000,000.');
 
-    await press('Back');
-    await press('Leave');
+    await pressControl('Back');
+    await pressControl('Leave');
 
     await waitFor(() => expect(getRouteName()).toBe('Catalog'));
   });

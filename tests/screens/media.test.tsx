@@ -20,7 +20,7 @@ import {
   setCameraPermission,
   setNextPick,
 } from '../support/mocks/media';
-import { closeApp, controls, launchApp, navigate, press, setNetworkMode } from '../support/phone';
+import { closeApp, controls, launchApp, openRoute, pressControl, setNetworkMode } from '../support/phone';
 
 let customer;
 
@@ -40,13 +40,13 @@ async function openPhotosStep(photoIds = []) {
       photoIds,
     },
   });
-  await navigate('RequestWizard', { isResuming: true });
+  await openRoute('RequestWizard', { isResuming: true });
   return services;
 }
 
 async function restartApp() {
   await launchApp();
-  await navigate('RequestWizard', { isResuming: true });
+  await openRoute('RequestWizard', { isResuming: true });
 }
 
 function listImageUris() {
@@ -107,7 +107,7 @@ test('failure case 6: a HEIC photo is re-encoded to a JPEG of 1,600 px before it
   await openPhotosStep();
   setNextPick([{ base64: Buffer.from('....ftypheic').toString('base64'), width: 3024, height: 4032 }]);
 
-  await press('Choose from library');
+  await pressControl('Choose from library');
 
   await screen.findByText('Uploaded');
   expect(listDocumentFiles()).toMatchObject([{ format: 'jpeg', width: 1200, height: 1600 }]);
@@ -116,7 +116,7 @@ test('failure case 6: a HEIC photo is re-encoded to a JPEG of 1,600 px before it
 test('a photo that is picked offline is uploaded on reconnection', async () => {
   await openPhotosStep();
   await setNetworkMode('offline');
-  await press('Choose from library');
+  await pressControl('Choose from library');
   await screen.findByText('Waiting to upload');
 
   await setNetworkMode('online');
@@ -127,7 +127,7 @@ test('a photo that is picked offline is uploaded on reconnection', async () => {
 test('the timed retry after a lost reply stores one photo', async () => {
   await openPhotosStep();
   await setNetworkMode('losing_replies');
-  await press('Choose from library');
+  await pressControl('Choose from library');
   await screen.findByText(/A photo wasn't uploaded/);
 
   await setNetworkMode('online');
@@ -139,9 +139,9 @@ test('the timed retry after a lost reply stores one photo', async () => {
 test('an upload above the limit is retried by a tap', async () => {
   const { media } = await openPhotosStep();
   jest.spyOn(media.store, 'upload').mockRejectedValueOnce(new Refusal('upload_limit_reached'));
-  await press('Choose from library');
+  await pressControl('Choose from library');
 
-  await press('Upload Photo 1 again');
+  await pressControl('Upload Photo 1 again');
 
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
 });
@@ -149,7 +149,7 @@ test('an upload above the limit is retried by a tap', async () => {
 test('an upload that a restart interrupts resumes at launch', async () => {
   await openPhotosStep();
   await setNetworkMode('stalled');
-  await press('Choose from library');
+  await pressControl('Choose from library');
   await screen.findByText('Uploading');
 
   await closeApp();
@@ -162,7 +162,7 @@ test('an upload that a restart interrupts resumes at launch', async () => {
 test('a photo reaches its slot after Android kills the app behind the camera', async () => {
   await openPhotosStep();
   setNextPick([{}], { isInterrupted: true });
-  await press('Take a photo: The wall switch');
+  await pressControl('Take a photo: The wall switch');
   await waitFor(() => expect(hasPendingPick()).toBe(true));
 
   await restartApp();
@@ -174,7 +174,7 @@ test('a photo reaches its slot after Android kills the app behind the camera', a
 test('a filled slot stays filled after a language switch', async () => {
   await openPhotosStep();
   setNextPick([{}]);
-  await press('Take a photo: The wall switch');
+  await pressControl('Take a photo: The wall switch');
   await screen.findByRole('button', { name: 'View The wall switch' });
 
   await act(() => usePreferencesStore.setState({ language: 'ko' }));
@@ -186,12 +186,12 @@ test('a filled slot stays filled after a language switch', async () => {
 test('only a blocked camera permission points to Settings', async () => {
   await openPhotosStep();
   setCameraPermission('denied');
-  await press('Take a photo: The wall switch');
+  await pressControl('Take a photo: The wall switch');
   await screen.findByText(/Tap again to allow it/);
   expect(screen.queryByRole('button', { name: 'Open Settings' })).toBeNull();
 
   setCameraPermission('blocked');
-  await press('Take a photo: The wall switch');
+  await pressControl('Take a photo: The wall switch');
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
@@ -200,7 +200,7 @@ test('a picker that ignores the limit still adds five photos', async () => {
   await openPhotosStep();
   setNextPick(Array(7).fill({}));
 
-  await press('Choose from library');
+  await pressControl('Choose from library');
 
   await waitForTextCount('Uploaded', LIMITS.photoCount);
   expect(screen.queryByRole('button', { name: 'Choose from library' })).toBeNull();
@@ -210,7 +210,7 @@ test('an unreadable photo is reported and the others are kept', async () => {
   await openPhotosStep();
   setNextPick([{ isCorrupt: true }, {}]);
 
-  await press('Choose from library');
+  await pressControl('Choose from library');
 
   await screen.findByText(/A photo couldn't be read/);
   await waitForTextCount('Uploaded', 1);
@@ -218,8 +218,8 @@ test('an unreadable photo is reported and the others are kept', async () => {
 
 test('removing a photo deletes its file', async () => {
   await openPhotosStep();
-  await press('Choose from library');
-  await press('Remove Photo 1');
+  await pressControl('Choose from library');
+  await pressControl('Remove Photo 1');
 
   await waitFor(() => expect(screen.queryByRole('button', { name: 'View Photo 1' })).toBeNull());
   expect(listDocumentFiles()).toEqual([]);
@@ -228,11 +228,11 @@ test('removing a photo deletes its file', async () => {
 test('the viewer opens at the tapped photo and steps to the previous one', async () => {
   await openPhotosStep();
   setNextPick([{}, {}]);
-  await press('Choose from library');
+  await pressControl('Choose from library');
 
-  await press('View Photo 2');
+  await pressControl('View Photo 2');
   await screen.findByLabelText('Photos 2 of 2');
-  await press('Previous photo');
+  await pressControl('Previous photo');
 
   expect((await screen.findByLabelText('Photos 1 of 2')).props.uri).toBe(listDocumentFiles()[0].uri);
 });

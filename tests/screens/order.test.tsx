@@ -10,8 +10,8 @@ import { setCheckoutOutcome } from '../support/mocks/payment';
 import {
   controls,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   setNetworkMode,
   typeText,
   waitForRoute,
@@ -33,16 +33,16 @@ const listOrders = () => controls.list({ collection: collections.orders });
 
 async function fillCart(launchOptions) {
   await launchApp({ user: customer, ...launchOptions });
-  await navigate('Tabs', { screen: 'Shop' });
-  await press(`Add ${LIGHT_NAME}`);
-  await press(`Increase ${LIGHT_NAME}`);
-  await press(/Cart · 2 items/);
+  await openRoute('Tabs', { screen: 'Shop' });
+  await pressControl(`Add ${LIGHT_NAME}`);
+  await pressControl(`Increase ${LIGHT_NAME}`);
+  await pressControl(/Cart · 2 items/);
 }
 
 async function fillCheckout(launchOptions) {
   await fillCart(launchOptions);
-  await press(/Check out/);
-  await press(/Use my location/);
+  await pressControl(/Check out/);
+  await pressControl(/Use my location/);
   await typeText('Street address', '월드컵로13길 22');
 }
 
@@ -55,28 +55,28 @@ async function createPaidOrder() {
 test('a customer buys from the shop, and the cart is then empty', async () => {
   await fillCheckout();
   await typeText('Mobile number', '+82 10 9876 5432');
-  await press(/Go to payment/);
+  await pressControl(/Go to payment/);
   setCheckoutOutcome(controls, 'success');
-  await press(/^Pay/);
+  await pressControl(/^Pay/);
 
   await screen.findByText("We're packing the order");
   expect(await listOrders()).toMatchObject([
     { status: 'paid', total_krw: 50_000, recipient_phone: '+821098765432' },
   ]);
-  await navigate('Cart');
+  await openRoute('Cart');
   expect(await screen.findByText('Your cart is empty')).toBeTruthy();
 });
 
 test('after a declined payment and a restart, the cart still holds the last items in stock', async () => {
   await fillCheckout();
-  await press(/Go to payment/);
+  await pressControl(/Go to payment/);
   setCheckoutOutcome(controls, 'decline');
-  await press(/^Pay/);
+  await pressControl(/^Pay/);
   await screen.findByText("The payment didn't go through");
 
   await launchApp();
-  await navigate('Cart');
-  await press('Change the order');
+  await openRoute('Cart');
+  await pressControl('Change the order');
 
   expect(await screen.findByRole('button', { name: /Check out/ })).toHaveTextContent(/50,000/);
   expect(await listOrders()).toMatchObject([{ status: 'cancelled' }]);
@@ -93,7 +93,7 @@ test('a lost reply at checkout leads to the payment of the one order', async () 
   };
   await fillCheckout({ wrapServices });
 
-  await press(/Go to payment/);
+  await pressControl(/Go to payment/);
 
   await waitForRoute('Payment');
   expect(await listOrders()).toHaveLength(1);
@@ -126,15 +126,15 @@ test('the cart keeps a changed price when the connection is lost', async () => {
 test('an operator ships an order from the queue and marks it delivered', async () => {
   const order = await createPaidOrder();
   await launchApp({ user: await controls.createUser('operator') });
-  await navigate('Tabs', { screen: 'OperatorOrders' });
+  await openRoute('Tabs', { screen: 'OperatorOrders' });
 
-  await press(new RegExp(LIGHT_NAME));
-  await press('Mark shipped');
-  await press('Hanjin', 'radio');
+  await pressControl(new RegExp(LIGHT_NAME));
+  await pressControl('Mark shipped');
+  await pressControl('Hanjin', 'radio');
   await typeText('Tracking number', '6543-2109-8765');
-  await press('Save tracking');
-  await press('Mark delivered');
-  await press('Yes, it arrived');
+  await pressControl('Save tracking');
+  await pressControl('Mark delivered');
+  await pressControl('Yes, it arrived');
 
   await screen.findByText('The order has arrived');
   expect((await controls.get(paths.order(order.id))).shipment).toMatchObject({
@@ -148,7 +148,7 @@ test("the queue shows the visit of a job's order", async () => {
   await advanceJob(controls, await createPaidJob(controls, { request: { materials } }), 'scheduled');
   await launchApp({ user: await controls.createUser('operator') });
 
-  await navigate('Tabs', { screen: 'OperatorOrders' });
+  await openRoute('Tabs', { screen: 'OperatorOrders' });
 
   expect(await screen.findByText(/^Visit .* 10:00$/)).toBeTruthy();
 });
@@ -158,13 +158,13 @@ test('a customer copies the tracking number of a shipped order and confirms its 
   const shipment = { order_id: order.id, carrier: 'cj', tracking_number: '654321098765' };
   await controls.call(await controls.createUser('operator'), shipOrderContract, shipment);
   await launchApp({ user: customer });
-  await navigate('OrderDetail', { orderId: order.id });
+  await openRoute('OrderDetail', { orderId: order.id });
 
-  await press('Copy the tracking number');
+  await pressControl('Copy the tracking number');
   expect(setStringAsync).toHaveBeenCalledWith('654321098765');
   expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
-  await press('I received it');
-  await press('Yes, it arrived');
+  await pressControl('I received it');
+  await pressControl('Yes, it arrived');
 
   expect(await screen.findByText('The order has arrived')).toBeTruthy();
 });
@@ -172,11 +172,11 @@ test('a customer copies the tracking number of a shipped order and confirms its 
 test('a customer cancels a paid order from the history and sees the refund', async () => {
   await createPaidOrder();
   await launchApp({ user: customer });
-  await navigate('Orders');
+  await openRoute('Orders');
 
-  await press(new RegExp(LIGHT_NAME));
-  await press('Cancel order');
-  await press('Yes, cancel the order');
+  await pressControl(new RegExp(LIGHT_NAME));
+  await pressControl('Cancel order');
+  await pressControl('Yes, cancel the order');
 
   expect(await screen.findByText('₩25,000 refunded')).toBeTruthy();
   expect((await controls.get(paths.material(light.id))).stock).toBe(2);

@@ -12,8 +12,8 @@ import {
   advanceClock,
   controls,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   pressAndroidBack,
   setAppState,
   setNetworkMode,
@@ -31,12 +31,12 @@ async function createUnpaidOrder() {
 
 async function openPayment({ customer, target }) {
   await launchApp({ user: customer });
-  await navigate('Payment', { target });
+  await openRoute('Payment', { target });
 }
 
 async function openQuote({ customer, quotes }) {
   await launchApp({ user: customer });
-  await navigate('QuoteDetail', { quoteId: quotes[0].id });
+  await openRoute('QuoteDetail', { quoteId: quotes[0].id });
 }
 
 describe('quotes', () => {
@@ -44,17 +44,17 @@ describe('quotes', () => {
     const { customer, request, quotes } = await createQuotedRequest(controls, { quoteCount: 2 });
     await controls.write({ [paths.quote(quotes[1].id)]: { pro: { rating_avg: 4.8, rating_count: 64 } } });
     await launchApp({ user: customer });
-    await navigate('RequestDetail', { requestId: request.id });
+    await openRoute('RequestDetail', { requestId: request.id });
     const listRatings = async () =>
       (await screen.findAllByText(/^(New electrician|4\.8 \(64\))$/)).map(
         (element) => element.props.children,
       );
 
     expect(await listRatings()).toEqual(['New electrician', '4.8 (64)']);
-    await press('Top rated', 'radio');
+    await pressControl('Top rated', 'radio');
     expect(await listRatings()).toEqual(['4.8 (64)', 'New electrician']);
 
-    await press('Compare side by side');
+    await pressControl('Compare side by side');
     expect(await screen.findByLabelText('밝은전기 · Lights Labor · 40,000 · Lowest')).toBeOnTheScreen();
     expect(screen.getByLabelText('한빛전기공사 · Lights Labor · 55,000')).toBeOnTheScreen();
   });
@@ -66,17 +66,17 @@ describe('quotes', () => {
     await controls.write({ [paths.requestContact(scenario.request.id)]: { phone: null } });
     await openQuote(scenario);
 
-    await press(/^Accept/);
+    await pressControl(/^Accept/);
     await typeText('Building and unit', '502호');
     await typeText('Mobile number', '010-12');
-    await press(/^Save and accept/);
+    await pressControl(/^Save and accept/);
     expect(await screen.findByText('Enter a Korean mobile number that starts with 010.')).toBeOnTheScreen();
 
-    await press('Close');
-    await press(/^Accept/);
+    await pressControl('Close');
+    await pressControl(/^Accept/);
     expect(await screen.findByDisplayValue('502호')).toBeOnTheScreen();
     await typeText('Mobile number', '010 1234 5678');
-    await press(/^Save and accept/);
+    await pressControl(/^Save and accept/);
     await waitForRoute('Payment');
   });
 
@@ -87,9 +87,9 @@ describe('quotes', () => {
     await controls.write({ [paths.material(material.id)]: { stock: 0 } });
     await openQuote(scenario);
 
-    await press(/^Accept/);
+    await pressControl(/^Accept/);
     expect(await screen.findByText('LED room light 50 W is out of stock')).toBeOnTheScreen();
-    await press('Continue without it');
+    await pressControl('Continue without it');
     expect(await screen.findByRole('button', { name: /^Pay/ })).toHaveTextContent(/137,000/);
   });
 
@@ -99,8 +99,8 @@ describe('quotes', () => {
     await openQuote(await createQuotedRequest(controls, { request: { materials } }));
     await screen.findByText('Registration number');
 
-    await press(/^Remove/);
-    await press(/^Accept/);
+    await pressControl(/^Remove/);
+    await pressControl(/^Accept/);
     expect(await screen.findByRole('button', { name: /^Pay/ })).toHaveTextContent(/137,000/);
   });
 
@@ -121,7 +121,7 @@ describe('quotes', () => {
     expect(screen.getByRole('button', { name: /^Accept/ })).toBeDisabled();
 
     await setNetworkMode('online');
-    await press(/^Accept/);
+    await pressControl(/^Accept/);
     await screen.findByRole('button', { name: /^Pay/ });
     await setNetworkMode('offline');
     expect(await screen.findByText('Connect to the internet to pay.')).toBeOnTheScreen();
@@ -146,8 +146,8 @@ describe('payment', () => {
   test('failure case 17: a browser dismissed after paying opens the job, directly above the tabs', async () => {
     setCheckoutOutcome(controls, 'success', { isDismissed: true });
     await openQuote(await createQuotedRequest(controls));
-    await press(/^Accept/);
-    await press(/^Pay/);
+    await pressControl(/^Accept/);
+    await pressControl(/^Pay/);
 
     await waitForRoute('JobDetail');
     await pressAndroidBack();
@@ -156,11 +156,11 @@ describe('payment', () => {
 
   test('failure case 17: a browser dismissed before paying resumes the same payment', async () => {
     await openPayment(await createUnpaidOrder());
-    await press(/^Pay/);
+    await pressControl(/^Pay/);
     await screen.findByText("The payment isn't finished");
 
     setCheckoutOutcome(controls, 'success');
-    await press(/^Continue/);
+    await pressControl(/^Continue/);
     await waitForRoute('OrderDetail');
     expect(await listPayments()).toMatchObject([{ status: 'captured' }]);
   });
@@ -169,7 +169,7 @@ describe('payment', () => {
     const scenario = await createUnpaidOrder();
     setCheckoutOutcome(controls, 'timeout_with_capture');
     await openPayment(scenario);
-    await press(/^Pay/);
+    await pressControl(/^Pay/);
     expect(await screen.findByText('Your payment is being checked')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^(Pay|Retry|Continue)/ })).toBeNull();
 
@@ -182,8 +182,8 @@ describe('payment', () => {
   test('undoing the acceptance returns to the request', async () => {
     const scenario = await createAcceptedRequest(controls);
     await openPayment(scenario);
-    await press('Undo acceptance');
-    await press('Yes, undo it');
+    await pressControl('Undo acceptance');
+    await pressControl('Yes, undo it');
 
     await waitForRoute('RequestDetail');
     expect((await controls.get(paths.request(scenario.request.id))).status).toBe('quoted');
@@ -201,11 +201,11 @@ describe('payment', () => {
     await payForTarget(controls, customer, target, 'refund_failure');
     await controls.call(customer, cancelOrderContract, { order_id: target.id });
     await launchApp({ user: await controls.createUser('operator') });
-    await navigate('FailedRefunds');
+    await openRoute('FailedRefunds');
 
-    await press('Retry refund now');
+    await pressControl('Retry refund now');
     expect(await screen.findByText('Failed 2 times')).toBeOnTheScreen();
-    await press('Retry refund now');
+    await pressControl('Retry refund now');
     expect(await screen.findByText('No failed refunds')).toBeOnTheScreen();
   });
 });

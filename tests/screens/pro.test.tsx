@@ -10,8 +10,8 @@ import {
   controls,
   getRouteName,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   pressAndroidBack,
   setNetworkMode,
   typeText,
@@ -24,7 +24,7 @@ const submitRequest = async (overrides) =>
   submitSampleRequest(controls, await controls.createUser('customer'), overrides);
 
 async function addPhoto() {
-  await press('Choose from library');
+  await pressControl('Choose from library');
   await screen.findByText('Uploaded');
 }
 
@@ -33,26 +33,26 @@ describe('onboarding', () => {
     const pro = await controls.createUser('pro');
     await launchApp({ user: pro });
     await typeText('Legal name', ' 박정호 ');
-    await press('Next');
-    await press(/Individual qualification/, 'radio');
-    await press('Next');
+    await pressControl('Next');
+    await pressControl(/Individual qualification/, 'radio');
+    await pressControl('Next');
     await typeText('License number', '21401050123A');
-    await press('Next');
+    await pressControl('Next');
     await typeText('Business name', '밝은전기');
     await typeText('Business registration number', '1052248210');
-    await press('Next');
+    await pressControl('Next');
     await addPhoto();
-    await press('Next');
+    await pressControl('Next');
     await screen.findByText(/Cover the resident registration number/);
     await addPhoto();
-    await press('Next');
-    await press(/Use my location/);
-    await press('Increase radius');
-    await press('Next');
-    await press('Lights', 'checkbox');
-    await press('Next');
-    await press('Next');
-    await press('Submit for verification');
+    await pressControl('Next');
+    await pressControl(/Use my location/);
+    await pressControl('Increase radius');
+    await pressControl('Next');
+    await pressControl('Lights', 'checkbox');
+    await pressControl('Next');
+    await pressControl('Next');
+    await pressControl('Submit for verification');
 
     await waitFor(() => expect(getRouteName()).toBe('VerificationStatus'));
     expect(await controls.get(paths.pro(pro.id))).toMatchObject({
@@ -68,7 +68,7 @@ describe('onboarding', () => {
   test('the draft survives a restart, and Android back returns to the previous answer', async () => {
     await launchApp({ user: await controls.createUser('pro') });
     await typeText('Legal name', '정하늘');
-    await press('Next');
+    await pressControl('Next');
 
     await launchApp();
     await screen.findByText(/Which license/);
@@ -81,17 +81,17 @@ describe('onboarding', () => {
     const pro = await controls.createUser('pro');
     const { submitted_at } = await applyAsPro(controls, pro);
     await launchApp({ user: pro });
-    await press('See verification status');
+    await pressControl('See verification status');
     await screen.findByText('Document check');
     const rejection = { pro_id: pro.id, submitted_at, reason: 'The ID is blurred' };
     await controls.call(await controls.createUser('operator'), rejectProContract, rejection);
     await screen.findByText('The ID is blurred');
 
-    await press('Fix and resubmit');
-    await press(/ID photo/);
+    await pressControl('Fix and resubmit');
+    await pressControl(/ID photo/);
     await addPhoto();
-    await press('Done');
-    await press('Submit for verification');
+    await pressControl('Done');
+    await pressControl('Submit for verification');
 
     expect(await screen.findByRole('button', { name: 'Edit application' })).toBeOnTheScreen();
   });
@@ -101,23 +101,23 @@ describe('the work profile', () => {
   async function openCategoryEditor() {
     const pro = await createVerifiedPro(controls, { categories: ['lighting'] });
     await launchApp({ user: pro });
-    await navigate('ProSettings');
-    await press(/Categories/);
-    await press('Breaker box', 'checkbox');
+    await openRoute('ProSettings');
+    await pressControl(/Categories/);
+    await pressControl('Breaker box', 'checkbox');
     return pro;
   }
 
   test('saved categories show at once and keep the verification', async () => {
     await openCategoryEditor();
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText('Lights · Breakers')).toBeOnTheScreen();
     expect(screen.getByText('Verified')).toBeOnTheScreen();
   });
 
   test('leaving with an unsaved change asks first', async () => {
     const pro = await openCategoryEditor();
-    await press('Back');
-    await press('Leave');
+    await pressControl('Back');
+    await pressControl('Leave');
     await waitFor(() => expect(getRouteName()).toBe('ProSettings'));
     expect((await controls.get(paths.pro(pro.id))).categories).toEqual(['lighting']);
   });
@@ -129,8 +129,8 @@ describe('the feed', () => {
     await submitRequest({ tasks: [{ category: 'breaker_panel', quantity: 2 }] });
     await launchApp({ user: await createVerifiedPro(controls) });
     await screen.findByText('3 lights · Leakage check');
-    await press('All my categories');
-    await press('Breaker box', 'radio');
+    await pressControl('All my categories');
+    await pressControl('Breaker box', 'radio');
     expect(await screen.findByText('2 breakers')).toBeOnTheScreen();
     expect(screen.queryByText('3 lights · Leakage check')).toBeNull();
   });
@@ -149,9 +149,9 @@ describe('the feed', () => {
     await screen.findByText('3 lights · Leakage check');
     await controls.call({ id: request.customer_id }, cancelRequestContract, { request_id: request.id });
 
-    await press(/3 lights/);
+    await pressControl(/3 lights/);
     await screen.findByText('This request is not taking quotes now.');
-    await press('See other requests');
+    await pressControl('See other requests');
 
     expect(await screen.findByText('No requests nearby.')).toBeOnTheScreen();
   });
@@ -159,12 +159,12 @@ describe('the feed', () => {
   test('a request that has closed since it was last opened does not show as open again', async () => {
     const request = await submitRequest();
     await launchApp({ user: await createVerifiedPro(controls) });
-    await navigate('QuoteEditor', { requestId: request.id });
+    await openRoute('QuoteEditor', { requestId: request.id });
     await screen.findByLabelText(LABOR);
     await pressAndroidBack();
     await controls.call({ id: request.customer_id }, cancelRequestContract, { request_id: request.id });
 
-    await navigate('ProRequest', { requestId: request.id });
+    await openRoute('ProRequest', { requestId: request.id });
 
     expect(await screen.findByText('This request is not taking quotes now.')).toBeOnTheScreen();
   });
@@ -174,7 +174,7 @@ describe('the quote editor', () => {
   async function openEditor(pro) {
     const request = await submitRequest();
     await launchApp({ user: pro ?? (await createVerifiedPro(controls)) });
-    await navigate('QuoteEditor', { requestId: request.id });
+    await openRoute('QuoteEditor', { requestId: request.id });
     await screen.findByLabelText(LABOR);
     return request;
   }
@@ -199,9 +199,9 @@ describe('the quote editor', () => {
 
   test('the last prices and a quick amount fill the fields with a tap each', async () => {
     await openEditor((await createQuotedRequest(controls)).pros[0]);
-    await press('Reuse ₩95,000 · 3 lights');
+    await pressControl('Reuse ₩95,000 · 3 lights');
     fireEvent(screen.getByLabelText(LABOR), 'focus');
-    await press('+5,000 to Labor');
+    await pressControl('+5,000 to Labor');
     expect(screen.getByLabelText('3 lights, Travel')).toHaveDisplayValue('20,000');
     expect(screen.getByLabelText(LABOR)).toHaveDisplayValue('45,000');
   });
@@ -215,7 +215,7 @@ describe('the quote editor', () => {
 
     await setNetworkMode('online');
     await launchApp();
-    await navigate('QuoteEditor', { requestId: request.id });
+    await openRoute('QuoteEditor', { requestId: request.id });
     expect(await screen.findByLabelText(LABOR)).toHaveDisplayValue('40,000');
   });
 
@@ -223,10 +223,10 @@ describe('the quote editor', () => {
     await openEditor();
     await typeText(LABOR, '40000');
     await setNetworkMode('losing_replies');
-    await press(/Send quote/);
+    await pressControl(/Send quote/);
     await screen.findByText(/couldn't reach the server/);
     await setNetworkMode('online');
-    await press(/Send quote/);
+    await pressControl(/Send quote/);
     await screen.findByText('Awaiting reply');
     expect(await listQuotes()).toMatchObject([{ status: 'sent', total_krw: 40_000 }]);
   });
@@ -236,14 +236,14 @@ describe('an own quote', () => {
   async function openQuote() {
     const { pros, quotes } = await createQuotedRequest(controls);
     await launchApp({ user: pros[0] });
-    await navigate('ProQuote', { quoteId: quotes[0].id });
+    await openRoute('ProQuote', { quoteId: quotes[0].id });
   }
 
   test('a replacement starts from the old amounts and withdraws the old quote', async () => {
     await openQuote();
-    await press('Replace quote');
+    await pressControl('Replace quote');
     await typeText(LABOR, '43,000');
-    await press(/Send quote/);
+    await pressControl(/Send quote/);
     await screen.findByText('Quote sent');
     expect(await listQuotes()).toMatchObject([
       { status: 'withdrawn', total_krw: 137_000 },
@@ -253,8 +253,8 @@ describe('an own quote', () => {
 
   test('a withdrawal is confirmed, and then offers a new quote', async () => {
     await openQuote();
-    await press('Withdraw quote');
-    await press('Withdraw');
+    await pressControl('Withdraw quote');
+    await pressControl('Withdraw');
     await screen.findByText('Withdrawn');
     expect(await screen.findByRole('button', { name: 'Send a new quote' })).toBeOnTheScreen();
   });
@@ -262,8 +262,8 @@ describe('an own quote', () => {
   test('a paid quote opens its job', async () => {
     const { pro, quote } = await createPaidJob(controls);
     await launchApp({ user: pro });
-    await navigate('ProQuote', { quoteId: quote.id });
-    await press('Open the job');
+    await openRoute('ProQuote', { quoteId: quote.id });
+    await pressControl('Open the job');
     expect(getRouteName()).toBe('JobDetail');
   });
 });
@@ -277,9 +277,9 @@ describe('the verification queue', () => {
     await screen.findByText('2 waiting, oldest first');
     expect(screen.getAllByText(/Electric$/)[0]).toHaveTextContent('Old Electric');
 
-    await press(/Old Electric/);
-    await press('Approve');
-    await press('Approve application');
+    await pressControl(/Old Electric/);
+    await pressControl('Approve');
+    await pressControl('Approve application');
 
     expect(await screen.findByText('1 waiting, oldest first')).toBeOnTheScreen();
   });
@@ -287,17 +287,17 @@ describe('the verification queue', () => {
   test('an operator suspends with a reason and restores', async () => {
     await createVerifiedPro(controls);
     await launchApp({ user: await controls.createUser('operator') });
-    await press('Verified', 'radio');
-    await press(/밝은전기/);
-    await press('Suspend');
+    await pressControl('Verified', 'radio');
+    await pressControl(/밝은전기/);
+    await pressControl('Suspend');
     await typeText('Reason', 'License expired');
-    await press('Suspend electrician');
+    await pressControl('Suspend electrician');
     await screen.findByText('Electrician suspended');
     await screen.findByText('Reason for the suspension');
 
-    await press('Restore');
+    await pressControl('Restore');
     await typeText('Reason', 'License renewed');
-    await press('Lift suspension');
+    await pressControl('Lift suspension');
     expect(await screen.findByText('Verified')).toBeOnTheScreen();
   });
 });

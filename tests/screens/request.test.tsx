@@ -8,7 +8,7 @@ import { uploadSamplePhoto } from '../../dev/scenarios/media';
 import { createAcceptedRequest, createPaidJob } from '../../dev/scenarios/payment';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../dev/scenarios/request';
-import { controls, getRouteName, launchApp, navigate, press, setNetworkMode } from '../support/phone';
+import { controls, getRouteName, launchApp, openRoute, pressControl, setNetworkMode } from '../support/phone';
 import { createSampleDraft } from '../support/sampleDraft';
 import { findQuestion, launchCustomer, waitForSubmission } from '../support/wizardScreen';
 
@@ -16,7 +16,7 @@ const EMPTY_TEXT = /No requests yet/;
 
 /** Presses each `[name, role]` once and types nothing, so the length of `taps` is the whole effort. */
 async function submitByTaps(taps) {
-  for (const [name, role] of taps) await press(name, role);
+  for (const [name, role] of taps) await pressControl(name, role);
   return { tapCount: taps.length, request: (await waitForSubmission()).at(-1) };
 }
 
@@ -32,7 +32,7 @@ describe('tap counts', () => {
   test('a first request takes 10 taps from a task tile, and the next, with the saved address, 9', async () => {
     await launchCustomer();
     const first = await submitByTaps([...FIRST_TAPS, [/Use my location/], ['Next'], ...LAST_TAPS]);
-    await press('Back');
+    await pressControl('Back');
     const second = await submitByTaps([...FIRST_TAPS, [/Mangwon/, 'radio'], ...LAST_TAPS]);
 
     expect([first.tapCount, second.tapCount]).toEqual([10, 9]);
@@ -82,14 +82,14 @@ describe('Home', () => {
     await screen.findByText('2 quotes');
     expect(screen.getByLabelText('₩137,000')).toBeOnTheScreen();
 
-    await press(/Compare quotes/);
+    await pressControl(/Compare quotes/);
     expect(await screen.findByText('You have 2 quotes')).toBeOnTheScreen();
     expect(screen.getByLabelText('2 of 10 electricians have quoted')).toBeOnTheScreen();
   });
 
   test('an accepted request leads to the payment', async () => {
     await launchApp({ user: (await createAcceptedRequest(controls)).customer });
-    await press('Continue to payment');
+    await pressControl('Continue to payment');
     expect(getRouteName()).toBe('Payment');
   });
 
@@ -97,14 +97,14 @@ describe('Home', () => {
     const paid = await createPaidJob(controls);
     await advanceJob(controls, paid, 'completed');
     await launchApp({ user: paid.customer });
-    await press('Write a review');
+    await pressControl('Write a review');
     expect(getRouteName()).toBe('Review');
   });
 
   test('a draft is discarded after a confirmation', async () => {
     await launchCustomer({ draft: createSampleDraft('dates') });
-    await press('Discard');
-    await press('Discard request');
+    await pressControl('Discard');
+    await pressControl('Discard request');
     await screen.findByRole('button', { name: 'New request' });
     expect(screen.queryByText('Unfinished request')).toBeNull();
   });
@@ -121,28 +121,28 @@ describe('Home', () => {
 describe('starting with an unfinished draft', () => {
   test('a task tile can add its task to the draft', async () => {
     await launchCustomer({ draft: createSampleDraft() });
-    await press('Outlets');
-    await press('Add to it and continue');
+    await pressControl('Outlets');
+    await pressControl('Add to it and continue');
     await findQuestion('outlet_switch');
-    await press('Next');
+    await pressControl('Next');
     await findQuestion('review');
     expect(screen.getByText('Lights · Outlets')).toBeOnTheScreen();
   });
 
   test('starting over opens the first question without the old answers', async () => {
     await launchCustomer({ draft: createSampleDraft() });
-    await press('New request');
-    await press('Discard it and start over');
+    await pressControl('New request');
+    await pressControl('Discard it and start over');
     expect(await screen.findByRole('radio', { name: /Apartment/ })).not.toBeChecked();
   });
 
   test("the Shop's material joins the draft", async () => {
     await createMaterial(controls);
     await launchCustomer({ draft: createSampleDraft() });
-    await navigate('Tabs', { screen: 'Shop' });
-    await press(/^LED room light/);
-    await press('Get free quotes');
-    await press('Add to it and continue');
+    await openRoute('Tabs', { screen: 'Shop' });
+    await pressControl(/^LED room light/);
+    await pressControl('Get free quotes');
+    await pressControl('Add to it and continue');
     expect(await screen.findByText('1 material · ₩25,000')).toBeOnTheScreen();
   });
 });
@@ -150,7 +150,7 @@ describe('starting with an unfinished draft', () => {
 describe('Request detail', () => {
   async function openDetail({ user, request }) {
     await launchApp({ user });
-    await navigate('RequestDetail', { requestId: request.id });
+    await openRoute('RequestDetail', { requestId: request.id });
   }
 
   test('its customer reads the details, the symptoms, the exact address and the unmasked note', async () => {
@@ -164,15 +164,15 @@ describe('Request detail', () => {
   test('canceling needs a confirmation, and then offers Request again', async () => {
     const open = await createOpenRequest();
     await openDetail(open);
-    await press('Cancel request');
-    await press('Yes, cancel it');
+    await pressControl('Cancel request');
+    await pressControl('Yes, cancel it');
     expect(await screen.findByRole('button', { name: 'Request again' })).toBeOnTheScreen();
     expect((await controls.get(paths.request(open.request.id))).status).toBe('cancelled');
   });
 
   test('an open confirmation is disabled when the connection drops', async () => {
     await openDetail(await createOpenRequest());
-    await press('Cancel request');
+    await pressControl('Cancel request');
     await setNetworkMode('offline');
     expect(await screen.findByRole('button', { name: 'Yes, cancel it' })).toBeDisabled();
   });

@@ -24,7 +24,7 @@ import {
   advanceClock,
   controls,
   getRouteName,
-  press,
+  pressControl,
   pressAndroidBack,
   setNetworkMode,
   typeText,
@@ -70,7 +70,7 @@ describe('going back', () => {
 
   test('failure case 13: Android back with a sheet open closes only the sheet', async () => {
     await resumeDraft(createSampleDraft('tasks'));
-    await press(/I'm not sure/);
+    await pressControl(/I'm not sure/);
     await screen.findByText('What is happening?');
     await pressAndroidBack();
     expect(await findQuestion('tasks')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('going back', () => {
     await resumeDraft(createSampleDraft('space'));
     await pressAndroidBack();
     expect(getRouteName()).toBe('Home');
-    await press('Continue');
+    await pressControl('Continue');
     expect(await screen.findByRole('radio', { name: /Apartment/ })).toBeChecked();
   });
 
@@ -98,8 +98,8 @@ describe('going back', () => {
 
   test('an answer chip opens its question, and the new answer returns to the question that was left', async () => {
     await resumeDraft(createSampleDraft('dates'));
-    await press('Change Apartment');
-    await press(/Office/, 'radio');
+    await pressControl('Change Apartment');
+    await pressControl(/Office/, 'radio');
     await findQuestion('dates');
     expect(screen.getByRole('button', { name: 'Change Office' })).toBeOnTheScreen();
   });
@@ -110,12 +110,12 @@ describe('answering', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
     await resumeDraft(createSampleDraft('tasks'));
     await setNetworkMode('offline');
-    await press(/I'm not sure/);
-    await press('It tingles when I touch it', 'checkbox');
-    await press(/1588-7500/);
+    await pressControl(/I'm not sure/);
+    await pressControl('It tingles when I touch it', 'checkbox');
+    await pressControl(/1588-7500/);
     expect(openUrl).toHaveBeenCalledWith('tel:1588-7500');
 
-    await press('Choose Leakage');
+    await pressControl('Choose Leakage');
     expect(await screen.findByRole('checkbox', { name: /Fits “It tingles when I touch it”/ })).toBeChecked();
   });
 
@@ -130,13 +130,13 @@ describe('answering', () => {
   test('minus brings a quantity above the limit back to the limit', async () => {
     await resumeDraft(createSampleDraft('lighting'));
     await typeText('Quantity', '120');
-    await press('Decrease Quantity');
+    await pressControl('Decrease Quantity');
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('99');
   });
 
   test('the second tap of a double tap on Next does not skip the optional step after it', async () => {
     await resumeDraft(createSampleDraft('lighting'));
-    await press('Next');
+    await pressControl('Next');
     fireEvent.press(screen.getByRole('button', { name: 'Continue without photos' }));
     expect(await findQuestion('photos')).toBeOnTheScreen();
   });
@@ -144,7 +144,7 @@ describe('answering', () => {
   test('the native picker adds a date beyond the grid', async () => {
     const date = addDays(await getToday(), 40);
     await resumeDraft(createSampleDraft('dates'));
-    await press('Pick a later date');
+    await pressControl('Pick a later date');
     fireEvent(
       screen.getByTestId('native-date-picker'),
       'valueChange',
@@ -157,10 +157,10 @@ describe('answering', () => {
   test('deselecting a task removes its materials, and Undo brings them back', async () => {
     const materials = [createMaterialLine(await createMaterial(controls), 2)];
     await resumeDraft(createSampleDraft('review', { materials }));
-    await press('Change Work');
-    await press(/Replace a light/, 'checkbox');
-    await press('Undo');
-    await press(/^Next/);
+    await pressControl('Change Work');
+    await pressControl(/Replace a light/, 'checkbox');
+    await pressControl('Undo');
+    await pressControl(/^Next/);
     expect(await screen.findByText('2 materials · ₩50,000')).toBeOnTheScreen();
   });
 
@@ -176,7 +176,7 @@ describe('answering', () => {
       expect(screen.getByLabelText('Note for the electrician') === input).toBe(true);
       expect(input.props.value).toBe(text);
     }
-    await press(SUBMIT);
+    await pressControl(SUBMIT);
     expect(await waitForSubmission()).toMatchObject([{ note: '차단' }]);
   });
 });
@@ -185,24 +185,24 @@ describe('resuming', () => {
   test('a restart at each step restores the step, the answers and the photo', async () => {
     const date = addDays(await getToday(), 2);
     await launchCustomer();
-    await press('Lights');
-    await press(/House/, 'radio');
+    await pressControl('Lights');
+    await pressControl(/House/, 'radio');
     await findQuestion('tasks');
-    await press('Back');
+    await pressControl('Back');
 
     const stepActions = {
-      space: () => press('Next'),
-      tasks: () => press(/^Next/),
-      lighting: () => typeText('Quantity', '12').then(() => press('Next')),
+      space: () => pressControl('Next'),
+      tasks: () => pressControl(/^Next/),
+      lighting: () => typeText('Quantity', '12').then(() => pressControl('Next')),
       photos: async () => {
-        await press('Choose from library');
+        await pressControl('Choose from library');
         await screen.findByText('Uploaded');
-        await press(/^Next/);
+        await pressControl(/^Next/);
       },
-      address: () => press(/Use my location/).then(() => press('Next')),
-      dates: () => press(formatDate(date), 'checkbox').then(() => press(/^Next/)),
-      materials: () => press(/Leave it to/, 'radio').then(() => findQuestion('review')),
-      review: () => press(SUBMIT),
+      address: () => pressControl(/Use my location/).then(() => pressControl('Next')),
+      dates: () => pressControl(formatDate(date), 'checkbox').then(() => pressControl(/^Next/)),
+      materials: () => pressControl(/Leave it to/, 'radio').then(() => findQuestion('review')),
+      review: () => pressControl(SUBMIT),
     };
     for (const [question, answerStep] of Object.entries(stepActions)) {
       await restartAndResume();
@@ -225,7 +225,7 @@ describe('resuming', () => {
     await resumeDraft(createSampleDraft('photos'));
     await setNetworkMode('offline');
     setNextPick([{}, {}]);
-    await press('Choose from library');
+    await pressControl('Choose from library');
     await screen.findByText('2 photos');
 
     clearCacheDirectory();
@@ -246,7 +246,7 @@ describe('resuming', () => {
     const laterDate = addDays(today, 5);
     await launchCustomer({ draft: createSampleDraft('review', { preferredDates: [today, laterDate] }) });
     await advanceClock(2 * DAY_MS);
-    await press('Continue');
+    await pressControl('Continue');
     expect(await screen.findByText('We removed the dates that have passed.')).toBeOnTheScreen();
     expect(screen.getByText(formatDate(laterDate))).toBeOnTheScreen();
   });
@@ -264,7 +264,7 @@ describe('resuming', () => {
     await screen.findByText(/changed from ₩20,000 to ₩25,000/);
     expect(screen.getByText(/Pendant is sold out/)).toBeOnTheScreen();
 
-    await press(SUBMIT);
+    await pressControl(SUBMIT);
     expect(await waitForSubmission()).toMatchObject([
       { materials: [{ material_id: changed.id, price_krw: 25_000 }] },
     ]);
@@ -276,9 +276,9 @@ describe('offline', () => {
     await resumeDraft(createSampleDraft('address', { address: null }));
     await setNetworkMode('offline');
     await typeText('Type an address', addressText);
-    await press('Next');
-    await press(/Any day/, 'radio');
-    await press(/Leave it to/, 'radio');
+    await pressControl('Next');
+    await pressControl(/Any day/, 'radio');
+    await pressControl(/Leave it to/, 'radio');
     await findQuestion('review');
   }
 
@@ -288,7 +288,7 @@ describe('offline', () => {
     expect(screen.getByText(/You can send this when you're back online/)).toBeOnTheScreen();
 
     await setNetworkMode('online');
-    await press(SUBMIT);
+    await pressControl(SUBMIT);
     expect(await waitForSubmission()).toMatchObject([{ district: { name: { ko: '강남구 역삼동' } } }]);
   });
 
@@ -321,15 +321,15 @@ describe('submitting', () => {
 
   test('a retry after a lost reply creates one request', async () => {
     await resumeDraft(createSampleDraft(), (services) => hideRequestSnapshots(loseFirstReply(services)));
-    await press(SUBMIT);
+    await pressControl(SUBMIT);
     await screen.findByText(/We couldn't reach the server/);
-    await press(SUBMIT);
+    await pressControl(SUBMIT);
     expect(await waitForSubmission()).toHaveLength(1);
   });
 
   test('a lost reply needs no retry once the request itself arrives', async () => {
     await resumeDraft(createSampleDraft(), loseFirstReply);
-    await press(SUBMIT);
+    await pressControl(SUBMIT);
     expect(await waitForSubmission()).toHaveLength(1);
   });
 
@@ -339,7 +339,7 @@ describe('submitting', () => {
       ...services,
       backend: { ...services.backend, call },
     }));
-    await press(SUBMIT);
+    await pressControl(SUBMIT);
     await screen.findByText(/You can have 10 open requests/);
     await waitFor(() => expect(screen.getByRole('button', { name: SUBMIT })).toBeEnabled());
     expect(screen.getByText('3 lights')).toBeOnTheScreen();

@@ -12,13 +12,14 @@ import { usePreferencesStore } from '../../app/src/stores/preferences';
 import { createDevClient } from '../../dev/client/devClient';
 import { DevMenu } from '../../dev/client/DevMenu';
 import { LOOPBACK_HOST, PORTS } from '../../dev/emulators/settings';
+import { createVerifiedPro } from '../../dev/scenarios/pro';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import {
   controls,
   getRouteName,
   launchApp,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   pressAndroidBack,
   setNetworkMode,
 } from '../support/phone';
@@ -27,9 +28,11 @@ const OFFLINE_BANNER = "You're offline. We'll continue when you reconnect.";
 
 test.each([
   ['customer', ['Home', 'Shop', 'Chat', 'Profile']],
+  ['pro', ['Requests', 'My work', 'Chat', 'Earnings', 'Profile']],
   ['operator', ['Verify', 'Disputes', 'Orders', 'Catalog', 'More']],
 ])('the %s role gets its own tabs', async (role, expectedLabels) => {
-  await launchApp({ user: await controls.createUser(role) });
+  // A professional who has not applied starts in the onboarding, which covers the tabs.
+  await launchApp({ user: await (role === 'pro' ? createVerifiedPro(controls) : controls.createUser(role)) });
   const tabs = await screen.findAllByRole('tab');
   expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(expectedLabels);
 });
@@ -67,7 +70,7 @@ test('a link that launches the app opens its screen above the tabs', async () =>
 test('a failed listener starts again on reconnection', async () => {
   await launchApp({ user: await controls.createUser('customer') });
   await setNetworkMode('failing');
-  await navigate('Notifications');
+  await openRoute('Notifications');
   await screen.findByText('Try again');
 
   await setNetworkMode('offline');
@@ -85,11 +88,11 @@ test("the chosen theme applies to the system's pickers", async () => {
 
 test('a sheet waits behind a screen that a push opens, and leaves Back to that screen', async () => {
   await launchApp({ user: await controls.createUser('customer') });
-  await press('Profile', 'tab');
-  await press('Sign out');
+  await pressControl('Profile', 'tab');
+  await pressControl('Sign out');
   await screen.findByText('Sign out?');
 
-  await navigate('Notifications');
+  await openRoute('Notifications');
   expect(screen.queryByText('Sign out?')).toBeNull();
 
   await pressAndroidBack();
@@ -134,7 +137,7 @@ describe('the dev menu', () => {
       </>,
     );
     await waitFor(() => expect(getRouteName()).toBeDefined());
-    await press('Open the dev menu');
+    await pressControl('Open the dev menu');
   }
 
   afterEach(async () => {
@@ -147,7 +150,7 @@ describe('the dev menu', () => {
     const { label, role, phone } = TEST_LOGINS.operator;
     await controls.createUser(role, { phone });
     await openDevMenu();
-    await press(new RegExp(`^${label}`));
+    await pressControl(new RegExp(`^${label}`));
     expect(await screen.findByRole('tab', { name: 'Disputes' })).toBeOnTheScreen();
   });
 
@@ -162,14 +165,14 @@ describe('the dev menu', () => {
     await openDevMenu();
     const { clock } = client.services;
     const startTime = clock.getTime();
-    await press('+7 days');
+    await pressControl('+7 days');
     await waitFor(() => expect(clock.getTime() - startTime).toBeGreaterThan(6 * DAY_MS));
   });
 
   test('takes the app offline', async () => {
     await openDevMenu(await controls.createUser('customer'));
-    await press('offline', 'radio');
-    await press('Close the dev menu');
+    await pressControl('offline', 'radio');
+    await pressControl('Close the dev menu');
     expect(await screen.findByText(OFFLINE_BANNER)).toBeOnTheScreen();
   });
 });

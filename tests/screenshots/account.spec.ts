@@ -3,14 +3,14 @@ import { paths, requestDeletionContract, suspendProContract } from '@bulbit/doma
 import { advanceJob } from '../../dev/scenarios/job';
 import { createPaidJob } from '../../dev/scenarios/payment';
 import { createVerifiedPro } from '../../dev/scenarios/pro';
-import { controls, navigate, openApp, test } from '../support/browser';
-import { capture, captureStates } from '../support/screenshots';
+import { controls, openRoute, openApp, test } from '../support/browser';
+import { captureScreen, captureStates } from '../support/screenshots';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 async function openTab(page, user, screen) {
   await openApp(page, user);
-  await navigate(page, 'Tabs', { screen });
+  await openRoute(page, 'Tabs', { screen });
 }
 
 async function createDelayedDeletion() {
@@ -22,7 +22,7 @@ async function createDelayedDeletion() {
 
 test("a customer's profile", async ({ page }) => {
   await openTab(page, await controls.createUser('customer'), 'Profile');
-  await capture(page, 'account-profile-customer');
+  await captureScreen(page, 'account-profile-customer');
   for (const [label, state] of [
     ['이름 바꾸기', 'name'],
     ['글자 크기', 'text-size'],
@@ -30,12 +30,12 @@ test("a customer's profile", async ({ page }) => {
     ['로그아웃', 'sign-out'],
   ]) {
     await pressButton(page, label);
-    await capture(page, `account-profile-${state}`);
+    await captureScreen(page, `account-profile-${state}`);
     await pressButton(page, '닫기');
   }
   await pressButton(page, '도움말');
   await pressButton(page, '견적은 어떻게 오나요?');
-  await capture(page, 'account-help');
+  await captureScreen(page, 'account-help');
 });
 
 test("a professional's profile with a long name", async ({ page }) => {
@@ -46,43 +46,43 @@ test("a professional's profile with a long name", async ({ page }) => {
   });
   await openTab(page, await createVerifiedPro(controls, { user }), 'Profile');
   await page.getByText('인증 완료').waitFor();
-  await capture(page, 'account-profile-pro');
-  await navigate(page, 'Help');
+  await captureScreen(page, 'account-profile-pro');
+  await openRoute(page, 'Help');
   await pressButton(page, '수수료는 얼마인가요?');
-  await capture(page, 'account-help-pro');
+  await captureScreen(page, 'account-help-pro');
 });
 
 test('requesting deletion', async ({ page }) => {
   await openApp(page, await controls.createUser('customer'));
-  await navigate(page, 'DeleteAccount');
+  await openRoute(page, 'DeleteAccount');
   await page.getByText('신청하면 바로').waitFor();
-  await capture(page, 'account-delete');
+  await captureScreen(page, 'account-delete');
   await pressButton(page, '탈퇴 신청하기');
-  await capture(page, 'account-delete-confirm');
+  await captureScreen(page, 'account-delete-confirm');
   await pressButton(page, '탈퇴하기');
   await page.getByText('탈퇴 신청됨').waitFor();
-  await capture(page, 'account-restricted-deleting');
+  await captureScreen(page, 'account-restricted-deleting');
 });
 
 test('a blocked deletion', async ({ page }) => {
   const parties = await createPaidJob(controls);
   await advanceJob(controls, parties, 'scheduled');
   await openApp(page, parties.customer);
-  await navigate(page, 'DeleteAccount');
+  await openRoute(page, 'DeleteAccount');
   await page.getByText('아직 탈퇴할 수 없어요').waitFor();
-  await capture(page, 'account-delete-blocked');
+  await captureScreen(page, 'account-delete-blocked');
 });
 
 test('a delayed deletion', async ({ page }) => {
   await openApp(page, await createDelayedDeletion());
-  await capture(page, 'account-restricted-delayed');
+  await captureScreen(page, 'account-restricted-delayed');
 });
 
 test('a suspended account', async ({ page }) => {
   const customer = await controls.createUser('customer');
   await controls.write({ [paths.user(customer.id)]: { suspended_at: await controls.getTime() } });
   await openApp(page, customer);
-  await capture(page, 'account-restricted-suspended');
+  await captureScreen(page, 'account-restricted-suspended');
 });
 
 test("the operator's More tab", async ({ page }) => {
@@ -95,23 +95,23 @@ test("the operator's More tab", async ({ page }) => {
   });
   await openTab(page, operator, 'More');
   await page.getByRole('button', { name: '미뤄진 탈퇴 1' }).waitFor();
-  await capture(page, 'account-more');
+  await captureScreen(page, 'account-more');
   await pressButton(page, '미뤄진 탈퇴');
   await page.getByText('정산 전').waitFor();
-  await capture(page, 'account-delayed-deletions');
-  await navigate(page, 'ActionLog');
+  await captureScreen(page, 'account-delayed-deletions');
+  await openRoute(page, 'ActionLog');
   await page.getByText('기사님 활동 정지').waitFor();
-  await capture(page, 'account-action-log');
+  await captureScreen(page, 'account-action-log');
 });
 
 test('empty operator lists', async ({ page }) => {
   await openApp(page, await controls.createUser('operator'));
-  await navigate(page, 'ActionLog');
+  await openRoute(page, 'ActionLog');
   await page.getByText('아직 기록이 없어요').waitFor();
-  await capture(page, 'account-action-log-empty');
-  await navigate(page, 'DelayedDeletions');
+  await captureScreen(page, 'account-action-log-empty');
+  await openRoute(page, 'DelayedDeletions');
   await page.getByText('미뤄진 탈퇴가 없어요').waitFor();
-  await capture(page, 'account-delayed-deletions-empty');
+  await captureScreen(page, 'account-delayed-deletions-empty');
 });
 
 for (const [name, role, route, params] of [

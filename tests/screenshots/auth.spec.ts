@@ -1,8 +1,8 @@
 import { DURATIONS_MS } from '@bulbit/domain';
 
 import { getLatestCode, getWrongCode } from '../../dev/scenarios/auth';
-import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
-import { capture } from '../support/screenshots';
+import { controls, openRoute, openApp, setNetworkMode, test } from '../support/browser';
+import { captureScreen } from '../support/screenshots';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
@@ -18,49 +18,49 @@ async function openCodeScreen(page) {
 
 test('welcome and sign-in', async ({ page }) => {
   await openApp(page);
-  await capture(page, 'auth-welcome');
+  await captureScreen(page, 'auth-welcome');
   await pressButton(page, '시작하기');
-  await capture(page, 'auth-sign-in-empty');
+  await captureScreen(page, 'auth-sign-in-empty');
   await page.getByLabel('휴대폰 번호 또는 이메일').fill('010-123');
   await pressButton(page, '인증번호 받기');
-  await capture(page, 'auth-sign-in-invalid');
+  await captureScreen(page, 'auth-sign-in-invalid');
   await page.getByLabel('휴대폰 번호 또는 이메일').fill('010-1234-5678');
   await setNetworkMode(page, 'failing');
   await pressButton(page, '인증번호 받기');
   await page.getByRole('alert').waitFor();
-  await capture(page, 'auth-sign-in-failed');
+  await captureScreen(page, 'auth-sign-in-failed');
   await setNetworkMode(page, 'offline');
-  await capture(page, 'auth-sign-in-offline');
+  await captureScreen(page, 'auth-sign-in-offline');
 });
 
 test('code', async ({ page }) => {
   const input = await openCodeScreen(page);
   await input.fill('481');
-  await capture(page, 'auth-code-typing');
+  await captureScreen(page, 'auth-code-typing');
   await input.fill(await getWrongCode(controls));
   await page.getByRole('alert').waitFor();
-  await capture(page, 'auth-code-wrong');
+  await captureScreen(page, 'auth-code-wrong');
   await controls.advanceClock(DURATIONS_MS.codeLifetime);
   await page.evaluate(() => window.bulbit.syncClock());
   await input.fill(await getLatestCode(controls));
   await page.getByText('시간이 지났거나').waitFor();
   await page.getByRole('button', { name: '인증번호 다시 받기' }).waitFor();
-  await capture(page, 'auth-code-expired');
+  await captureScreen(page, 'auth-code-expired');
 });
 
 test('sign-up', async ({ page }) => {
   const input = await openCodeScreen(page);
   await input.fill(await getLatestCode(controls));
   await page.getByRole('radio', { name: /^고객/ }).click();
-  await capture(page, 'auth-sign-up-role');
+  await captureScreen(page, 'auth-sign-up-role');
   await pressButton(page, '다음');
   await page.getByLabel('이름').fill('김서연');
-  await capture(page, 'auth-sign-up-name');
+  await captureScreen(page, 'auth-sign-up-name');
   await pressButton(page, '다음');
   await page.getByRole('checkbox', { name: '이용약관에 동의해요' }).click();
-  await capture(page, 'auth-sign-up-consent');
+  await captureScreen(page, 'auth-sign-up-consent');
   await pressButton(page, '닫기');
-  await capture(page, 'auth-sign-up-leave');
+  await captureScreen(page, 'auth-sign-up-leave');
   await pressButton(page, '로그아웃');
   await page.getByRole('button', { name: '시작하기', exact: true }).waitFor();
 });
@@ -68,13 +68,13 @@ test('sign-up', async ({ page }) => {
 test('legal documents', async ({ page }) => {
   await openApp(page);
   for (const document of ['terms', 'privacy']) {
-    await navigate(page, 'Policy', { document });
-    await capture(page, `auth-${document}`);
+    await openRoute(page, 'Policy', { document });
+    await captureScreen(page, `auth-${document}`);
   }
-  await navigate(page, 'Business');
-  await capture(page, 'auth-business');
-  await navigate(page, 'Licenses');
-  await capture(page, 'auth-licenses');
+  await openRoute(page, 'Business');
+  await captureScreen(page, 'auth-business');
+  await openRoute(page, 'Licenses');
+  await captureScreen(page, 'auth-licenses');
   await page.getByRole('button', { name: /^Pretendard/ }).click();
-  await capture(page, 'auth-licenses-text');
+  await captureScreen(page, 'auth-licenses-text');
 });

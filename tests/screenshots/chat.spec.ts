@@ -18,9 +18,9 @@ import { advanceJob } from '../../dev/scenarios/job';
 import { uploadSamplePhoto } from '../../dev/scenarios/media';
 import { createPaidJob } from '../../dev/scenarios/payment';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
-import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
+import { controls, openRoute, openApp, setNetworkMode, test } from '../support/browser';
 import { captureWithText, clickLast } from '../support/pageActions';
-import { capture, captureStates } from '../support/screenshots';
+import { captureScreen, captureStates } from '../support/screenshots';
 import { closeSheet } from './overlays';
 
 const click = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
@@ -36,7 +36,7 @@ async function sendMessages(threadId, messages) {
 
 async function openScreen(page, user, route, params, text) {
   await openApp(page, user);
-  await navigate(page, route, params);
+  await openRoute(page, route, params);
   await page.getByText(text).last().waitFor();
 }
 
@@ -55,7 +55,7 @@ async function report(user, target, category, note = '') {
 test('a conversation before payment', async ({ page }) => {
   const { customer, pro, request, threadId } = await createSampleThread(controls);
   await openScreen(page, customer, 'Chat', { threadId }, '첫 메시지를 보내 보세요');
-  await capture(page, 'chat-thread-empty');
+  await captureScreen(page, 'chat-thread-empty');
 
   const { sequence } = await sendMessages(threadId, [
     [pro, '안녕하세요. 전기가 나갈 때 쓰고 있던 기기가 있었나요?'],
@@ -65,17 +65,17 @@ test('a conversation before payment', async ({ page }) => {
   ]);
   await controls.call(pro, markThreadReadContract, { thread_id: threadId, sequence });
   await page.getByText('읽음').last().waitFor();
-  await capture(page, 'chat-thread-quote');
+  await captureScreen(page, 'chat-thread-quote');
 
   await setNetworkMode(page, 'offline');
   await page.getByRole('textbox', { name: '메시지' }).fill('네, 10시에 집에 있어요');
   await click(page, '보내기');
-  await capture(page, 'chat-thread-unsent');
+  await captureScreen(page, 'chat-thread-unsent');
 
   await controls.call(customer, cancelRequestContract, { request_id: request.id });
   await setNetworkMode(page, 'online');
   await page.getByRole('alert').getByText('요청이 취소되어').waitFor();
-  await capture(page, 'chat-thread-closed');
+  await captureScreen(page, 'chat-thread-closed');
 });
 
 test('a conversation during a job', async ({ page }) => {
@@ -96,11 +96,11 @@ test('a conversation during a job', async ({ page }) => {
     [customer, 'https://map.example.com/place/mangwon-dong-world-cup-ro-13-gil-24 여기예요'],
   ]);
   await openScreen(page, pro, 'Chat', { threadId }, '여기예요');
-  await capture(page, 'chat-thread-job');
+  await captureScreen(page, 'chat-thread-job');
 
   await advanceJob(controls, parties, 'disputed');
   await openScreen(page, await controls.createUser('operator'), 'Chat', { threadId }, '여기예요');
-  await capture(page, 'chat-thread-operator');
+  await captureScreen(page, 'chat-thread-operator');
 });
 
 test('reporting and blocking', async ({ page }) => {
@@ -108,20 +108,20 @@ test('reporting and blocking', async ({ page }) => {
   await sendMessages(threadId, [[pro, '앱 말고 현금으로 주시면 깎아 드려요']]);
   await openScreen(page, customer, 'Chat', { threadId }, '현금으로');
   await click(page, '대화 메뉴');
-  await capture(page, 'chat-thread-menu');
+  await captureScreen(page, 'chat-thread-menu');
   await click(page, '메시지 신고하기');
-  await capture(page, 'chat-thread-choose-message');
+  await captureScreen(page, 'chat-thread-choose-message');
   await click(page, '이 메시지 신고');
   await page.getByRole('radio', { name: '앱 밖 결제 요구' }).click();
-  await capture(page, 'operator-report-sheet');
+  await captureScreen(page, 'operator-report-sheet');
 
   await controls.call(customer, setUserBlockContract, { user_id: pro.id, is_blocked: true });
   await click(page, '닫기');
   await page.getByText('차단한 상대예요').waitFor();
-  await capture(page, 'chat-thread-blocked');
-  await navigate(page, 'BlockedUsers');
+  await captureScreen(page, 'chat-thread-blocked');
+  await openRoute(page, 'BlockedUsers');
   await page.getByText(/일\s차단$/).waitFor();
-  await capture(page, 'operator-blocked-users');
+  await captureScreen(page, 'operator-blocked-users');
 });
 
 test('threads and notifications', async ({ page }) => {
@@ -136,10 +136,10 @@ test('threads and notifications', async ({ page }) => {
     ],
   ]);
   await openScreen(page, customer, 'Tabs', { screen: 'Threads' }, '베란다');
-  await capture(page, 'chat-threads');
-  await navigate(page, 'Notifications');
+  await captureScreen(page, 'chat-threads');
+  await openRoute(page, 'Notifications');
   await page.getByText('새 메시지가 왔어요').waitFor();
-  await capture(page, 'notification-list');
+  await captureScreen(page, 'notification-list');
 });
 
 test('a long name and a long message', async ({ page }) => {
@@ -150,7 +150,7 @@ test('a long name and a long message', async ({ page }) => {
   const sentence = '분전함을 열어 차단기마다 절연 저항을 재 보고, 누전되는 회로를 찾겠습니다. ';
   await sendMessages(threadId, [[pro, sentence.repeat(8)]]);
   await openScreen(page, customer, 'Tabs', { screen: 'Threads' }, '분전함');
-  await capture(page, 'chat-threads-long');
+  await captureScreen(page, 'chat-threads-long');
   await clickLast(page, /주식회사/);
   await page.getByRole('textbox', { name: '메시지' }).fill('010-1234-5678로 전화 주세요. '.repeat(5));
   await captureWithText(page, 'chat-thread-long', '연락처는 가려서');
@@ -170,11 +170,11 @@ test('the report queue', async ({ page }) => {
     '전화로 욕설을 했어요.',
   );
   await openScreen(page, operator, 'Reports', undefined, '욕설·괴롭힘');
-  await capture(page, 'operator-reports');
+  await captureScreen(page, 'operator-reports');
 
   await page.getByText('앱 밖 결제 요구').click();
   await page.getByText('신고 당시 내용').waitFor();
-  await capture(page, 'operator-report-detail');
+  await captureScreen(page, 'operator-report-detail');
   await click(page, '계정 정지하기');
   await captureWithText(page, 'operator-report-decision', '처리 이유');
   await closeSheet(page);
@@ -187,13 +187,13 @@ test('the report queue', async ({ page }) => {
   await click(page, '뒤로');
   await page.getByRole('radio', { name: '처리 완료' }).click();
   await page.getByText('계정 정지', { exact: true }).waitFor();
-  await capture(page, 'operator-reports-resolved');
+  await captureScreen(page, 'operator-reports-resolved');
   await clickLast(page, /욕설·괴롭힘/);
   await captureWithText(page, 'operator-report-resolved', '반복된 욕설');
   await click(page, '뒤로');
   await page.getByRole('radio', { name: '정지된 계정' }).click();
   await page.getByText('정지 풀기').waitFor();
-  await capture(page, 'operator-suspended-customers');
+  await captureScreen(page, 'operator-suspended-customers');
 });
 
 test('empty lists', async ({ page }) => {
@@ -204,13 +204,13 @@ test('empty lists', async ({ page }) => {
     { screen: 'Threads' },
     '아직 대화가 없어요',
   );
-  await capture(page, 'chat-threads-empty');
-  await navigate(page, 'Notifications');
+  await captureScreen(page, 'chat-threads-empty');
+  await openRoute(page, 'Notifications');
   await page.getByText('아직 알림이 없어요').waitFor();
-  await capture(page, 'notification-list-empty');
-  await navigate(page, 'BlockedUsers');
+  await captureScreen(page, 'notification-list-empty');
+  await openRoute(page, 'BlockedUsers');
   await page.getByText('차단한 사용자가 없어요').waitFor();
-  await capture(page, 'operator-blocked-users-empty');
+  await captureScreen(page, 'operator-blocked-users-empty');
   await openScreen(
     page,
     await controls.createUser('operator'),
@@ -218,7 +218,7 @@ test('empty lists', async ({ page }) => {
     undefined,
     '기다리는 신고가 없어요',
   );
-  await capture(page, 'operator-reports-empty');
+  await captureScreen(page, 'operator-reports-empty');
 });
 
 for (const [name, role, route, params] of [

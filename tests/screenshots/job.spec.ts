@@ -20,9 +20,9 @@ import { createVerifiedPro } from '../../dev/scenarios/pro';
 import { createSampleLines, sendSampleQuote } from '../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../dev/scenarios/request';
 import { submitSampleReview } from '../../dev/scenarios/review';
-import { controls, navigate, openApp, test } from '../support/browser';
+import { controls, openRoute, openApp, test } from '../support/browser';
 import { captureWithText, clickLast } from '../support/pageActions';
-import { capture, captureStates } from '../support/screenshots';
+import { captureScreen, captureStates } from '../support/screenshots';
 import { closeSheet, waitForToastEnd } from './overlays';
 
 const LONG_TEXT = '거실 등을 새로 단 뒤로 저녁마다 깜빡이고, 스위치에서 지직거리는 소리가 나요. '.repeat(6);
@@ -60,7 +60,7 @@ test('the customer follows a job, approves it and writes a review', async ({ pag
   const materials = [{ material_id: material.id, quantity: 3, price_krw: material.price_krw }];
   const parties = await createJobFor(await createVerifiedPro(controls), null, { materials });
   await openApp(page, parties.customer);
-  await navigate(page, 'JobDetail', { jobId: parties.job.id });
+  await openRoute(page, 'JobDetail', { jobId: parties.job.id });
   await captureWithText(page, 'job-detail-customer-unscheduled', '영수증');
   await advanceJob(controls, parties, 'scheduled');
   await captureWithText(page, 'job-detail-customer-scheduled', '정해졌어요');
@@ -74,19 +74,19 @@ test('the customer follows a job, approves it and writes a review', async ({ pag
   await clickLast(page, '후기 올리기');
   await waitForToastEnd(page, '소중한 후기 고마워요');
   await captureWithText(page, 'job-detail-customer-completed', '김**');
-  await navigate(page, 'Review', { jobId: parties.job.id });
+  await openRoute(page, 'Review', { jobId: parties.job.id });
   await captureWithText(page, 'review-posted', '이미 후기를 남겼어요');
 });
 
 test('the customer cancels a job', async ({ page }) => {
   const { customer, job } = await createJobInStatus(controls, 'scheduled');
   await openApp(page, customer);
-  await navigate(page, 'JobDetail', { jobId: job.id });
+  await openRoute(page, 'JobDetail', { jobId: job.id });
   await clickLast(page, '더 보기');
   await captureWithText(page, 'job-menu', '작업 취소하기');
   await clickLast(page, '작업 취소하기');
   await clickLast(page, '일정이 맞지 않아요');
-  await capture(page, 'job-cancel-sheet');
+  await captureScreen(page, 'job-cancel-sheet');
   await clickLast(page, '취소하고 환불하기');
   await captureWithText(page, 'job-detail-customer-refunded', '고객님이 취소했어요');
 });
@@ -94,11 +94,11 @@ test('the customer cancels a job', async ({ page }) => {
 test('the customer reports a problem', async ({ page }) => {
   const { customer, job } = await createJobInStatus(controls, 'finished');
   await openApp(page, customer);
-  await navigate(page, 'JobDetail', { jobId: job.id });
+  await openRoute(page, 'JobDetail', { jobId: job.id });
   await clickLast(page, '문제가 있어요');
   await clickLast(page, '작업한 곳에 이상이 있어요', 'radio');
   await page.getByLabel('무슨 일이 있었나요?').fill(LONG_TEXT);
-  await capture(page, 'job-problem-form');
+  await captureScreen(page, 'job-problem-form');
   await clickLast(page, '접수하기');
   await waitForToastEnd(page, '문제를 접수했어요');
   await captureWithText(page, 'job-detail-customer-disputed', '살펴보고 있어요');
@@ -111,16 +111,16 @@ test('the professional sets a visit, starts and finishes', async ({ page }) => {
     note: '도착하면 010-1234-5678로 전화 주세요',
   });
   await openApp(page, parties.pro);
-  await navigate(page, 'JobDetail', { jobId: parties.job.id });
+  await openRoute(page, 'JobDetail', { jobId: parties.job.id });
   await captureWithText(page, 'job-detail-pro-unscheduled', '견적과 정산');
   await clickLast(page, '방문 시간 정하기');
   await page.getByText('고객님 희망일').waitFor();
   await clickLast(page, /월/, 'radio');
   await clickLast(page, '10:00', 'radio');
-  await capture(page, 'job-visit-form');
+  await captureScreen(page, 'job-visit-form');
   await clickLast(page, '이 시간으로 정하기');
   await waitForToastEnd(page, '고객님께 방문 시간을 알렸어요');
-  await capture(page, 'job-detail-pro-scheduled');
+  await captureScreen(page, 'job-detail-pro-scheduled');
   await clickLast(page, '작업 시작하기');
   await captureWithText(page, 'job-start-sheet', '작업을 시작할까요?');
   await clickLast(page, '지금 시작하기');
@@ -137,7 +137,7 @@ test('the professional sets a visit, starts and finishes', async ({ page }) => {
 test('my work', async ({ page }) => {
   const pro = await createVerifiedPro(controls);
   await openApp(page, pro);
-  await navigate(page, 'Tabs', { screen: 'Work' });
+  await openRoute(page, 'Tabs', { screen: 'Work' });
   await captureWithText(page, 'job-work-empty', '진행 중인 작업이 없어요');
   for (const status of ['finished', null, 'scheduled', 'completed', 'refunded'])
     await createJobFor(pro, status);
@@ -175,7 +175,7 @@ test('earnings and the profile', async ({ page }) => {
   await createJobFor(pro, 'in_progress');
 
   await openApp(page, pro);
-  await navigate(page, 'Tabs', { screen: 'Earnings' });
+  await openRoute(page, 'Tabs', { screen: 'Earnings' });
   await captureWithText(page, 'payout-earnings', '보관 중');
   await clickLast(page, '이전 6개월');
   await page.getByRole('radio', { name: /159,300원/ }).waitFor();
@@ -184,7 +184,7 @@ test('earnings and the profile', async ({ page }) => {
   await captureWithText(page, 'payout-breakdown-sheet', '수수료');
   const { customer, quote } = await sendQuoteAs(pro);
   await openApp(page, customer);
-  await navigate(page, 'QuoteDetail', { quoteId: quote.id });
+  await openRoute(page, 'QuoteDetail', { quoteId: quote.id });
   await captureWithText(page, 'quote-detail-reviews', '정**');
   await clickLast(page, '모두 보기');
   await captureWithText(page, 'review-profile', '이**');
@@ -193,9 +193,9 @@ test('earnings and the profile', async ({ page }) => {
 test('a new professional adds a bank account', async ({ page }) => {
   const pro = await createVerifiedPro(controls);
   await openApp(page, pro);
-  await navigate(page, 'ProProfile', { proId: pro.id });
+  await openRoute(page, 'ProProfile', { proId: pro.id });
   await captureWithText(page, 'review-profile-empty', '아직 후기가 없어요');
-  await navigate(page, 'Tabs', { screen: 'Earnings' });
+  await openRoute(page, 'Tabs', { screen: 'Earnings' });
   await captureWithText(page, 'payout-earnings-empty', '아직 정산 내역이 없어요');
   await clickLast(page, '계좌 등록하기');
   await clickLast(page, '저장');
@@ -207,7 +207,7 @@ test('a new professional adds a bank account', async ({ page }) => {
 test('the operator resolves a dispute', async ({ page }) => {
   const operator = await controls.createUser('operator');
   await openApp(page, operator);
-  await navigate(page, 'Tabs', { screen: 'Disputes' });
+  await openRoute(page, 'Tabs', { screen: 'Disputes' });
   await captureWithText(page, 'job-disputes-empty', '처리할 분쟁이 없어요');
   const { job } = await createJobFor(await createVerifiedPro(controls), 'disputed');
   await captureWithText(page, 'job-disputes', '1건 대기');
@@ -219,14 +219,14 @@ test('the operator resolves a dispute', async ({ page }) => {
   const reason = '사진과 채팅을 확인했고, 배선 연결이 불량해 환불해요.';
   await controls.call(operator, resolveDisputeContract, { job_id: job.id, outcome: 'refunded', reason });
   await captureWithText(page, 'job-dispute-resolved', reason);
-  await navigate(page, 'Tabs', { screen: 'Disputes' });
+  await openRoute(page, 'Tabs', { screen: 'Disputes' });
   await clickLast(page, '처리 완료', 'radio');
   await captureWithText(page, 'job-disputes-resolved', '취소·환불');
 });
 
 test('the operator records a transfer', async ({ page }) => {
   await openApp(page, await controls.createUser('operator'));
-  await navigate(page, 'OperatorPayouts');
+  await openRoute(page, 'OperatorPayouts');
   await captureWithText(page, 'payout-transfers-empty', '보낼 정산이 없어요');
   await saveSampleAccount(controls, (await createJobInStatus(controls, 'completed')).pro);
   await createJobFor(await createVerifiedPro(controls, { business_name: '한빛전기공사' }), 'completed', {
@@ -247,7 +247,7 @@ test('the operator records a transfer', async ({ page }) => {
 test('the operator records the payout of an erased professional', async ({ page }) => {
   await eraseSampleAccount(controls, (await createJobInStatus(controls, 'completed')).pro);
   await openApp(page, await controls.createUser('operator'));
-  await navigate(page, 'OperatorPayouts');
+  await openRoute(page, 'OperatorPayouts');
   await clickLast(page, '이체 처리');
   await captureWithText(page, 'payout-transfer-erased', '탈퇴한 기사님이라');
   await clickLast(page, '보냈어요');

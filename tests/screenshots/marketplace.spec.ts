@@ -4,9 +4,9 @@ import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
 import { createSampleThread, writeMessageHistory } from '../../dev/scenarios/chat';
 import { seedMarketplace } from '../../dev/seed';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
-import { controls, expect, navigate, openApp, test } from '../support/browser';
+import { controls, expect, openRoute, openApp, test } from '../support/browser';
 import { captureWithText, clickLast, pickPhoto, waitForText } from '../support/pageActions';
-import { capture } from '../support/screenshots';
+import { captureScreen } from '../support/screenshots';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -158,7 +158,7 @@ async function approveApplicant(page) {
   await clickLast(page, /든든전기/);
   await clickLast(page, '신분증 사진');
   await clickLast(page, '확대');
-  await capture(page, 'marketplace-operator-document');
+  await captureScreen(page, 'marketplace-operator-document');
   await clickLast(page, '닫기');
   await clickLast(page, '승인');
   await clickLast(page, '승인하기');
@@ -207,7 +207,7 @@ test('scrolling up a long thread loads its older pages', async ({ page }) => {
   const thread = await createSampleThread(controls);
   await writeMessageHistory(controls, thread, 70);
   await openApp(page, thread.customer);
-  await navigate(page, 'Chat', { threadId: thread.threadId });
+  await openRoute(page, 'Chat', { threadId: thread.threadId });
   await waitForText(page, 'Message 70');
   await scrollToText(page, 'Message 1', -2000);
 });

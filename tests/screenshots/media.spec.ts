@@ -6,8 +6,8 @@ import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
 import { SAMPLE_ADDRESS } from '../../dev/scenarios/location';
 import { uploadSamplePhoto } from '../../dev/scenarios/media';
 import { submitSampleRequest } from '../../dev/scenarios/request';
-import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
-import { capture, captureStates } from '../support/screenshots';
+import { controls, openRoute, openApp, setNetworkMode, test } from '../support/browser';
+import { captureScreen, captureStates } from '../support/screenshots';
 
 const CONFIRMED_QUESTIONS = ['space', 'tasks', 'lighting', 'leakage_check', 'photos'];
 
@@ -35,7 +35,7 @@ async function openWizardAt(page, question, customer) {
     [`bulbit/${customer.id}/request-draft`, JSON.stringify({ state: { draft }, version: 1 })],
   );
   await openApp(page, customer);
-  await navigate(page, 'RequestWizard', { isResuming: true });
+  await openRoute(page, 'RequestWizard', { isResuming: true });
 }
 
 function clickButton(page, name) {
@@ -77,7 +77,7 @@ async function createCustomerWithAddresses() {
 test('photo field', async ({ page }) => {
   await openWizardAt(page, 'photos', await controls.createUser('customer'));
   await page.getByText('앨범에서 고르기').waitFor();
-  await capture(page, 'media-photos-empty');
+  await captureScreen(page, 'media-photos-empty');
 
   await pickPhoto(page, /바꿀 등/, SAMPLE_PHOTOS.ceiling);
   await page.getByText('올렸어요').waitFor();
@@ -87,10 +87,10 @@ test('photo field', async ({ page }) => {
   await setNetworkMode(page, 'stalled');
   await pickPhoto(page, '앨범에서 고르기', SAMPLE_PHOTOS.outlet);
   await page.getByText('올리는 중').waitFor();
-  await capture(page, 'media-photos-uploading');
+  await captureScreen(page, 'media-photos-uploading');
 
   await setNetworkMode(page, 'offline');
-  await capture(page, 'media-photos-offline');
+  await captureScreen(page, 'media-photos-offline');
 });
 
 test('photo viewer', async ({ page }) => {
@@ -101,35 +101,35 @@ test('photo viewer', async ({ page }) => {
   }
   const request = await submitSampleRequest(controls, customer, { photo_keys: photoKeys });
   await openApp(page, customer);
-  await navigate(page, 'RequestDetail', { requestId: request.id });
+  await openRoute(page, 'RequestDetail', { requestId: request.id });
 
   await clickButton(page, /1\/2/);
   await page.getByRole('dialog').locator('img').waitFor();
-  await capture(page, 'media-viewer');
+  await captureScreen(page, 'media-viewer');
   await clickButton(page, '확대');
-  await capture(page, 'media-viewer-zoomed');
+  await captureScreen(page, 'media-viewer-zoomed');
 
   await setNetworkMode(page, 'failing');
   await clickButton(page, '다음 사진');
   await page.getByText('사진을 불러오지 못했어요').waitFor();
-  await capture(page, 'media-viewer-failed');
+  await captureScreen(page, 'media-viewer-failed');
 });
 
 test('address by GPS', async ({ page, context }) => {
   await context.grantPermissions([]);
   await openWizardAt(page, 'address', await controls.createUser('customer'));
   await page.getByText('현재 위치로 찾기').waitFor();
-  await capture(page, 'location-picker-start');
+  await captureScreen(page, 'location-picker-start');
 
   await clickButton(page, /현재 위치로 찾기/);
   await page.getByText(/위치 권한이 없어도/).waitFor();
-  await capture(page, 'location-picker-denied');
+  await captureScreen(page, 'location-picker-denied');
 
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 37.5543, longitude: 126.9051, accuracy: 20 });
   await clickButton(page, /현재 위치로 찾기/);
   await page.getByText('현재 위치로 찾았어요').waitFor();
-  await capture(page, 'location-picker-gps');
+  await captureScreen(page, 'location-picker-gps');
 });
 
 test('address when GPS is slow', async ({ page, context }) => {
@@ -140,68 +140,68 @@ test('address when GPS is slow', async ({ page, context }) => {
   await openWizardAt(page, 'address', await createCustomerWithAddresses());
   await page.getByText('마포구 망원동').waitFor();
   await clickButton(page, /현재 위치로 찾기/);
-  await capture(page, 'location-picker-saved-locating');
+  await captureScreen(page, 'location-picker-saved-locating');
   await page.getByText(/10초 동안/).waitFor();
-  await capture(page, 'location-picker-timeout');
+  await captureScreen(page, 'location-picker-timeout');
 });
 
 test('address by typing', async ({ page }) => {
   await openWizardAt(page, 'address', await controls.createUser('customer'));
   await page.getByLabel('주소 직접 쓰기').fill('망원');
   await page.getByText('서울특별시 마포구 망원동').waitFor();
-  await capture(page, 'location-picker-suggestions');
+  await captureScreen(page, 'location-picker-suggestions');
 
   await searchAddress(page, '중구');
   await page.getByText('이 중에 어디인가요?').waitFor();
-  await capture(page, 'location-picker-choices');
+  await captureScreen(page, 'location-picker-choices');
 
   await searchAddress(page, '서울 마포구 망원로 54 101동 502호');
   await page.getByText('마포구 어느 동네인가요?').waitFor();
-  await capture(page, 'location-picker-neighborhood');
+  await captureScreen(page, 'location-picker-neighborhood');
 
   await clickButton(page, '망원1동');
   await page.getByText('대략적인 위치예요').waitFor();
-  await capture(page, 'location-picker-typed');
+  await captureScreen(page, 'location-picker-typed');
 });
 
 test('address without a match', async ({ page }) => {
   await openWizardAt(page, 'address', await controls.createUser('customer'));
   await setNetworkMode(page, 'offline');
   await page.getByLabel('주소 직접 쓰기').fill('우리 집 앞');
-  await capture(page, 'location-picker-offline');
+  await captureScreen(page, 'location-picker-offline');
 
   await setNetworkMode(page, 'online');
   await page.getByText(/주소를 찾지 못했어요/).waitFor();
-  await capture(page, 'location-picker-no-match');
+  await captureScreen(page, 'location-picker-no-match');
 
   await clickButton(page, '목록에서 고르기');
   await page.getByRole('button', { name: /^서울/ }).waitFor();
-  await capture(page, 'location-provinces');
+  await captureScreen(page, 'location-provinces');
   await clickButton(page, /^서울/);
   await page.getByRole('button', { name: '마포구' }).waitFor();
-  await capture(page, 'location-districts');
+  await captureScreen(page, 'location-districts');
 });
 
 test('saved addresses', async ({ page }) => {
   await openApp(page, await createCustomerWithAddresses());
-  await navigate(page, 'SavedAddresses');
+  await openRoute(page, 'SavedAddresses');
   await page.getByText('마포구 망원동').waitFor();
-  await capture(page, 'location-saved-list');
+  await captureScreen(page, 'location-saved-list');
 
   await clickButton(page, /망원동.*삭제/);
-  await capture(page, 'location-saved-delete');
+  await captureScreen(page, 'location-saved-delete');
   await page.getByRole('dialog').getByRole('button', { name: '닫기' }).click();
 
   await clickButton(page, /망원동.*수정/);
   await page.getByLabel('동·호수').waitFor();
-  await capture(page, 'location-saved-edit');
+  await captureScreen(page, 'location-saved-edit');
 });
 
 test('states of the saved list', async ({ page }) => {
   const user = await controls.createUser('customer');
   await captureStates(page, 'location-saved', { user, route: 'SavedAddresses' });
   await page.getByText('저장한 주소가 없어요').waitFor();
-  await capture(page, 'location-saved-empty');
+  await captureScreen(page, 'location-saved-empty');
   await clickButton(page, '주소 추가');
-  await capture(page, 'location-saved-add');
+  await captureScreen(page, 'location-saved-add');
 });

@@ -4,8 +4,8 @@ import { advanceJob } from '../../dev/scenarios/job';
 import { placeSampleOrder } from '../../dev/scenarios/order';
 import { createPaidJob, payForTarget } from '../../dev/scenarios/payment';
 import { seedCatalog } from '../../dev/seed/catalog';
-import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
-import { capture, captureStates } from '../support/screenshots';
+import { controls, openRoute, openApp, setNetworkMode, test } from '../support/browser';
+import { captureScreen, captureStates } from '../support/screenshots';
 
 const getButton = (page, name) => page.getByRole('button', { name }).last();
 
@@ -23,7 +23,7 @@ async function createPaidOrder(customer, materials) {
 test('cart and checkout', async ({ page }) => {
   const { customer } = await createShop();
   await openApp(page, customer);
-  await navigate(page, 'Tabs', { screen: 'Shop' });
+  await openRoute(page, 'Tabs', { screen: 'Shop' });
   for (const name of ['LED 방등 50W (흰빛)', 'LED 방등 60W (아이보리빛)', 'LED 거실등 120W']) {
     await getButton(page, `${name} 담기`).click();
   }
@@ -33,26 +33,26 @@ test('cart and checkout', async ({ page }) => {
   });
   await getButton(page, /장바구니 3개/).click();
   await page.getByText('담은 자재에 바뀐 점이 있어요').waitFor();
-  await capture(page, 'order-cart');
+  await captureScreen(page, 'order-cart');
   await setNetworkMode(page, 'offline');
-  await capture(page, 'order-cart-offline');
+  await captureScreen(page, 'order-cart-offline');
   await setNetworkMode(page, 'online');
   await getButton(page, /주문하기/).click();
-  await capture(page, 'order-checkout');
+  await captureScreen(page, 'order-checkout');
   await page.getByLabel('주소 직접 쓰기').fill('서울 마포구 망원동 월드컵로13길 22 101동 502호');
   await getButton(page, '이 주소 찾기').click();
   await page.getByLabel('휴대폰 번호').fill('010-123');
   await getButton(page, /결제하러 가기/).click();
-  await capture(page, 'order-checkout-invalid');
+  await captureScreen(page, 'order-checkout-invalid');
   await page.getByLabel('휴대폰 번호').fill('010-1234-5678');
   await setNetworkMode(page, 'offline');
-  await capture(page, 'order-checkout-offline');
+  await captureScreen(page, 'order-checkout-offline');
   await setNetworkMode(page, 'online');
   await getButton(page, /결제하러 가기/).click();
   await page.waitForFunction(() => window.bulbit.getRouteName() === 'Payment');
-  await navigate(page, 'Cart');
+  await openRoute(page, 'Cart');
   await getButton(page, '주문 고치기').waitFor();
-  await capture(page, 'order-cart-unpaid');
+  await captureScreen(page, 'order-cart-unpaid');
 });
 
 test('history and detail', async ({ page }) => {
@@ -72,27 +72,27 @@ test('history and detail', async ({ page }) => {
   const unpaid = await placeSampleOrder(controls, customer, [materials[21]]);
 
   await openApp(page, customer);
-  await navigate(page, 'Orders');
+  await openRoute(page, 'Orders');
   await page.getByText('결제 대기').waitFor();
-  await capture(page, 'order-history');
+  await captureScreen(page, 'order-history');
   for (const [state, order] of Object.entries({ unpaid, shipped, cancelled, paid })) {
-    await navigate(page, 'OrderDetail', { orderId: order.id });
+    await openRoute(page, 'OrderDetail', { orderId: order.id });
     await page.getByText(order.id.slice(0, 8).toUpperCase()).waitFor();
-    await capture(page, `order-detail-${state}`);
+    await captureScreen(page, `order-detail-${state}`);
   }
   await getButton(page, '주문 취소').click();
-  await capture(page, 'order-detail-cancel');
+  await captureScreen(page, 'order-detail-cancel');
   await setNetworkMode(page, 'offline');
-  await capture(page, 'order-detail-cancel-offline');
+  await captureScreen(page, 'order-detail-cancel-offline');
   await setNetworkMode(page, 'online');
   await getButton(page, '돌아가기').click();
 
-  await navigate(page, 'OrderDetail', { orderId: shipped.id });
+  await openRoute(page, 'OrderDetail', { orderId: shipped.id });
   await getButton(page, '잘 받았어요').click();
-  await capture(page, 'order-detail-receive');
+  await captureScreen(page, 'order-detail-receive');
   await getButton(page, '네, 도착했어요').click();
   await page.getByRole('heading', { name: '자재가 도착했어요' }).last().waitFor();
-  await capture(page, 'order-detail-delivered');
+  await captureScreen(page, 'order-detail-delivered');
 });
 
 test('operator', async ({ page }) => {
@@ -103,30 +103,30 @@ test('operator', async ({ page }) => {
   await createPaidOrder(customer, [materials[16], materials[22]]);
 
   await openApp(page, operator);
-  await navigate(page, 'Tabs', { screen: 'OperatorOrders' });
+  await openRoute(page, 'Tabs', { screen: 'OperatorOrders' });
   await page.getByText(/^방문 /).waitFor();
-  await capture(page, 'order-queue');
+  await captureScreen(page, 'order-queue');
   await page.getByRole('radio', { name: '배송 완료' }).click();
   await page.getByText('배송을 마친 주문이 없어요').waitFor();
-  await capture(page, 'order-queue-empty');
+  await captureScreen(page, 'order-queue-empty');
   await page.getByRole('radio', { name: '보낼 주문' }).click();
   await page.getByText('작업 자재').click();
   await getButton(page, '발송 처리하기').waitFor();
-  await capture(page, 'order-operator-detail');
+  await captureScreen(page, 'order-operator-detail');
   await getButton(page, '주문 취소').click();
-  await capture(page, 'order-operator-cancel');
+  await captureScreen(page, 'order-operator-cancel');
   await getButton(page, '돌아가기').click();
   await getButton(page, '발송 처리하기').click();
-  await capture(page, 'order-operator-ship');
+  await captureScreen(page, 'order-operator-ship');
 });
 
 test('empty lists', async ({ page }) => {
   await openApp(page, await controls.createUser('customer'));
-  await navigate(page, 'Cart');
-  await capture(page, 'order-cart-empty');
-  await navigate(page, 'Orders');
+  await openRoute(page, 'Cart');
+  await captureScreen(page, 'order-cart-empty');
+  await openRoute(page, 'Orders');
   await page.getByText('아직 주문한 자재가 없어요').waitFor();
-  await capture(page, 'order-history-empty');
+  await captureScreen(page, 'order-history-empty');
 });
 
 for (const [name, role, route, params] of [

@@ -5,9 +5,9 @@ import { createMaterial } from '../../dev/scenarios/material';
 import { placeSampleOrder } from '../../dev/scenarios/order';
 import { acceptSampleQuote, createAcceptedRequest, payForTarget } from '../../dev/scenarios/payment';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
-import { controls, navigate, openApp, setNetworkMode, test } from '../support/browser';
+import { controls, openRoute, openApp, setNetworkMode, test } from '../support/browser';
 import { captureWithText } from '../support/pageActions';
-import { capture, captureStates } from '../support/screenshots';
+import { captureScreen, captureStates } from '../support/screenshots';
 import { closeSheet } from './overlays';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
@@ -27,11 +27,11 @@ test('quote list and comparison', async ({ page }) => {
     },
   });
   await openApp(page, customer);
-  await navigate(page, 'RequestDetail', { requestId: request.id });
+  await openRoute(page, 'RequestDetail', { requestId: request.id });
   await captureWithText(page, 'quote-list', '최저가');
   await clickButton(page, '나란히 비교하기');
   await captureWithText(page, 'quote-comparison', '방문일');
-  await navigate(page, 'QuoteComparison', { requestId: 'missing' });
+  await openRoute(page, 'QuoteComparison', { requestId: 'missing' });
   await captureWithText(page, 'quote-comparison-empty', '비교할 견적이 없어요');
 });
 
@@ -50,13 +50,13 @@ test('long quotes', async ({ page }) => {
     },
   });
   await openApp(page, customer);
-  await navigate(page, 'RequestDetail', { requestId: request.id });
+  await openRoute(page, 'RequestDetail', { requestId: request.id });
   await page.getByRole('radio', { name: '높은 평점' }).click();
-  await capture(page, 'quote-list-long');
+  await captureScreen(page, 'quote-list-long');
   await clickButton(page, '나란히 비교하기');
   await page.getByRole('radio', { name: '높은 평점' }).click();
-  await capture(page, 'quote-comparison-long');
-  await navigate(page, 'QuoteDetail', { quoteId: quotes[0].id });
+  await captureScreen(page, 'quote-comparison-long');
+  await openRoute(page, 'QuoteDetail', { quoteId: quotes[0].id });
   await captureWithText(page, 'quote-detail-long', '소계');
 });
 
@@ -71,7 +71,7 @@ test('quote detail and acceptance', async ({ page }) => {
     [paths.material(material.id)]: { stock: 0 },
   });
   await openApp(page, customer);
-  await navigate(page, 'QuoteDetail', { quoteId: quotes[0].id });
+  await openRoute(page, 'QuoteDetail', { quoteId: quotes[0].id });
   await captureWithText(page, 'quote-detail', '밝은전기');
 
   await clickButton(page, '수락하고 결제');
@@ -91,9 +91,9 @@ test('quotes after an acceptance', async ({ page }) => {
   const { customer, quotes } = await createQuotedRequest(controls, { quoteCount: 2 });
   await acceptSampleQuote(controls, customer, quotes[0]);
   await openApp(page, customer);
-  await navigate(page, 'QuoteDetail', { quoteId: quotes[0].id });
+  await openRoute(page, 'QuoteDetail', { quoteId: quotes[0].id });
   await captureWithText(page, 'quote-detail-accepted', '결제를 기다리고 있어요');
-  await navigate(page, 'QuoteDetail', { quoteId: quotes[1].id });
+  await openRoute(page, 'QuoteDetail', { quoteId: quotes[1].id });
   await captureWithText(page, 'quote-detail-other-accepted', '다른 견적을 수락했어요');
 });
 
@@ -101,7 +101,7 @@ test('payment of a request', async ({ page }) => {
   const { materials } = await createPicks();
   const { customer, target } = await createAcceptedRequest(controls, { request: { materials } });
   await openApp(page, customer);
-  await navigate(page, 'Payment', { target });
+  await openRoute(page, 'Payment', { target });
   await captureWithText(page, 'payment-ready', '남은 결제 시간');
   await clickButton(page, '수락 취소하기');
   await captureWithText(page, 'payment-undo-sheet', '수락을 취소할까요?');
@@ -129,7 +129,7 @@ test('checkout page and success', async ({ page }) => {
   const customer = await controls.createUser('customer');
   const order = await placeSampleOrder(controls, customer, [await createMaterial(controls)]);
   await openApp(page, customer);
-  await navigate(page, 'Payment', { target: { kind: 'order', id: order.id } });
+  await openRoute(page, 'Payment', { target: { kind: 'order', id: order.id } });
   await captureWithText(page, 'payment-order', '남은 결제 시간');
 
   const [popup] = await Promise.all([page.waitForEvent('popup'), clickButton(page, /^결제하기/)]);
@@ -145,7 +145,7 @@ test('checkout page and success', async ({ page }) => {
 
 test('failed refunds', async ({ page }) => {
   await openApp(page, await controls.createUser('operator'));
-  await navigate(page, 'FailedRefunds');
+  await openRoute(page, 'FailedRefunds');
   await captureWithText(page, 'payment-refunds-empty', '실패한 환불이 없어요');
 
   const customer = await controls.createUser('customer');

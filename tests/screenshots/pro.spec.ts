@@ -18,9 +18,9 @@ import { acceptSampleQuote, createPaidJob, payForTarget } from '../../dev/scenar
 import { applyAsPro, createVerifiedPro } from '../../dev/scenarios/pro';
 import { createQuotedRequest } from '../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../dev/scenarios/request';
-import { controls, navigate, openApp, test } from '../support/browser';
+import { controls, openRoute, openApp, test } from '../support/browser';
 import { captureWithText, clickLast, pickPhoto, waitForText } from '../support/pageActions';
-import { capture, captureStates } from '../support/screenshots';
+import { captureScreen, captureStates } from '../support/screenshots';
 import { closeSheet, waitForToastEnd } from './overlays';
 
 test.use({ geolocation: { latitude: 37.5556, longitude: 126.9104 }, permissions: ['geolocation'] });
@@ -54,7 +54,7 @@ test('onboarding', async ({ page }) => {
     business: () => fill(page, '상호', '밝은전기'),
     'license-photo': () => pickPhoto(page, SAMPLE_PHOTOS.document),
     'id-photo': async () => {
-      await capture(page, 'pro-onboarding-id-photo-empty');
+      await captureScreen(page, 'pro-onboarding-id-photo-empty');
       await pickPhoto(page, SAMPLE_PHOTOS.document);
     },
     area: async () => {
@@ -66,12 +66,12 @@ test('onboarding', async ({ page }) => {
   };
   for (const [name, answerQuestion] of Object.entries(steps)) {
     await answerQuestion();
-    await capture(page, `pro-onboarding-${name}`);
+    await captureScreen(page, `pro-onboarding-${name}`);
     await clickLast(page, '다음');
   }
-  await capture(page, 'pro-onboarding-review');
+  await captureScreen(page, 'pro-onboarding-review');
   await clickLast(page, '닫기');
-  await capture(page, 'pro-feed-not-applied');
+  await captureScreen(page, 'pro-feed-not-applied');
 });
 
 test('verification status', async ({ page }) => {
@@ -80,13 +80,13 @@ test('verification status', async ({ page }) => {
   await openApp(page, pro);
   await captureWithText(page, 'pro-feed-pending', '서류를 확인하고 있어요');
   await clickLast(page, '인증 상태 보기');
-  await capture(page, 'pro-verification-pending');
+  await captureScreen(page, 'pro-verification-pending');
 
   const reason = '등록증 사진이 흐려서 번호를 읽을 수 없어요. 밝은 곳에서 다시 찍어 주세요.';
   await controls.call(operator, rejectProContract, { pro_id: pro.id, submitted_at, reason });
   await captureWithText(page, 'pro-verification-rejected', reason);
   await clickLast(page, '고쳐서 다시 신청하기');
-  await capture(page, 'pro-onboarding-resubmission');
+  await captureScreen(page, 'pro-onboarding-resubmission');
   await clickLast(page, '빠진 항목 채우기');
   await waitForText(page, '신분증을 찍어 주세요');
   await clickLast(page, '닫기');
@@ -103,10 +103,10 @@ test('verification status', async ({ page }) => {
 test('work profile', async ({ page }) => {
   await openApp(page, await createVerifiedPro(controls));
   await captureWithText(page, 'pro-feed-empty', '근처에 요청이 없어요');
-  await navigate(page, 'ProSettings');
+  await openRoute(page, 'ProSettings');
   await captureWithText(page, 'pro-settings', '자격·상호 정보');
   await clickLast(page, /활동 지역/);
-  await capture(page, 'pro-settings-area');
+  await captureScreen(page, 'pro-settings-area');
   await clickLast(page, '뒤로');
   await clickLast(page, /작업 분야/);
   await captureWithText(page, 'pro-settings-categories', '하시는 작업을');
@@ -138,28 +138,28 @@ test('feed', async ({ page }) => {
   await openApp(page, pro);
   await captureWithText(page, 'pro-feed', /연남동/);
   await clickLast(page, '10km 이내');
-  await capture(page, 'pro-feed-radius');
+  await captureScreen(page, 'pro-feed-radius');
   await closeSheet(page);
   await clickLast(page, '내 분야 전체');
-  await capture(page, 'pro-feed-category');
+  await captureScreen(page, 'pro-feed-category');
 });
 
 test('request and editor', async ({ page }) => {
   const { pros } = await createQuotedRequest(controls);
   const request = await submitDetailedRequest();
   await openApp(page, pros[0]);
-  await navigate(page, 'ProRequest', { requestId: request.id });
+  await openRoute(page, 'ProRequest', { requestId: request.id });
   await captureWithText(page, 'pro-request', /자세한 주소/);
   await clickLast(page, '견적 쓰기');
   await captureWithText(page, 'pro-editor-empty', /지난번/);
   await clickLast(page, /지난번 조명/);
   await fill(page, '누전 점검, 자재비', '12000');
   await fill(page, '누전 점검, 인건비', '30000');
-  await capture(page, 'pro-editor');
+  await captureScreen(page, 'pro-editor');
   await fill(page, '조명 3개, 출장비', '35.5');
   await fill(page, '조명 3개, 자재비', '10000000');
   await fill(page, '조명 3개, 인건비', '10000001');
-  await capture(page, 'pro-editor-invalid');
+  await captureScreen(page, 'pro-editor-invalid');
 });
 
 test('a request with every task and a long note', async ({ page }) => {
@@ -178,7 +178,7 @@ test('a request with every task and a long note', async ({ page }) => {
   await captureWithText(page, 'pro-request-long', /자세한 주소/);
   await clickLast(page, '견적 쓰기');
   await clickLast(page, /아파트/);
-  await capture(page, 'pro-editor-long');
+  await captureScreen(page, 'pro-editor-long');
 });
 
 test('closed request', async ({ page }) => {
@@ -186,14 +186,14 @@ test('closed request', async ({ page }) => {
   const request = await submitSampleRequest(controls, customer);
   await controls.call(customer, cancelRequestContract, { request_id: request.id });
   await openApp(page, await createVerifiedPro(controls));
-  await navigate(page, 'ProRequest', { requestId: request.id });
+  await openRoute(page, 'ProRequest', { requestId: request.id });
   await captureWithText(page, 'pro-request-closed', '다른 요청 보기');
 });
 
 test('own quote', async ({ page }) => {
   const { pros, quotes } = await createQuotedRequest(controls);
   await openApp(page, pros[0]);
-  await navigate(page, 'ProQuote', { quoteId: quotes[0].id });
+  await openRoute(page, 'ProQuote', { quoteId: quotes[0].id });
   await captureWithText(page, 'pro-quote-sent', '견적 고치기');
   await clickLast(page, '견적 고치기');
   await captureWithText(page, 'pro-editor-replacement', '먼저 보낸 견적은');
@@ -211,12 +211,12 @@ test('a chosen and a declined quote', async ({ page }) => {
   const { customer, pros, request, quotes } = await createQuotedRequest(controls, { quoteCount: 2 });
   await acceptSampleQuote(controls, customer, quotes[0]);
   await openApp(page, pros[0]);
-  await navigate(page, 'ProQuote', { quoteId: quotes[0].id });
+  await openRoute(page, 'ProQuote', { quoteId: quotes[0].id });
   await captureWithText(page, 'pro-quote-accepted', '수락됨');
   await payForTarget(controls, customer, { kind: 'request', id: request.id });
   await captureWithText(page, 'pro-quote-paid', '작업 보기');
   await openApp(page, pros[1]);
-  await navigate(page, 'ProQuote', { quoteId: quotes[1].id });
+  await openRoute(page, 'ProQuote', { quoteId: quotes[1].id });
   await captureWithText(page, 'pro-quote-declined', '선택 안 됨');
 });
 
@@ -242,7 +242,7 @@ test('verification queue', async ({ page }) => {
   await captureWithText(page, 'pro-queue-detail', '신분증 사진');
   await clickLast(page, '반려');
   await clickLast(page, '사진이 흐려서 읽을 수 없어요');
-  await capture(page, 'pro-queue-reject');
+  await captureScreen(page, 'pro-queue-reject');
   await closeSheet(page);
   await clickLast(page, '승인');
   await captureWithText(page, 'pro-queue-approve', '승인할까요?');

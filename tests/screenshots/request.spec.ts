@@ -16,8 +16,8 @@ import { acceptSampleQuote, createPaidJob } from '../../dev/scenarios/payment';
 import { createQuotedRequest, sendSampleQuote } from '../../dev/scenarios/quote';
 import { submitSampleRequest } from '../../dev/scenarios/request';
 import { seedCatalog } from '../../dev/seed/catalog';
-import { controls, expect, navigate, openApp, setNetworkMode, test } from '../support/browser';
-import { capture, captureStates, captureTransient } from '../support/screenshots';
+import { controls, expect, openRoute, openApp, setNetworkMode, test } from '../support/browser';
+import { captureScreen, captureStates, captureTransient } from '../support/screenshots';
 import { clickControl, resumeDraft } from '../support/wizardPage';
 import { createSampleDraft } from '../support/sampleDraft';
 
@@ -31,24 +31,24 @@ const waitForHeading = (page, name) => page.getByRole('heading', { name }).waitF
 test('empty Home, space, tasks and symptoms', async ({ page }) => {
   await openApp(page, await createCustomer());
   await page.getByText('아직 요청이 없어요').waitFor();
-  await capture(page, 'request-home-empty');
+  await captureScreen(page, 'request-home-empty');
 
   await clickControl(page, '새 견적 요청');
   await waitForHeading(page, '어디에 필요하세요?');
-  await capture(page, 'request-wizard-space');
+  await captureScreen(page, 'request-wizard-space');
 
   await clickControl(page, /아파트/, 'radio');
   await clickControl(page, /전등·조명/, 'checkbox');
   await clickControl(page, /누전·고장/, 'checkbox');
-  await capture(page, 'request-wizard-tasks');
+  await captureScreen(page, 'request-wizard-tasks');
 
   await clickControl(page, /증상으로/);
   await clickControl(page, '올려도 바로 내려가요', 'checkbox');
-  await capture(page, 'request-wizard-symptoms');
+  await captureScreen(page, 'request-wizard-symptoms');
 
   await clickControl(page, /연기나 불꽃/, 'checkbox');
   await clickControl(page, '누전 점검 고르기');
-  await capture(page, 'request-wizard-tasks-advice');
+  await captureScreen(page, 'request-wizard-tasks-advice');
 });
 
 test('quantities and photos', async ({ page }) => {
@@ -57,15 +57,15 @@ test('quantities and photos', async ({ page }) => {
   await clickControl(page, /그 밖의 전기 일/, 'checkbox');
   await clickControl(page, /^다음/);
   await clickControl(page, '있던 자리에 교체', 'checkbox');
-  await capture(page, 'request-wizard-quantity');
+  await captureScreen(page, 'request-wizard-quantity');
 
   await clickControl(page, '다음');
   await clickControl(page, '비 올 때', 'checkbox');
-  await capture(page, 'request-wizard-leakage');
+  await captureScreen(page, 'request-wizard-leakage');
 
   await clickControl(page, '다음');
   await page.getByLabel('수량', { exact: true }).fill('120');
-  await capture(page, 'request-wizard-quantity-invalid');
+  await captureScreen(page, 'request-wizard-quantity-invalid');
 
   await page.getByLabel('수량', { exact: true }).fill('12');
   await clickControl(page, '다음');
@@ -75,7 +75,7 @@ test('quantities and photos', async ({ page }) => {
     await fileChooser
   ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(SAMPLE_PHOTOS.ceiling, 'base64') });
   await page.getByText('올렸어요').waitFor();
-  await capture(page, 'request-wizard-photos');
+  await captureScreen(page, 'request-wizard-photos');
 });
 
 test('address, dates and materials', async ({ page }) => {
@@ -84,17 +84,17 @@ test('address, dates and materials', async ({ page }) => {
     await createCustomer(),
     createSampleDraft('address', { address: null, preferredDates: null }),
   );
-  await capture(page, 'request-wizard-address');
+  await captureScreen(page, 'request-wizard-address');
 
   await clickControl(page, /현재 위치로 찾기/);
   await clickControl(page, '다음');
   await page.getByRole('checkbox').nth(3).click();
   await page.getByRole('checkbox').nth(6).click();
-  await capture(page, 'request-wizard-dates');
+  await captureScreen(page, 'request-wizard-dates');
 
   await clickControl(page, /^다음/);
   await waitForHeading(page, '자재는 어떻게 할까요?');
-  await capture(page, 'request-wizard-materials');
+  await captureScreen(page, 'request-wizard-materials');
 });
 
 test('picked materials and review', async ({ page }) => {
@@ -106,25 +106,25 @@ test('picked materials and review', async ({ page }) => {
   await page.getByRole('button', { name: /담기$/ }).first().click();
   await clickControl(page, /담고 다음/);
   await waitForHeading(page, '이대로 보낼까요?');
-  await capture(page, 'request-wizard-review');
+  await captureScreen(page, 'request-wizard-review');
 
   await setNetworkMode(page, 'offline');
-  await capture(page, 'request-wizard-review-offline');
+  await captureScreen(page, 'request-wizard-review-offline');
 
   await setNetworkMode(page, 'online');
   await clickControl(page, '자재 바꾸기');
-  await capture(page, 'request-wizard-materials-picked');
+  await captureScreen(page, 'request-wizard-materials-picked');
 
   await clickControl(page, '닫기');
-  await capture(page, 'request-home-draft');
+  await captureScreen(page, 'request-home-draft');
 
   await clickControl(page, '지우기');
-  await capture(page, 'request-home-discard');
+  await captureScreen(page, 'request-home-discard');
 
   await clickControl(page, '돌아가기');
   await clickControl(page, '콘센트');
   await waitForHeading(page, '쓰던 요청이 있어요');
-  await capture(page, 'request-wizard-conflict');
+  await captureScreen(page, 'request-wizard-conflict');
 });
 
 test('the longest request, from a failed submission to its expiry', async ({ page }) => {
@@ -142,24 +142,24 @@ test('the longest request, from a failed submission to its expiry', async ({ pag
   await setNetworkMode(page, 'failing');
   await clickControl(page, '무료로 견적 받기');
   await page.getByRole('alert').waitFor();
-  await capture(page, 'request-wizard-review-long-failed');
+  await captureScreen(page, 'request-wizard-review-long-failed');
 
   await setNetworkMode(page, 'online');
   await clickControl(page, '무료로 견적 받기');
   await waitForHeading(page, '견적을 기다리고 있어요');
-  await capture(page, 'request-detail-long');
+  await captureScreen(page, 'request-detail-long');
 
   await controls.advanceClock(DURATIONS_MS.requestLifetime);
   await openApp(page);
   await page.getByText('기간 끝남').waitFor();
-  await capture(page, 'request-home-long');
-  await navigate(page, 'RequestDetail', { requestId: draft.id });
+  await captureScreen(page, 'request-home-long');
+  await openRoute(page, 'RequestDetail', { requestId: draft.id });
   await waitForHeading(page, '요청 기간이 끝났어요');
-  await capture(page, 'request-detail-expired');
+  await captureScreen(page, 'request-detail-expired');
 
-  await navigate(page, 'RequestDetail', { requestId: 'missing' });
+  await openRoute(page, 'RequestDetail', { requestId: 'missing' });
   await page.getByText('찾을 수 없어요').waitFor();
-  await capture(page, 'request-detail-missing');
+  await captureScreen(page, 'request-detail-missing');
 });
 
 test('a removed past date, a later date and the confirmation', async ({ page }) => {
@@ -170,10 +170,10 @@ test('a removed past date, a later date and the confirmation', async ({ page }) 
     createSampleDraft('dates', { preferredDates: [yesterday] }),
   );
   await page.getByText('지난 날짜는 뺐어요.').waitFor();
-  await capture(page, 'request-wizard-dates-removed');
+  await captureScreen(page, 'request-wizard-dates-removed');
 
   await clickControl(page, '다른 날짜 고르기');
-  await capture(page, 'request-wizard-dates-later');
+  await captureScreen(page, 'request-wizard-dates-later');
 
   await resumeDraft(page, await createCustomer(), createSampleDraft('review'));
   await clickControl(page, '무료로 견적 받기');
@@ -195,15 +195,15 @@ test('Home with requests, and a quoted request', async ({ page }) => {
   await controls.write({ [paths.request(request.id)]: { created_at: await controls.getTime() } });
   await openApp(page, customer);
   await expect(page.getByText('견적 비교하기')).toBeVisible();
-  await capture(page, 'request-home');
+  await captureScreen(page, 'request-home');
 
-  await navigate(page, 'RequestDetail', { requestId: request.id });
+  await openRoute(page, 'RequestDetail', { requestId: request.id });
   await page.getByText('한빛전기공사').waitFor();
-  await capture(page, 'request-detail-quoted');
+  await captureScreen(page, 'request-detail-quoted');
 
-  await navigate(page, 'RequestDetail', { requestId: unpaid.id });
+  await openRoute(page, 'RequestDetail', { requestId: unpaid.id });
   await waitForHeading(page, '결제만 남았어요');
-  await capture(page, 'request-detail-accepted');
+  await captureScreen(page, 'request-detail-accepted');
 });
 
 test('an open request and its cancellation', async ({ page }) => {
@@ -214,29 +214,29 @@ test('an open request and its cancellation', async ({ page }) => {
     note: '평일에는 오후 2시 뒤에 집에 있어요. 강아지가 있으니 오시기 전에 010-1234-5678로 전화 주세요.',
   });
   await openApp(page, customer);
-  await navigate(page, 'RequestDetail', { requestId: request.id });
+  await openRoute(page, 'RequestDetail', { requestId: request.id });
   await page.getByText(/502호/).waitFor();
-  await capture(page, 'request-detail-open');
+  await captureScreen(page, 'request-detail-open');
 
   await clickControl(page, '요청 취소하기');
-  await capture(page, 'request-detail-cancel');
+  await captureScreen(page, 'request-detail-cancel');
 
   await clickControl(page, '네, 취소할게요');
   await waitForHeading(page, '요청을 취소했어요');
-  await capture(page, 'request-detail-cancelled');
+  await captureScreen(page, 'request-detail-cancelled');
 });
 
 test('a paid and a completed request', async ({ page }) => {
   const paid = await createPaidJob(controls);
   await openApp(page, paid.customer);
-  await navigate(page, 'RequestDetail', { requestId: paid.request.id });
+  await openRoute(page, 'RequestDetail', { requestId: paid.request.id });
   await waitForHeading(page, '작업이 확정됐어요');
-  await capture(page, 'request-detail-paid');
+  await captureScreen(page, 'request-detail-paid');
 
   await advanceJob(controls, paid, 'completed');
   await waitForHeading(page, '작업을 마쳤어요');
   await page.getByText('작업 내역 보기').waitFor();
-  await capture(page, 'request-detail-completed');
+  await captureScreen(page, 'request-detail-completed');
 });
 
 test('loading, failed and offline states', async ({ page }) => {

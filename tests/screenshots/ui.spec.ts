@@ -1,6 +1,6 @@
-import { controls, expect, navigate, openApp, test } from '../support/browser';
+import { controls, expect, openRoute, openApp, test } from '../support/browser';
 import { createSampleDraft } from '../support/sampleDraft';
-import { capture, captureTransient } from '../support/screenshots';
+import { captureScreen, captureTransient } from '../support/screenshots';
 import { clickControl, resumeDraft } from '../support/wizardPage';
 
 const SHEET_CLOSE_MS = 500;
@@ -9,9 +9,9 @@ test('the crash screen and its recovery', async ({ page }) => {
   await openApp(page, await controls.createUser('customer'));
   // React logs the error that the boundary catches.
   page.removeAllListeners('console');
-  await navigate(page, 'RequestDetail');
+  await openRoute(page, 'RequestDetail');
   await page.getByText('화면에 문제가 생겼어요').waitFor();
-  await capture(page, 'ui-crash');
+  await captureScreen(page, 'ui-crash');
 
   await clickControl(page, '다시 시도');
   await expect(page.getByRole('button', { name: '새 견적 요청' })).toBeVisible();
@@ -40,7 +40,7 @@ test('advice that opens below the visible area of the symptom sheet', async ({ p
 
 test('a sheet keeps typed text after a backdrop tap and under a pushed screen', async ({ page }) => {
   await openApp(page, await controls.createUser('customer'));
-  await navigate(page, 'Tabs', { screen: 'Profile' });
+  await openRoute(page, 'Tabs', { screen: 'Profile' });
   await clickControl(page, '이름 바꾸기');
   const nameInput = page.getByRole('textbox', { name: '이름' });
   await nameInput.fill('김순자');
@@ -49,7 +49,7 @@ test('a sheet keeps typed text after a backdrop tap and under a pushed screen', 
   await page.waitForTimeout(SHEET_CLOSE_MS);
   await expect(nameInput).toBeVisible();
 
-  await navigate(page, 'Help');
+  await openRoute(page, 'Help');
   await expect(page.getByRole('dialog')).toBeHidden();
   await clickControl(page, '뒤로');
   await expect(nameInput).toHaveValue('김순자');

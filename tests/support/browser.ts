@@ -38,7 +38,7 @@ export async function openApp(page, user) {
 }
 
 /** Pushes a screen. For a tab, pass `'Tabs'` and `{ screen }`. */
-export function navigate(page, name, params) {
+export function openRoute(page, name, params) {
   return page.evaluate(
     ([routeName, routeParams]) => window.bulbit.navigate(routeName, routeParams),
     [name, params],

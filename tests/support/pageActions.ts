@@ -1,4 +1,4 @@
-import { capture } from './screenshots';
+import { captureScreen } from './screenshots';
 
 /** Clicks the match of the top screen or sheet, which comes last in the document. */
 export function clickLast(page, name, role = 'button') {
@@ -11,7 +11,7 @@ export function waitForText(page, text) {
 
 export async function captureWithText(page, name, text) {
   await waitForText(page, text);
-  await capture(page, name);
+  await captureScreen(page, name);
 }
 
 export async function pickPhoto(page, base64) {

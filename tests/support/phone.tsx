@@ -54,7 +54,7 @@ export function waitForRoute(name) {
   return waitFor(() => expect(getRouteName()).toBe(name));
 }
 
-export function navigate(name, params) {
+export function openRoute(name, params) {
   return act(async () =>
     navigationRef.dispatch(
       name === 'Tabs' ? StackActions.popTo(name, params) : StackActions.push(name, params),
@@ -63,7 +63,7 @@ export function navigate(name, params) {
 }
 
 /** Waits for an enabled control with this accessible name, and presses it. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 

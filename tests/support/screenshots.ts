@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
-import { expect, findSeriousViolations, navigate, openApp, setNetworkMode } from './browser';
+import { expect, findSeriousViolations, openRoute, openApp, setNetworkMode } from './browser';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const GAP = 16;
@@ -57,7 +57,7 @@ async function captureVariant(page, name, variant) {
  * Writes `screenshots/<name>.png` with four views of the page: Korean light, English dark at full length,
  * 320 × 568, and 320 wide with 200% text at full length. Serious axe violations fail the test.
  */
-export async function capture(page, name, variants = VARIANTS) {
+export async function captureScreen(page, name, variants = VARIANTS) {
   const views = [];
   let left = GAP;
   await page.waitForTimeout(SETTLE_MS - RELAYOUT_MS);
@@ -78,7 +78,7 @@ export async function capture(page, name, variants = VARIANTS) {
 
 /** Captures only the Korean light view, for content that disappears by itself. */
 export function captureTransient(page, name) {
-  return capture(page, name, VARIANTS.slice(0, 1));
+  return captureScreen(page, name, VARIANTS.slice(0, 1));
 }
 
 const STATE_MODES = { loading: 'stalled', failed: 'failing', offline: 'offline' };
@@ -89,10 +89,10 @@ export async function captureStates(page, name, { user, route, params }) {
   for (const [state, mode] of Object.entries(STATE_MODES)) {
     await page.goto(`/?network=${mode}`);
     await page.waitForFunction(() => window.bulbit?.getRouteName());
-    await navigate(page, route, params);
+    await openRoute(page, route, params);
     // A callable read is retried once, after a second, before it fails.
     if (state === 'failed') await page.waitForTimeout(1500);
-    await capture(page, `${name}-${state}`, VARIANTS.slice(0, 3));
+    await captureScreen(page, `${name}-${state}`, VARIANTS.slice(0, 3));
   }
   await setNetworkMode(page, 'online');
 }

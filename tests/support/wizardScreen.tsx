@@ -2,7 +2,7 @@ import { collections } from '@bulbit/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useDraftStore } from '../../app/src/stores/request/draft';
-import { controls, getRouteName, launchApp, press } from './phone';
+import { controls, getRouteName, launchApp, pressControl } from './phone';
 
 export const HEADINGS = {
   space: 'Where is the work?',
@@ -31,14 +31,14 @@ export async function launchCustomer({ draft, wrapServices } = {}) {
 
 export async function resumeDraft(draft, wrapServices) {
   const user = await launchCustomer({ draft, wrapServices });
-  await press('Continue');
+  await pressControl('Continue');
   await findQuestion(draft.question);
   return user;
 }
 
 export async function restartAndResume() {
   await launchApp();
-  await press('Continue');
+  await pressControl('Continue');
 }
 
 /** Waits for Request detail to open, and returns every stored request. */

@@ -10,7 +10,7 @@ const SHARED_COLORS = {
   onDanger: '#FFFFFF',
   scrim: '#000000',
   shadow: '#0000001F',
-  /** The third colour of a chart, beside `brand` and `text`. */
+  /** The third color of a chart, beside `brand` and `text`. */
   chartNeutral: '#A3A199',
 };
 
@@ -23,7 +23,7 @@ const LIGHT_COLORS = {
   text: '#1A1A18',
   textSecondary: '#57554E',
   onText: '#F8F7F4',
-  /** A lighter area inside a surface of the `text` colour. */
+  /** A lighter area inside a surface of the `text` color. */
   textInset: '#353532',
   hero: '#1A1A18',
   /** The ground of illustrations, which have near-black strokes in both schemes. */
@@ -61,7 +61,7 @@ const DARK_COLORS: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
-/** The text and fill colours of a status. */
+/** The text and fill colors of a status. */
 export const TONES = {
   neutral: { foreground: 'textSecondary', background: 'control' },
   success: { foreground: 'success', background: 'successTint' },

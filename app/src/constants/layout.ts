@@ -9,5 +9,5 @@ export const BUTTON_HEIGHT = 56;
 export const MAX_CONTENT_WIDTH = 560;
 export const TAB_BAR_HEIGHT = 64;
 
-/** Centres a block and limits its width on tablets. */
+/** Centers a block and limits its width on tablets. */
 export const CONTENT_COLUMN = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;

@@ -18,7 +18,7 @@ export function callPhone(phone: string): void {
   openLink(`tel:${phone}`);
 }
 
-/** Searches by text, because the coordinates of a typed address are only its district's centre. */
+/** Searches by text, because the coordinates of a typed address are only its district's center. */
 export function openInMaps(address: Address): void {
   const query = encodeURIComponent(formatAddress({ ...address, unit: '' }, 'ko'));
   openLink(Platform.OS === 'ios' ? `maps:?q=${query}` : `geo:0,0?q=${query}`);

@@ -32,6 +32,6 @@ export function translateToAll(key: ParseKeys): LocalizedText {
   return { ko: i18n.t(key, { lng: 'ko' }), en: i18n.t(key, { lng: 'en' }) };
 }
 
-export function localize(text: LocalizedText): string {
+export function localizeText(text: LocalizedText): string {
   return text[getLanguage()];
 }

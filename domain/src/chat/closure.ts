@@ -12,7 +12,7 @@ import type { Thread } from './types';
 export type ChatRequestState = Pick<WorkRequest, 'status' | 'expires_at'>;
 
 /** The documents around a thread. One that is missing or not yet loaded is null, and closes nothing. */
-export interface ChatFacts {
+export interface ChatState {
   thread: Pick<Thread, 'customer_name' | 'pro_name' | 'blocker_ids'>;
   request: ChatRequestState | null;
   quote: Pick<Quote, 'status'> | null;
@@ -29,7 +29,7 @@ function getRequestClosure(request: ChatRequestState, now: EpochMs): ChatClosure
   return status === 'expired' ? 'chat_request_expired' : 'chat_quote_declined';
 }
 
-function getUnpaidClosure({ request, quote, pro }: ChatFacts, now: EpochMs): ChatClosure | null {
+function getUnpaidClosure({ request, quote, pro }: ChatState, now: EpochMs): ChatClosure | null {
   if (!quote || quote.status === 'accepted') return null;
   const requestClosure = request && getRequestClosure(request, now);
   if (requestClosure) return requestClosure;
@@ -42,9 +42,9 @@ function getJobClosure(job: Pick<Job, 'chat_closes_at'>, now: EpochMs): ChatClos
 }
 
 /** Returns why a thread is read-only at `now`, or null when both parties can write. */
-export function getChatClosure(facts: ChatFacts, now: EpochMs): ChatClosure | null {
-  const { thread, job } = facts;
+export function getChatClosure(state: ChatState, now: EpochMs): ChatClosure | null {
+  const { thread, job } = state;
   if (thread.customer_name === null || thread.pro_name === null) return 'chat_party_deleted';
-  const closure = job ? getJobClosure(job, now) : getUnpaidClosure(facts, now);
+  const closure = job ? getJobClosure(job, now) : getUnpaidClosure(state, now);
   return closure ?? (thread.blocker_ids.length > 0 ? 'chat_blocked' : null);
 }

@@ -22,8 +22,8 @@ test('snapToGrid moves a position by at most half a cell diagonal', () => {
 test('positions in one cell snap to identical coordinates', () => {
   fc.assert(
     fc.property(positionArbitrary, (position) => {
-      const centre = snapToGrid(position);
-      expect(snapToGrid({ lat: centre.lat + 0.002, lng: centre.lng - 0.002 })).toEqual(centre);
+      const center = snapToGrid(position);
+      expect(snapToGrid({ lat: center.lat + 0.002, lng: center.lng - 0.002 })).toEqual(center);
     }),
     { seed: 1 },
   );
@@ -32,9 +32,9 @@ test('positions in one cell snap to identical coordinates', () => {
 test('the bounding box contains every point of the circle', () => {
   const offsetArbitrary = fc.integer({ min: -500, max: 500 }).map((thousandths) => thousandths / 1000);
   fc.assert(
-    fc.property(positionArbitrary, offsetArbitrary, offsetArbitrary, (centre, latOffset, lngOffset) => {
-      const { lat, lng } = { lat: centre.lat + latOffset, lng: centre.lng + lngOffset };
-      const box = getBoundingBox(centre, getDistanceKm(centre, { lat, lng }));
+    fc.property(positionArbitrary, offsetArbitrary, offsetArbitrary, (center, latOffset, lngOffset) => {
+      const { lat, lng } = { lat: center.lat + latOffset, lng: center.lng + lngOffset };
+      const box = getBoundingBox(center, getDistanceKm(center, { lat, lng }));
       return box.min_lat <= lat && lat <= box.max_lat && box.min_lng <= lng && lng <= box.max_lng;
     }),
     { seed: 1, numRuns: 2000 },

@@ -18,7 +18,7 @@ export function getDistanceKm(a: Coordinates, b: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** Returns the centre of the 500 m cell that contains `coordinates`. */
+/** Returns the center of the 500 m cell that contains `coordinates`. */
 export function snapToGrid(coordinates: Coordinates): Coordinates {
   const latStep = toDegrees(GRID_CELL_KM / EARTH_RADIUS_KM);
   const lat = roundToStep(coordinates.lat, latStep);
@@ -28,16 +28,16 @@ export function snapToGrid(coordinates: Coordinates): Coordinates {
 }
 
 /** Returns the smallest box around the circle, which must not reach a pole or the antimeridian. */
-export function getBoundingBox(centre: Coordinates, radiusKm: number): BoundingBox {
+export function getBoundingBox(center: Coordinates, radiusKm: number): BoundingBox {
   const angularRadius = radiusKm / EARTH_RADIUS_KM;
   const latOffset = toDegrees(angularRadius) + BOX_MARGIN_DEGREES;
-  // The circle is widest poleward of its centre, so dividing the radius by the cosine falls short.
+  // The circle is widest poleward of its center, so dividing the radius by the cosine falls short.
   const lngOffset =
-    toDegrees(Math.asin(Math.sin(angularRadius) / Math.cos(toRadians(centre.lat)))) + BOX_MARGIN_DEGREES;
+    toDegrees(Math.asin(Math.sin(angularRadius) / Math.cos(toRadians(center.lat)))) + BOX_MARGIN_DEGREES;
   return {
-    min_lat: centre.lat - latOffset,
-    max_lat: centre.lat + latOffset,
-    min_lng: centre.lng - lngOffset,
-    max_lng: centre.lng + lngOffset,
+    min_lat: center.lat - latOffset,
+    max_lat: center.lat + latOffset,
+    min_lng: center.lng - lngOffset,
+    max_lng: center.lng + lngOffset,
   };
 }

@@ -20,7 +20,7 @@ const OUTLINE: readonly Vertex[] = [
   [33, 127.2], [33, 126], [34, 124.9], [37.6, 124.5],
 ];
 
-/** Casts a ray eastwards: it crosses the outline an odd number of times from a point inside. */
+/** Casts a ray eastward: it crosses the outline an odd number of times from a point inside. */
 export function isInKorea({ lat, lng }: Coordinates): boolean {
   const crossedEdges = OUTLINE.filter(([endLat, endLng], index) => {
     const [startLat, startLng] = OUTLINE.at(index - 1) as Vertex;

@@ -20,7 +20,7 @@ export interface Address extends Coordinates {
   street: string;
   /** The building and unit number. May be empty. */
   unit: string;
-  /** True when the coordinates are the district's centre and not a GPS position. */
+  /** True when the coordinates are the district's center and not a GPS position. */
   is_approximate: boolean;
 }
 
@@ -44,7 +44,7 @@ export interface DistrictOption {
   level: DistrictLevel;
   /** With its province, which tells namesakes apart: 서울특별시 마포구 망원동. */
   full_name: LocalizedText;
-  /** The district's centre. */
+  /** The district's center. */
   coordinates: Coordinates;
 }
 

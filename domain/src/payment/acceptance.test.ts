@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { getAcceptanceObstacle, getMissingContactFields, isContactFieldRequired } from './acceptance';
+import { findAcceptanceRefusalReason, getMissingContactFields, isContactFieldRequired } from './acceptance';
 
 const NOW = Date.parse('2027-01-12T00:00:00Z');
 const REQUEST = { status: 'quoted', expires_at: Date.parse('2027-01-17T00:00:00Z') };
@@ -12,8 +12,8 @@ test.each(['UTC', 'Asia/Seoul', 'America/Los_Angeles'])(
   'failure case 5: a quote is valid to the end of its day in Seoul with TZ=%s',
   (timeZone) => {
     vi.stubEnv('TZ', timeZone);
-    expect(getAcceptanceObstacle(REQUEST, QUOTE, Date.parse('2027-01-14T14:59:59Z'))).toBeNull();
-    expect(getAcceptanceObstacle(REQUEST, QUOTE, Date.parse('2027-01-14T15:00:00Z'))).toBe(
+    expect(findAcceptanceRefusalReason(REQUEST, QUOTE, Date.parse('2027-01-14T14:59:59Z'))).toBeNull();
+    expect(findAcceptanceRefusalReason(REQUEST, QUOTE, Date.parse('2027-01-14T15:00:00Z'))).toBe(
       'acceptance_quote_expired',
     );
   },
@@ -27,7 +27,7 @@ test.each([
   [{}, { status: 'withdrawn' }, 'acceptance_quote_closed'],
   [{}, { status: 'expired' }, 'acceptance_quote_expired'],
 ])('request %j with quote %j is refused with %s', (request, quote, expected) => {
-  expect(getAcceptanceObstacle({ ...REQUEST, ...request }, { ...QUOTE, ...quote }, NOW)).toBe(expected);
+  expect(findAcceptanceRefusalReason({ ...REQUEST, ...request }, { ...QUOTE, ...quote }, NOW)).toBe(expected);
 });
 
 test('only empty contact fields are missing', () => {

@@ -8,17 +8,17 @@ import { OPEN_REQUEST_STATUSES } from '../request/transitions';
 import type { RequestContact, SpaceType, WorkRequest } from '../request/types';
 import type { PaymentReasonCode } from './reasonCodes';
 
-export type AcceptanceObstacle = Extract<
+export type AcceptanceRefusalReason = Extract<
   PaymentReasonCode,
   'acceptance_exists' | 'acceptance_request_closed' | 'acceptance_quote_closed' | 'acceptance_quote_expired'
 >;
 
 /** Returns the reason why `quote` cannot be accepted at `now`, or null when it can. */
-export function getAcceptanceObstacle(
+export function findAcceptanceRefusalReason(
   request: Pick<WorkRequest, 'status' | 'expires_at'>,
   quote: Pick<Quote, 'status' | 'valid_until'>,
   now: EpochMs,
-): AcceptanceObstacle | null {
+): AcceptanceRefusalReason | null {
   if (request.status === 'accepted') return 'acceptance_exists';
   if (!OPEN_REQUEST_STATUSES.includes(getEffectiveRequestStatus(request, now))) {
     return 'acceptance_request_closed';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { categorySchema, defineContract, documentIdSchema, requiredNoteSchema } from '../core';
-import type { QuoteObstacle } from './matching';
+import type { QuoteRefusalReason } from './matching';
 import { proApplicationSchema, proSettingsSchema } from './schemas';
 import type { NearbyRequest } from './types';
 
@@ -63,7 +63,7 @@ export const listFeedContract = defineContract<FeedPage>()({
 export interface NearbyRequestView {
   request: NearbyRequest;
   /** Set only for a professional who has quoted; anyone else is refused with it. */
-  obstacle: QuoteObstacle | null;
+  refusal_reason: QuoteRefusalReason | null;
   fee_percent: number;
 }
 

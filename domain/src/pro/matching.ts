@@ -13,23 +13,23 @@ export interface ProCoverage {
   area: Circle;
 }
 
-export type QuoteObstacle =
+export type QuoteRefusalReason =
   'pro_not_verified' | 'request_not_matching' | 'request_not_quotable' | 'quote_cap_reached';
 
-export function getServiceAreaCentre(area: Circle): Coordinates {
+export function getServiceAreaCenter(area: Circle): Coordinates {
   return { lat: area.area_lat, lng: area.area_lng };
 }
 
 export function isInServiceArea(area: Circle, position: Coordinates): boolean {
-  return getDistanceKm(getServiceAreaCentre(area), position) <= area.radius_km;
+  return getDistanceKm(getServiceAreaCenter(area), position) <= area.radius_km;
 }
 
 /** The matching rule. Returns why the professional cannot quote on `request` at `now`, or null. */
-export function findQuoteObstacle(
+export function findQuoteRefusalReason(
   { profile, area }: ProCoverage,
   request: Pick<WorkRequest, 'status' | 'categories' | 'lat' | 'lng' | 'quoted_pro_ids' | 'expires_at'>,
   now: EpochMs,
-): QuoteObstacle | null {
+): QuoteRefusalReason | null {
   if (profile.status !== 'verified') return 'pro_not_verified';
   const sharesCategory = request.categories.some((category) => profile.categories.includes(category));
   if (!sharesCategory || !isInServiceArea(area, request)) return 'request_not_matching';
@@ -41,7 +41,7 @@ export function findQuoteObstacle(
 }
 
 /** Copies the listed fields one by one, so that a field added to requests stays private by default. */
-export function toNearbyRequest({ profile, area }: ProCoverage, request: WorkRequest): NearbyRequest {
+export function convertToNearbyRequest({ profile, area }: ProCoverage, request: WorkRequest): NearbyRequest {
   return {
     id: request.id,
     space_type: request.space_type,
@@ -54,7 +54,7 @@ export function toNearbyRequest({ profile, area }: ProCoverage, request: WorkReq
     district: request.district,
     created_at: request.created_at,
     expires_at: request.expires_at,
-    distance_km: Math.max(1, Math.round(getDistanceKm(getServiceAreaCentre(area), request))),
+    distance_km: Math.max(1, Math.round(getDistanceKm(getServiceAreaCenter(area), request))),
     quoted_pro_count: request.quoted_pro_ids.length,
     has_quoted: request.quoted_pro_ids.includes(profile.id),
   };

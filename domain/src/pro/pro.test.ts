@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { getDistanceKm } from '../location/geometry';
-import { findQuoteObstacle, toNearbyRequest } from './matching';
+import { findQuoteRefusalReason, convertToNearbyRequest } from './matching';
 import { parseRegistrationNumber } from './schemas';
 import { proMachine } from './transitions';
 
@@ -29,25 +29,25 @@ describe('the matching rule', () => {
     ['an acceptance', { status: 'accepted' }, 'request_not_quotable'],
     ['a passed expiry', { expires_at: NOW }, 'request_not_quotable'],
   ])('a request with %s', (_, changes, expected) => {
-    expect(findQuoteObstacle({ profile, area }, { ...request, ...changes }, NOW)).toBe(expected);
+    expect(findQuoteRefusalReason({ profile, area }, { ...request, ...changes }, NOW)).toBe(expected);
   });
 
   test.each(['pending', 'rejected', 'suspended'])('a %s professional matches nothing', (status) => {
-    expect(findQuoteObstacle({ profile: { ...profile, status }, area }, request, NOW)).toBe(
+    expect(findQuoteRefusalReason({ profile: { ...profile, status }, area }, request, NOW)).toBe(
       'pro_not_verified',
     );
   });
 
   test('the radius is inclusive', () => {
     const exactArea = { ...area, radius_km: getDistanceKm({ lat: 37.5, lng: 127 }, request) };
-    expect(findQuoteObstacle({ profile, area: exactArea }, request, NOW)).toBeNull();
+    expect(findQuoteRefusalReason({ profile, area: exactArea }, request, NOW)).toBeNull();
   });
 
   test.each([
     [37.55, 6],
     [37.5, 1],
   ])('a request at latitude %d shows as %d km', (lat, expected) => {
-    expect(toNearbyRequest({ profile, area }, { ...request, lat }).distance_km).toBe(expected);
+    expect(convertToNearbyRequest({ profile, area }, { ...request, lat }).distance_km).toBe(expected);
   });
 });
 

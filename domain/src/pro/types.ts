@@ -65,7 +65,7 @@ export interface NearbyRequest extends Pick<
   | 'created_at'
   | 'expires_at'
 > {
-  /** Whole kilometres, at least 1. */
+  /** Whole kilometers, at least 1. */
   distance_km: number;
   /** The slots of the quote cap that are taken. */
   quoted_pro_count: number;

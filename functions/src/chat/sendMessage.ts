@@ -6,7 +6,7 @@ import {
   paths,
   Refusal,
   sendMessageContract,
-  type ChatFacts,
+  type ChatState,
   type ChatParty,
   type Thread,
 } from '@bulbit/domain';
@@ -23,7 +23,7 @@ import { getOwnThread } from './getOwnThread';
 /** Far above typing speed, so that a queue that was written offline still goes through. */
 export const MESSAGES_PER_MINUTE = 300;
 
-async function readChatFacts(transaction: Transaction, thread: Thread): Promise<ChatFacts> {
+async function readChatState(transaction: Transaction, thread: Thread): Promise<ChatState> {
   const [request, quote, job, pro] = await Promise.all([
     transaction.find(paths.request(thread.request_id)),
     transaction.find(paths.quote(thread.quote_id)),
@@ -57,15 +57,15 @@ export const sendMessage = defineCallable(sendMessageContract, (input, context) 
     const existing = await findOwnedDocument(transaction, messagePath, 'sender_id', user);
     if (existing) return existing;
 
-    const facts = await readChatFacts(transaction, thread);
-    const closure = getChatClosure(facts, transaction.now);
+    const state = await readChatState(transaction, thread);
+    const closure = getChatClosure(state, transaction.now);
     if (closure) throw new Refusal(closure);
     await consumeRateLimit(transaction, rateLimit);
     if (input.image_key) {
       await attachMedia(transaction, { keys: [input.image_key], ownerId: user.id, kind: 'chat' });
     }
 
-    const body = facts.job ? input.body : await maskBody(transaction, thread, party, input.body);
+    const body = state.job ? input.body : await maskBody(transaction, thread, party, input.body);
     const message = appendMessage(transaction, thread, {
       id: input.message_id,
       sender_id: user.id,

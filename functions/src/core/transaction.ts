@@ -24,9 +24,9 @@ export interface Transaction extends Reader {
   afterCommit(task: CommitTask): void;
 }
 
-type HeldWrite = { kind: 'set' | 'update'; data: object } | { kind: 'delete' };
+type BufferedWrite = { kind: 'set' | 'update'; data: object } | { kind: 'delete' };
 
-function applyWrite(stored: object | undefined, write: HeldWrite | undefined): object | undefined {
+function applyWrite(stored: object | undefined, write: BufferedWrite | undefined): object | undefined {
   if (!write) return stored;
   if (write.kind === 'delete') return undefined;
   return write.kind === 'set' ? write.data : stored && { ...stored, ...write.data };
@@ -35,7 +35,7 @@ function applyWrite(stored: object | undefined, write: HeldWrite | undefined): o
 function createTransactionReader(
   { firestore, onRead }: Database,
   transaction: FirestoreTransaction,
-  writes: Map<string, HeldWrite>,
+  writes: Map<string, BufferedWrite>,
 ): Reader & Pick<Transaction, 'prefetch'> {
   // A transaction locks what it reads, so a repeated read has the same result.
   const storedByPath = new Map<string, object | undefined>();
@@ -78,15 +78,16 @@ export async function runTransaction<Result>(
   const { database, clock } = dependencies;
 
   const { result, tasks } = await database.firestore.runTransaction(async (transaction) => {
-    const writes = new Map<string, HeldWrite>();
+    const writes = new Map<string, BufferedWrite>();
     const tasks: CommitTask[] = [];
     const result = await work({
       ...createTransactionReader(database, transaction, writes),
       now: clock.getTime(),
       set: (path, data) => writes.set(path, { kind: 'set', data }),
       update(path, changes) {
-        const held = writes.get(path) ?? { kind: 'update', data: {} };
-        if (held.kind !== 'delete') writes.set(path, { kind: held.kind, data: { ...held.data, ...changes } });
+        const buffered = writes.get(path) ?? { kind: 'update', data: {} };
+        if (buffered.kind !== 'delete')
+          writes.set(path, { kind: buffered.kind, data: { ...buffered.data, ...changes } });
       },
       delete: (path) => writes.set(path, { kind: 'delete' }),
       afterCommit: (task) => tasks.push(task),

@@ -202,9 +202,9 @@ describe('a paid order', () => {
   });
 
   test('is closed to other customers', async () => {
-    const stranger = await controls.createUser('customer');
+    const otherCustomer = await controls.createUser('customer');
     for (const contract of [cancelOrderContract, abandonOrderContract, deliverOrderContract]) {
-      await expectRefusal(callOnOrder(stranger, contract), 'forbidden');
+      await expectRefusal(callOnOrder(otherCustomer, contract), 'forbidden');
     }
   });
 

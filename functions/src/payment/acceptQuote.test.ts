@@ -145,7 +145,7 @@ describe('reverting an acceptance', () => {
     expect(await getStock(material)).toBe(5);
   });
 
-  test('undo honours a payment that the app never reported', async () => {
+  test('undo honors a payment that the app never reported', async () => {
     const { customer, request, quote, target } = await createAcceptedRequest(controls);
     await beginCheckout(controls, customer, target);
 

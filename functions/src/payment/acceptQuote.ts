@@ -1,7 +1,7 @@
 import {
   acceptQuoteContract,
   DURATIONS_MS,
-  getAcceptanceObstacle,
+  findAcceptanceRefusalReason,
   getAcceptanceTotal,
   getMissingContactFields,
   isAccountActive,
@@ -74,8 +74,8 @@ export const acceptQuote = defineCallable(acceptQuoteContract, (input, context) 
     const materials =
       request.acceptance?.materials ??
       request.materials.filter((line) => !input.dropped_material_ids.includes(line.material_id));
-    const obstacle = isRepeated ? null : getAcceptanceObstacle(request, quote, now);
-    if (obstacle) throw new Refusal(obstacle);
+    const refusalReason = isRepeated ? null : findAcceptanceRefusalReason(request, quote, now);
+    if (refusalReason) throw new Refusal(refusalReason);
     if (getAcceptanceTotal(quote.total_krw, materials) !== input.amount_krw) {
       throw new Refusal('payment_amount_changed');
     }

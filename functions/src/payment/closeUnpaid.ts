@@ -23,7 +23,7 @@ import { getPaymentWindowPath, PAYMENT_WINDOWS, type PaymentWindow } from './pay
 import { reconcileLatestPayment } from './reconcilePayment';
 import { abandonPendingPayment } from './targets';
 
-/** Reconciles first, so a capture made in time is honoured. A later acceptance of the request is kept. */
+/** Reconciles first, so a capture made in time is honored. A later acceptance of the request is kept. */
 export async function revertAcceptance(
   dependencies: Dependencies,
   paymentWindow: PaymentWindow,

@@ -1,10 +1,10 @@
 import {
-  findQuoteObstacle,
+  findQuoteRefusalReason,
   paths,
   Refusal,
   type EpochMs,
   type ProProfile,
-  type QuoteObstacle,
+  type QuoteRefusalReason,
   type ServiceArea,
   type WorkRequest,
 } from '@bulbit/domain';
@@ -27,14 +27,14 @@ export async function getCoverage(reader: Reader, proId: string): Promise<Stored
 }
 
 /** Applies the matching rule. To a professional whom its customer has blocked, a request looks closed. */
-export async function findObstacleOrBlock(
+export async function findRefusalReasonWithBlock(
   reader: Reader,
   coverage: StoredCoverage,
   request: WorkRequest,
   now: EpochMs,
-): Promise<QuoteObstacle | null> {
-  const obstacle = findQuoteObstacle(coverage, request, now);
-  if (obstacle) return obstacle;
+): Promise<QuoteRefusalReason | null> {
+  const refusalReason = findQuoteRefusalReason(coverage, request, now);
+  if (refusalReason) return refusalReason;
   const block = await reader.find(paths.block(request.customer_id, coverage.profile.id));
   return block ? 'request_not_quotable' : null;
 }

@@ -124,7 +124,7 @@ describe('the request view', () => {
     await controls.call(pro, updateProSettingsContract, { area: { ...SAMPLE_AREA, radius_km: 1 } });
     expect(await controls.call(pro, getNearbyRequestContract, { request_id: request.id })).toMatchObject({
       request: { id: request.id, has_quoted: true },
-      obstacle: 'request_not_matching',
+      refusal_reason: 'request_not_matching',
     });
   });
 });

@@ -1,13 +1,13 @@
 import {
   CATEGORIES,
   collections,
-  findQuoteObstacle,
+  findQuoteRefusalReason,
   getNearbyRequestContract,
   LIMITS,
   listFeedContract,
   paths,
   Refusal,
-  toNearbyRequest,
+  convertToNearbyRequest,
   type Category,
   type DocumentQuery,
   type FeedCursor,
@@ -18,7 +18,7 @@ import {
 
 import { defineCallable } from '../core/callable';
 import { getBlockersCollection } from '../operator/blocks';
-import { findObstacleOrBlock, getCoverage } from './coverage';
+import { findRefusalReasonWithBlock, getCoverage } from './coverage';
 
 /** A circle covers π/4 of its bounding box, so this many candidates give one row on average. */
 const CANDIDATES_PER_ROW = 4 / Math.PI;
@@ -88,8 +88,8 @@ export const listFeed = defineCallable(listFeedContract, async (input, { databas
     for (const candidate of candidates) {
       cursor = { created_at: candidate.created_at, id: candidate.id };
       const isBlocked = blockers.some(({ id }) => id === candidate.customer_id);
-      if (!isBlocked && findQuoteObstacle(coverage, candidate, now) === null) {
-        requests.push(toNearbyRequest(coverage, candidate));
+      if (!isBlocked && findQuoteRefusalReason(coverage, candidate, now) === null) {
+        requests.push(convertToNearbyRequest(coverage, candidate));
       }
       if (requests.length === LIMITS.pageSize) return { requests, next_cursor: cursor };
     }
@@ -104,7 +104,11 @@ export const getNearbyRequest = defineCallable(getNearbyRequestContract, async (
     database.find(paths.request(input.request_id)),
   ]);
   if (!request) throw new Refusal('not_found');
-  const obstacle = await findObstacleOrBlock(database, coverage, request, clock.getTime());
-  if (obstacle && !request.quoted_pro_ids.includes(user.id)) throw new Refusal(obstacle);
-  return { request: toNearbyRequest(coverage, request), obstacle, fee_percent: settings.platformFeePercent };
+  const refusalReason = await findRefusalReasonWithBlock(database, coverage, request, clock.getTime());
+  if (refusalReason && !request.quoted_pro_ids.includes(user.id)) throw new Refusal(refusalReason);
+  return {
+    request: convertToNearbyRequest(coverage, request),
+    refusal_reason: refusalReason,
+    fee_percent: settings.platformFeePercent,
+  };
 });

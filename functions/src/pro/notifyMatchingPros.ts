@@ -1,6 +1,6 @@
 import {
   collections,
-  findQuoteObstacle,
+  findQuoteRefusalReason,
   isAccountActive,
   isInServiceArea,
   paths,
@@ -26,7 +26,7 @@ async function isRecipient(
     database.find(paths.block(request.customer_id, area.id)),
   ]);
   if (!profile || !isAccountActive(user) || block) return false;
-  return findQuoteObstacle({ profile, area }, request, clock.getTime()) === null;
+  return findQuoteRefusalReason({ profile, area }, request, clock.getTime()) === null;
 }
 
 /** Notifies every professional who can quote on `request`, one page of service areas at a time. */

@@ -101,7 +101,7 @@ describe('an application', () => {
     expect((await controls.get(paths.serviceArea(pro.id))).radius_km).toBe(50);
   });
 
-  test('a radius outside 1 to 50 km, a centre abroad and no category are refused', async () => {
+  test('a radius outside 1 to 50 km, a center abroad and no category are refused', async () => {
     const areas = [{ radius_km: 0 }, { radius_km: 51 }, { lng: 139.7 }].map((changes) => ({
       area: { ...SAMPLE_AREA, ...changes },
     }));

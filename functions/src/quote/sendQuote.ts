@@ -24,7 +24,7 @@ import { findOwnedDocument } from '../core/ownership';
 import { consumeRateLimit } from '../core/rateLimit';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { notifyUser } from '../notification/notifyUser';
-import { findObstacleOrBlock, getCoverage } from '../pro/coverage';
+import { findRefusalReasonWithBlock, getCoverage } from '../pro/coverage';
 import { closeQuote } from './closeQuotes';
 import { listActiveQuotes, refreshQuoteSummary } from './refreshQuoteSummary';
 
@@ -84,8 +84,8 @@ export const sendQuote = defineCallable(sendQuoteContract, (input, context) =>
       paths.block(request.customer_id, user.id),
       paths.block(user.id, request.customer_id),
     ]);
-    const obstacle = await findObstacleOrBlock(transaction, coverage, request, transaction.now);
-    if (obstacle) throw new Refusal(obstacle);
+    const refusalReason = await findRefusalReasonWithBlock(transaction, coverage, request, transaction.now);
+    if (refusalReason) throw new Refusal(refusalReason);
     if (
       ![input.earliest_visit, input.valid_until].every((date) => isQuoteDateAllowed(date, transaction.now))
     ) {

@@ -17,7 +17,7 @@ async function createOpenRequest() {
   return { customer, request: await submitSampleRequest(controls, customer) };
 }
 
-test('cancelling unlists the request and declines its quotes', async () => {
+test('canceling unlists the request and declines its quotes', async () => {
   const { customer, request, quotes } = await createQuotedRequest(controls);
   await cancelRequest(customer, request);
 
@@ -47,7 +47,7 @@ test('an accepted request cannot be cancelled', async () => {
   await expect(cancelRequest(customer, request)).rejects.toMatchObject({ reason: 'invalid_status' });
 });
 
-test('cancelling an overdue request expires it', async () => {
+test('canceling an overdue request expires it', async () => {
   const { customer, request } = await createOpenRequest();
   await controls.advanceClock(DURATIONS_MS.requestLifetime);
   await cancelRequest(customer, request);

@@ -37,14 +37,14 @@ function ConsentOption({ label, variant, isChecked, onPress }: ConsentOptionProp
 }
 
 interface ConsentListProps {
-  given: Consent[];
-  onChange: (given: Consent[]) => void;
+  acceptedConsents: Consent[];
+  onChange: (acceptedConsents: Consent[]) => void;
 }
 
-export function ConsentList({ given, onChange }: ConsentListProps): ReactElement {
+export function ConsentList({ acceptedConsents, onChange }: ConsentListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasAll = given.length === CONSENTS.length;
+  const hasAll = acceptedConsents.length === CONSENTS.length;
   return (
     <>
       <ListGroup>
@@ -64,8 +64,8 @@ export function ConsentList({ given, onChange }: ConsentListProps): ReactElement
             <Row key={consent}>
               <ConsentOption
                 label={t(`auth.consent.${consent}`)}
-                isChecked={given.includes(consent)}
-                onPress={() => onChange(xor(given, [consent]))}
+                isChecked={acceptedConsents.includes(consent)}
+                onPress={() => onChange(xor(acceptedConsents, [consent]))}
               />
               {document && (
                 <IconButton

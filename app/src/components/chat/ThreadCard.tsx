@@ -7,7 +7,7 @@ import { useHasUnsentMessage } from '../../hooks/chat/useThreads';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { formatMessagePreview, formatPartyName } from '../../lib/chat/labels';
 import { formatAge, joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatTasks } from '../../lib/request/summary';
 import { AdaptiveRow, Avatar, Card, Column, CountBadge, Row, Text } from '../ui';
 
@@ -26,7 +26,7 @@ export function ThreadCard({ thread, party, now }: ThreadCardProps): ReactElemen
 
   const name = formatPartyName(thread, getOtherParty(party));
   const { tasks, district } = thread.request;
-  const subject = joinParts([party === 'pro' && localize(district.short_name), formatTasks(tasks)]);
+  const subject = joinParts([party === 'pro' && localizeText(district.short_name), formatTasks(tasks)]);
   const age = formatAge(thread.updated_at, now);
   const lastMessage = thread.last_message
     ? formatMessagePreview(thread.last_message, thread[`${party}_id`])

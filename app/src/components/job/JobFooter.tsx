@@ -22,7 +22,7 @@ interface JobFooterProps {
   commands: JobCommands;
 }
 
-/** The next step as the main button, and the other available step under it. Cancelling is in the menu. */
+/** The next step as the main button, and the other available step under it. Canceling is in the menu. */
 export function JobFooter({ job, actions, commands }: JobFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

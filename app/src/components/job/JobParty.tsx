@@ -6,7 +6,7 @@ import { getData, mapResource, type Resource } from '../../hooks/core/resource';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
-import { getLanguage, localize } from '../../lib/i18n';
+import { getLanguage, localizeText } from '../../lib/i18n';
 import { callPhone, copyText, openInMaps } from '../../lib/deviceActions';
 import {
   Avatar,
@@ -140,7 +140,7 @@ export function JobCustomerCard({ job, contact, onChat }: JobCustomerCardProps):
             <>
               <PartyRow
                 name={t('job.party.customer')}
-                description={localize(job.request.district.name)}
+                description={localizeText(job.request.district.name)}
                 onChat={onChat}
               />
               <Footnote icon="lock" text={t('job.contact.closed')} />

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
 import { AdaptiveCell, AdaptiveRow, Amount, Card, IllustrationTile, ItemRow, Row, Text } from '../ui';
 
@@ -25,7 +25,7 @@ export function WorkCard({ request, amountKrw, badge, note, onPress }: WorkCardP
       <ItemRow
         leading={<IllustrationTile name={getTasksIllustration(tasks)} />}
         title={formatTasks(tasks)}
-        description={joinParts([t(`common.space.${space_type}`), localize(district.short_name)])}
+        description={joinParts([t(`common.space.${space_type}`), localizeText(district.short_name)])}
       />
       <AdaptiveRow>
         <AdaptiveCell>

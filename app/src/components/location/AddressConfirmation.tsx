@@ -2,7 +2,7 @@ import { LIMITS, type Address } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Button, Card, Column, Footnote, IconTile, ItemRow, TextField } from '../ui';
 import { AreaMap } from './AreaMap';
 
@@ -26,7 +26,7 @@ export function AddressConfirmation({
     <Card>
       <ItemRow
         leading={purpose === 'area' && <IconTile name="map-pin" size={44} />}
-        title={localize(address.district.name)}
+        title={localizeText(address.district.name)}
         description={t(address.is_approximate ? 'location.confirm.approximate' : 'location.confirm.exact')}
         trailing={
           <Button
@@ -46,7 +46,7 @@ export function AddressConfirmation({
     <Column gap="md" aria-live="polite">
       <AreaMap
         center={address}
-        label={localize(address.district.short_name)}
+        label={localizeText(address.district.short_name)}
         isApproximate={address.is_approximate}
       />
       {summary}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Resource } from '../../hooks/core/resource';
 import type { AddressSearchState } from '../../hooks/location/useAddressSearch';
 import { describeError } from '../../lib/describeError';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Button, Card, ListGroup, ListRow, Notice, Text } from '../ui';
 import { DistrictChips } from './DistrictChips';
 
@@ -24,7 +24,7 @@ function DistrictRows({ title, options, onSelect }: DistrictRowsProps): ReactEle
         <ListRow
           key={option.district.code}
           icon="map-pin"
-          title={localize(option.full_name)}
+          title={localizeText(option.full_name)}
           onPress={() => onSelect(option)}
         />
       ))}
@@ -67,7 +67,7 @@ function LookupResult({
       return (
         <Card>
           <Text role="heading" aria-live="polite" variant="title">
-            {t('location.search.needsNeighborhood', { district: localize(result.district.short_name) })}
+            {t('location.search.needsNeighborhood', { district: localizeText(result.district.short_name) })}
           </Text>
           <DistrictChips options={result.neighborhoods} onSelect={(option) => onSelect(option, result)} />
         </Card>

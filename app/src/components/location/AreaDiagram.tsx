@@ -5,7 +5,7 @@ import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { usePalette } from '../../hooks/ui/theme';
 
-/** The origin is the centre. The view is wider than any screen, and is cropped to the frame. */
+/** The origin is the center. The view is wider than any screen, and is cropped to the frame. */
 const VIEW_BOX = '-280 -90 560 180';
 const CIRCLE_RADIUS = { min: 42, max: 84 };
 const PIN_PATH = 'M0 0C-4 -7 -15 -16 -15 -27A15 15 0 0 1 15 -27C15 -16 4 -7 0 0Z';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
 import { useIsStacked } from '../../hooks/ui/typography';
-import { getLanguage, localize } from '../../lib/i18n';
+import { getLanguage, localizeText } from '../../lib/i18n';
 import { Chip, Row } from '../ui';
 
 /** Three columns in Korean and two in English, with room for the gaps. A long name widens its chip. */
@@ -23,7 +23,7 @@ export function DistrictChips({ options, onSelect }: DistrictChipsProps): ReactE
       {options.map((option) => (
         <Chip
           key={option.district.code}
-          label={localize(option.district.short_name)}
+          label={localizeText(option.district.short_name)}
           style={isStacked ? undefined : [styles.chip, { minWidth: COLUMN_WIDTHS[getLanguage()] }]}
           onPress={() => onSelect(option)}
         />

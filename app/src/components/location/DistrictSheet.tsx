@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { TOUCH_TARGET } from '../../constants/layout';
 import { getData } from '../../hooks/core/resource';
 import { useCallableQuery } from '../../hooks/core/useCallable';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Button, ResourceView, Row, Sheet, SheetScrollView, Skeleton, SkeletonBlock } from '../ui';
 import { DistrictChips } from './DistrictChips';
 
@@ -20,7 +20,7 @@ interface DistrictSheetProps {
 
 /** The server's order is alphabetical in Korean only. */
 function sortByName(options: DistrictOption[]): DistrictOption[] {
-  return sortBy(options, [({ district }) => localize(district.short_name)]);
+  return sortBy(options, [({ district }) => localizeText(district.short_name)]);
 }
 
 function ChipsSkeleton(): ReactElement {
@@ -59,7 +59,7 @@ export function DistrictSheet({ initialParent, onSelect, onClose }: DistrictShee
     <Sheet
       height="tall"
       title={t(`location.districts.${level}`)}
-      description={parent && localize(parent.full_name)}
+      description={parent && localizeText(parent.full_name)}
       onClose={onClose}
     >
       <SheetScrollView key={parentCode}>

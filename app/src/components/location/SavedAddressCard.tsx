@@ -2,7 +2,7 @@ import { formatAddress, type SavedAddress } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLanguage, localize } from '../../lib/i18n';
+import { getLanguage, localizeText } from '../../lib/i18n';
 import { formatAddressDetails } from '../../lib/location/address';
 import { Button, Card, IconTile, ItemRow, Row } from '../ui';
 
@@ -25,7 +25,7 @@ export function SavedAddressCard({
     <Card>
       <ItemRow
         leading={<IconTile name="home" size={52} />}
-        title={localize(address.district.name)}
+        title={localizeText(address.district.name)}
         description={formatAddressDetails(address) || t('location.saved.noStreet')}
       />
       <Row wrap justify="flex-end">

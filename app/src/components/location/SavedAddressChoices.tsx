@@ -2,7 +2,7 @@ import type { SavedAddress } from '@bulbit/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatAddressDetails } from '../../lib/location/address';
 import { Button, ChoiceRow, Column } from '../ui';
 
@@ -33,7 +33,7 @@ export function SavedAddressChoices({
           <ChoiceRow
             key={address.id}
             icon="home"
-            title={localize(address.district.name)}
+            title={localizeText(address.district.name)}
             description={formatAddressDetails(address) || t('location.saved.single')}
             isSelected={address.id === selectedId}
             onPress={() => onSelect(address)}

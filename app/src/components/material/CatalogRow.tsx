@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatKrw, formatNumber, joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Badge, Card, ItemRow } from '../ui';
 import { MaterialPicture } from './MaterialPicture';
 
@@ -26,7 +26,7 @@ export function CatalogRow({ material }: { material: Material }): ReactElement {
     <Card onPress={() => navigation.navigate('MaterialEditor', { materialId: material.id })}>
       <ItemRow
         leading={<MaterialPicture material={material} height={52} />}
-        title={localize(material.name)}
+        title={localizeText(material.name)}
         description={joinParts([
           formatKrw(material.price_krw),
           t('material.catalog.stock', { stock: formatNumber(material.stock) }),

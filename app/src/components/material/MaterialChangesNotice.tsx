@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatKrw } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Notice } from '../ui';
 
 interface MaterialChangesNoticeProps {
@@ -21,7 +21,7 @@ export function MaterialChangesNotice({
   if (changes.length === 0) return null;
   const sentences = changes.map(({ kind, previous, current }) =>
     t(`material.changes.${kind}`, {
-      name: localize(previous.name),
+      name: localizeText(previous.name),
       previous: formatKrw(previous.price_krw),
       current: current && formatKrw(current.price_krw),
       quantity: current?.quantity,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsStacked } from '../../hooks/ui/typography';
 import { formatKrw } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Amount, Column, IconButton, Row, Text } from '../ui';
 import { MaterialPicture } from './MaterialPicture';
 
@@ -23,7 +23,7 @@ export function MaterialLines({ lines, onRemove }: MaterialLinesProps): ReactEle
         <Row key={line.material_id} gap="md">
           {!isStacked && <MaterialPicture material={line} height={52} />}
           <Column grow gap="xxs">
-            <Text variant="bodyStrong">{localize(line.name)}</Text>
+            <Text variant="bodyStrong">{localizeText(line.name)}</Text>
             <Row wrap gap="xs" justify="space-between">
               <Text variant="secondary" color="textSecondary">
                 {t('material.unitPrice', { price: formatKrw(line.price_krw), quantity: line.quantity })}
@@ -35,7 +35,7 @@ export function MaterialLines({ lines, onRemove }: MaterialLinesProps): ReactEle
             <IconButton
               icon="x"
               variant="plain"
-              label={t('material.removeItem', { name: localize(line.name) })}
+              label={t('material.removeItem', { name: localizeText(line.name) })}
               onPress={() => onRemove(line)}
             />
           )}

@@ -9,7 +9,7 @@ import { GUTTER, SPACE } from '../../constants/layout';
 import { useCategoryCountLabel } from '../../hooks/material/usePickerItems';
 import { usePickerStore, type PickerProps, type PickerStore } from '../../hooks/material/usePickerStore';
 import { useIsStacked } from '../../hooks/ui/typography';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Button, Chip, Column, Footnote, Row, Sheet } from '../ui';
 import { MaterialDetails } from './MaterialDetails';
 import { MaterialPicture } from './MaterialPicture';
@@ -92,7 +92,7 @@ const Picker = memo(function Picker({ store }: { store: PickerStore }): ReactEle
         <PickerFooter store={store} category={category} />
       </Sheet>
       {openItem && (
-        <Sheet title={localize(openItem.name)} onClose={() => setOpenItem(null)}>
+        <Sheet title={localizeText(openItem.name)} onClose={() => setOpenItem(null)}>
           <MaterialPicture material={openItem} width="100%" height={200} isFullSize />
           <MaterialDetails item={openItem} />
           <PickerQuantity store={store} item={openItem} />

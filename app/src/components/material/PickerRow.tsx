@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { SPACE } from '../../constants/layout';
 import { addPickedItem, setPickedLine, type PickerStore } from '../../hooks/material/usePickerStore';
 import { useIsStacked } from '../../hooks/ui/typography';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import {
   AdaptiveCell,
   AdaptiveRow,
@@ -61,7 +61,7 @@ export const PickerRow = memo(function PickerRow({
   const isStacked = useIsStacked();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH && !isStacked;
   const pictureSize = isNarrow ? PICTURE_SIZES.small : PICTURE_SIZES.regular;
-  const name = localize(item.name);
+  const name = localizeText(item.name);
   return (
     <AdaptiveRow gap="md" align="flex-start" style={styles.row}>
       <Touchable aria-label={t('material.openDetail', { name })} onPress={() => onOpen(item)}>
@@ -71,9 +71,9 @@ export const PickerRow = memo(function PickerRow({
         <Touchable style={styles.description} onPress={() => onOpen(item)}>
           <Text variant="title">{name}</Text>
           <Text variant="caption" color="textSecondary">
-            {localize(item.spec)}
+            {localizeText(item.spec)}
           </Text>
-          <Text variant="secondary">{localize(item.hint)}</Text>
+          <Text variant="secondary">{localizeText(item.hint)}</Text>
         </Touchable>
         <PickerQuantity store={store} item={item} />
       </AdaptiveCell>

@@ -2,7 +2,7 @@ import { getMaxMaterialQuantity, type CatalogItem } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Button, Stepper } from '../ui';
 
 interface QuantityControlProps {
@@ -15,7 +15,7 @@ interface QuantityControlProps {
 /** An Add button that becomes a stepper once `item` is picked. */
 export function QuantityControl({ item, quantity, onAdd, onChange }: QuantityControlProps): ReactElement {
   const { t } = useTranslation();
-  const name = localize(item.name);
+  const name = localizeText(item.name);
   if (quantity > 0) {
     return (
       <Stepper label={name} value={quantity} min={0} max={getMaxMaterialQuantity(item)} onChange={onChange} />

@@ -10,7 +10,7 @@ import { SPACE, TOUCH_TARGET } from '../../constants/layout';
 import { mapResource, type PagedResource } from '../../hooks/core/resource';
 import { useCartItem } from '../../hooks/order/useCartItem';
 import { useIsStacked } from '../../hooks/ui/typography';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import {
   Amount,
   Card,
@@ -32,7 +32,7 @@ const PICTURE_HEIGHT = 136;
 function CartControl({ item }: { item: CatalogItem }): ReactElement {
   const { t } = useTranslation();
   const [quantity, setQuantity] = useCartItem(item);
-  const name = localize(item.name);
+  const name = localizeText(item.name);
   return quantity > 0 ? (
     <Stepper
       label={name}
@@ -64,9 +64,9 @@ const ShopCard = memo(function ShopCard({ item }: { item: CatalogItem }): ReactE
       >
         <MaterialPicture material={item} width="100%" height={PICTURE_HEIGHT} />
         <Column gap="xs" style={styles.description}>
-          <Text variant="bodyStrong">{localize(item.name)}</Text>
+          <Text variant="bodyStrong">{localizeText(item.name)}</Text>
           <Text variant="caption" color="textSecondary">
-            {localize(item.spec)}
+            {localizeText(item.spec)}
           </Text>
           <Column gap="xs" style={styles.price}>
             <StockBadge item={item} />

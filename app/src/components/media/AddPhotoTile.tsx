@@ -6,7 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { IllustrationName } from '../../constants/illustrations';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { createStylesHook, usePalette, useSurfaceScheme } from '../../hooks/ui/theme';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Icon, Illustration, IllustrationTile, Text, Touchable } from '../ui';
 
 export interface PhotoSlot {
@@ -21,7 +21,7 @@ export function CameraTile({ slot, onPress }: { slot?: PhotoSlot; onPress: () =>
   const isDark = useSurfaceScheme() === 'dark';
   return (
     <Touchable
-      aria-label={slot && t('media.takeSlot', { label: localize(slot.label) })}
+      aria-label={slot && t('media.takeSlot', { label: localizeText(slot.label) })}
       onPress={onPress}
       style={[styles.tile, styles.camera]}
     >
@@ -29,7 +29,7 @@ export function CameraTile({ slot, onPress }: { slot?: PhotoSlot; onPress: () =>
       {slot && isDark && <IllustrationTile name={slot.illustration} size={72} />}
       {slot && !isDark && <Illustration name={slot.illustration} size={72} />}
       <Text variant="secondaryStrong" align="center">
-        {slot ? localize(slot.label) : t('media.source.camera')}
+        {slot ? localizeText(slot.label) : t('media.source.camera')}
       </Text>
       {slot && (
         <View style={styles.cameraMark}>

@@ -17,7 +17,7 @@ interface MediaImageProps {
   width: number | '100%';
   height: number;
   isFullSize?: boolean;
-  /** `contain` has a light ground in both themes, for catalog pictures with dark strokes. */
+  /** `contain` has a light background in both themes, for catalog pictures with dark strokes. */
   fit?: 'cover' | 'contain';
 }
 

@@ -10,7 +10,7 @@ import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
 import { usePhotoUploads, type PhotoUpload } from '../../hooks/media/usePhotoUploads';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { describeError } from '../../lib/describeError';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { Column, Notice, Row } from '../ui';
 import { CameraTile, LibraryTile, PreparingTile, type PhotoSlot } from './AddPhotoTile';
 import { CameraDenialNotice } from './CameraDenialNotice';
@@ -83,7 +83,7 @@ export function PhotoField({
 
   function getPhotoLabel(photo: PhotoUpload, index: number): string {
     const slot = slots.find((candidate) => isPhotoOfSlot(photo, candidate));
-    return slot ? localize(slot.label) : t('media.photoName', { number: index + 1 });
+    return slot ? localizeText(slot.label) : t('media.photoName', { number: index + 1 });
   }
 
   const freeCount = Math.max(0, maxCount - photos.length - preparingCount);
@@ -108,7 +108,7 @@ export function PhotoField({
         <CameraTile
           key={slot.illustration}
           slot={slot}
-          onPress={() => pickPhotos('camera', localize(slot.label))}
+          onPress={() => pickPhotos('camera', localizeText(slot.label))}
         />
       )),
   ];

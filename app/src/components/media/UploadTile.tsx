@@ -72,7 +72,7 @@ export function UploadTile({ photo, label, layout, onView, onRemove }: UploadTil
               source={photo.localUri}
               cachePolicy="memory"
               contentFit={fit}
-              style={[styles.image, { height }, fit === 'contain' && styles.lightGround]}
+              style={[styles.image, { height }, fit === 'contain' && styles.lightBackground]}
             />
           ) : (
             <MediaImage mediaKey={photo.key} label="" width="100%" height={height} fit={fit} />
@@ -106,7 +106,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.card,
   },
   image: { borderRadius: RADIUS.tile, backgroundColor: palette.control },
-  lightGround: { backgroundColor: palette.tile },
+  lightBackground: { backgroundColor: palette.tile },
   status: { minHeight: TOUCH_TARGET, padding: SPACE.xs },
   statusText: { flexShrink: 1 },
   remove: {

@@ -13,7 +13,7 @@ import { RADIUS, SPACE } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/ui/theme';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatTasks } from '../../lib/request/summary';
 import { Card, Column, IconTile, Row, Text, type IconName } from '../ui';
 
@@ -38,7 +38,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   const styles = useStyles();
   const isStacked = useIsStacked();
   const { kind, event, subject, read, created_at } = notification;
-  const title = localize(NOTIFICATION_EVENTS[event].title);
+  const title = localizeText(NOTIFICATION_EVENTS[event].title);
   const details = joinParts([subject && formatTasks(subject.tasks), getSeoulTime(created_at)]);
   return (
     <Card

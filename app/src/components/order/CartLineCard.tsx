@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsStacked } from '../../hooks/ui/typography';
 import { formatKrw } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { MaterialPicture } from '../material/MaterialPicture';
 import { StockBadge } from '../material/StockBadge';
 import { Amount, Card, Column, IconButton, Row, Stepper, Text } from '../ui';
@@ -26,7 +26,7 @@ interface CartLineCardProps {
 export function CartLineCard({ line, item, onChangeQuantity, onRemove }: CartLineCardProps): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
-  const name = localize(line.name);
+  const name = localizeText(line.name);
   const maxQuantity = item ? getMaxMaterialQuantity(item) : LIMITS.quantity;
   return (
     <Card>

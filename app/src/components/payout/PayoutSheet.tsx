@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatTasks } from '../../lib/request/summary';
 import { Button, Sheet } from '../ui';
 import { PayoutBreakdown } from './PayoutBreakdown';
@@ -18,7 +18,7 @@ export function PayoutSheet({ payout, onClose }: { payout: Payout; onClose: () =
   return (
     <Sheet
       title={formatTasks(payout.request.tasks)}
-      description={localize(payout.request.district.name)}
+      description={localizeText(payout.request.district.name)}
       onClose={onClose}
     >
       <PayoutBreakdown payout={payout} />

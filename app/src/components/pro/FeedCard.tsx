@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useHasQuoteDraft } from '../../hooks/pro/useHasQuoteDraft';
 import { useIsStacked } from '../../hooks/ui/typography';
 import { formatAge, joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatFirstPreferredDate } from '../../lib/pro/labels';
 import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
 import { AdaptiveRow, Badge, Card, Column, IllustrationTile, Row, Text } from '../ui';
@@ -43,7 +43,7 @@ export function FeedCard({ request, now }: { request: NearbyRequest; now: EpochM
           <Text variant="caption" color="textSecondary">
             {joinParts([
               t(`common.space.${request.space_type}`),
-              localize(request.district.short_name),
+              localizeText(request.district.short_name),
               formatAge(request.created_at, now).replaceAll(' ', '\u00A0'),
             ])}
           </Text>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/useNow';
 import type { OwnQuote } from '../../hooks/pro/useOwnQuote';
 import { formatDate, formatDateTime, formatKrw, joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { getShownQuoteStatus, QUOTE_STATUS_TONES } from '../../lib/pro/labels';
 import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
 import { QuoteTable } from '../quote/QuoteTable';
@@ -50,7 +50,7 @@ export function OwnQuoteSummary({ quote, job }: OwnQuote): ReactElement {
             <ItemRow
               leading={<IllustrationTile name={getTasksIllustration(tasks)} />}
               title={formatTasks(tasks)}
-              description={joinParts([t(`common.space.${space_type}`), localize(district.short_name)])}
+              description={joinParts([t(`common.space.${space_type}`), localizeText(district.short_name)])}
             />
           </Column>
           <Icon name="chevron-right" color="textSecondary" />

@@ -1,11 +1,11 @@
-import { getServiceAreaCentre, updateProSettingsContract, type ServiceArea } from '@bulbit/domain';
+import { getServiceAreaCenter, updateProSettingsContract, type ServiceArea } from '@bulbit/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCallable } from '../../hooks/core/useCallable';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { AreaMap } from '../location/AreaMap';
 import { Button, ButtonHint, Sheet } from '../ui';
 import { RadiusField } from './RadiusField';
@@ -16,7 +16,7 @@ export function RadiusSheet({ area, onClose }: { area: ServiceArea; onClose: () 
   const isOnline = useIsOnline();
   const [radiusKm, setRadiusKm] = useState(area.radius_km);
   const update = useCallable(updateProSettingsContract, { onSuccess: onClose });
-  const centre = getServiceAreaCentre(area);
+  const center = getServiceAreaCenter(area);
 
   function openAreaEditor(): void {
     onClose();
@@ -25,7 +25,7 @@ export function RadiusSheet({ area, onClose }: { area: ServiceArea; onClose: () 
 
   return (
     <Sheet title={t('pro.feed.radiusTitle')} onClose={onClose}>
-      <AreaMap center={centre} label={localize(area.district.name)} radiusKm={radiusKm} />
+      <AreaMap center={center} label={localizeText(area.district.name)} radiusKm={radiusKm} />
       <RadiusField radiusKm={radiusKm} onChange={setRadiusKm} />
       {!isOnline && <ButtonHint text={t('common.offline.action')} />}
       <Button
@@ -33,9 +33,9 @@ export function RadiusSheet({ area, onClose }: { area: ServiceArea; onClose: () 
         endIcon="check"
         isDisabled={!isOnline}
         isLoading={update.isPending}
-        onPress={() => update.run({ area: { ...centre, district: area.district, radius_km: radiusKm } })}
+        onPress={() => update.run({ area: { ...center, district: area.district, radius_km: radiusKm } })}
       />
-      <Button variant="plain" label={t('pro.feed.moveCentre')} onPress={openAreaEditor} />
+      <Button variant="plain" label={t('pro.feed.moveCenter')} onPress={openAreaEditor} />
     </Sheet>
   );
 }

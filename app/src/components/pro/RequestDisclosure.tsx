@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatFirstPreferredDate } from '../../lib/pro/labels';
 import { RequestFacts } from '../request/RequestFacts';
 import { Card, Column, Icon, IllustrationTile, ItemRow, Row, Touchable } from '../ui';
@@ -22,7 +22,7 @@ export function RequestDisclosure({ request }: { request: NearbyRequest }): Reac
                 leading={<IllustrationTile name={`space_${request.space_type}`} size={48} />}
                 title={joinParts([
                   t(`common.space.${request.space_type}`),
-                  localize(request.district.short_name),
+                  localizeText(request.district.short_name),
                 ])}
                 description={joinParts([
                   t('pro.request.distance', { km: request.distance_km }),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/core/useNow';
 import { formatAge, formatDuration, joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatTask } from '../../lib/request/summary';
 import { AdaptiveCell, AdaptiveRow, HeroCard, HeroCardFooter, Text } from '../ui';
 import { Distance } from './Distance';
@@ -15,7 +15,7 @@ export function RequestHero({ request, isOpen }: { request: NearbyRequest; isOpe
   return (
     <HeroCard>
       <Text variant="secondary" color="textSecondary">
-        {joinParts([localize(request.district.name), formatAge(request.created_at, now)])}
+        {joinParts([localizeText(request.district.name), formatAge(request.created_at, now)])}
       </Text>
       <AdaptiveRow gap="md">
         <AdaptiveCell>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useMoveAreaCentre } from '../../hooks/pro/useMoveAreaCentre';
-import { localize } from '../../lib/i18n';
+import { useMoveAreaCenter } from '../../hooks/pro/useMoveAreaCenter';
+import { localizeText } from '../../lib/i18n';
 import type { AreaAnswer } from '../../lib/pro/applicationDraft';
 import { AddressPicker } from '../location/AddressPicker';
 import { AreaMap } from '../location/AreaMap';
@@ -15,7 +15,7 @@ export function ServiceAreaField({
   onChange: (value: AreaAnswer) => void;
 }): ReactElement {
   const { centre, radiusKm } = value;
-  const moveCentre = useMoveAreaCentre((address) =>
+  const moveCenter = useMoveAreaCenter((address) =>
     onChange({ radiusKm, centre: { kind: 'resolved', address } }),
   );
   return (
@@ -23,15 +23,15 @@ export function ServiceAreaField({
       <AddressPicker
         purpose="area"
         value={centre}
-        onChange={(nextCentre) => onChange({ radiusKm, centre: nextCentre })}
+        onChange={(nextCenter) => onChange({ radiusKm, centre: nextCenter })}
       />
       {centre?.kind === 'resolved' && (
         <>
           <AreaMap
             center={centre.address}
-            label={localize(centre.address.district.name)}
+            label={localizeText(centre.address.district.name)}
             radiusKm={radiusKm}
-            onMoveCenter={moveCentre}
+            onMoveCenter={moveCenter}
           />
           <RadiusField
             radiusKm={radiusKm}

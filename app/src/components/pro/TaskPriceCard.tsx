@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatKrw, formatNumber } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatAmountText } from '../../lib/pro/amountText';
 import {
   findAmountProblem,
@@ -51,7 +51,7 @@ export function TaskPriceCard({
   const amounts = parseAmountTexts(texts);
   const isBlank = QUOTE_COST_FIELDS.every((field) => texts[field] === '');
   const materialList = suppliedMaterials
-    .map((line) => `${localize(line.name)}\u00A0×\u00A0${line.quantity}`)
+    .map((line) => `${localizeText(line.name)}\u00A0×\u00A0${line.quantity}`)
     .join(', ');
 
   return (

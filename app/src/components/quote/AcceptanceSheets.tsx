@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { QuoteAcceptance } from '../../hooks/quote/useAcceptQuote';
 import type { QuoteDetail } from '../../hooks/quote/useQuoteDetail';
 import { formatKrw } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { MaterialLines } from '../material/MaterialLines';
 import { ConfirmSheet, Sheet } from '../ui';
 import { ContactForm } from './ContactForm';
@@ -41,7 +41,7 @@ export function AcceptanceSheets({ detail, acceptance }: AcceptanceSheetsProps):
   const otherLines = materials.filter(({ material_id }) => material_id !== line.material_id);
   return (
     <ConfirmSheet
-      title={t('quote.soldOut.title', { name: localize(line.name) })}
+      title={t('quote.soldOut.title', { name: localizeText(line.name) })}
       description={t('quote.soldOut.description', {
         amount: formatKrw(getAcceptanceTotal(detail.quote.total_krw, otherLines)),
       })}

@@ -8,7 +8,7 @@ import { useWindowDimensions } from 'react-native';
 import type { RootParams } from '../../constants/routes';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import type { QuoteAcceptance } from '../../hooks/quote/useAcceptQuote';
-import type { QuoteStanding } from '../../lib/quote/standing';
+import type { CustomerQuoteStatus } from '../../lib/quote/customerStatus';
 import { AdaptiveCell, AdaptiveRow, Button, CountingAmount, Footer } from '../ui';
 
 /** On a narrower screen the full label leaves no room for the amount beside the Chat button. */
@@ -16,18 +16,18 @@ const FULL_LABEL_MIN_WIDTH = 375;
 
 interface QuoteActionsProps {
   quote: Quote;
-  standing: QuoteStanding;
+  customerStatus: CustomerQuoteStatus;
   acceptance: QuoteAcceptance;
 }
 
-function MainAction({ quote, standing, acceptance }: QuoteActionsProps): ReactElement {
+function MainAction({ quote, customerStatus, acceptance }: QuoteActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigationProp<RootParams>>();
   const isOnline = useIsOnline();
   const isNarrow = useWindowDimensions().width < FULL_LABEL_MIN_WIDTH;
   const requestId = quote.request_id;
 
-  switch (standing) {
+  switch (customerStatus) {
     case 'acceptable':
       return (
         <Button
@@ -71,7 +71,7 @@ export function QuoteActions(props: QuoteActionsProps): ReactElement {
   const isOnline = useIsOnline();
   const threadId = getThreadId(props.quote.request_id, props.quote.pro_id);
   return (
-    <Footer hint={props.standing === 'acceptable' && !isOnline ? t('quote.detail.offline') : null}>
+    <Footer hint={props.customerStatus === 'acceptable' && !isOnline ? t('quote.detail.offline') : null}>
       <AdaptiveRow align="stretch">
         <Button
           size="small"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SPACE } from '../../constants/layout';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatPreferredDates, formatSymptoms, formatTaskDetails } from '../../lib/request/details';
 import { formatTask } from '../../lib/request/summary';
 import { MaterialLines } from '../material/MaterialLines';
@@ -52,7 +52,7 @@ export function RequestFacts({ request, address }: RequestFactsProps): ReactElem
         <FactRow label={t('request.facts.space')} value={t(`common.space.${request.space_type}`)} />
         <FactRow
           label={t(address ? 'request.facts.address' : 'request.facts.district')}
-          value={address ?? localize(request.district.name)}
+          value={address ?? localizeText(request.district.name)}
         />
         <FactRow label={t('request.facts.dates')} value={formatPreferredDates(request.preferred_dates)} />
         {request.note ? (

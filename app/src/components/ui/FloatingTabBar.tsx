@@ -118,7 +118,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.control,
   },
   item: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs },
-  // A long label may use its neighbours' spare width.
+  // A long label may use its neighbors' spare width.
   label: { maxWidth: '130%' },
   badge: { position: 'absolute', top: -6, left: 13 },
 }));

@@ -5,7 +5,7 @@ import { Divider } from './Card';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-/** The last line of a `HeroCard`: a note, and a deadline or an amount in the brand colour. */
+/** The last line of a `HeroCard`: a note, and a deadline or an amount in the brand color. */
 export function HeroCardFooter({
   note,
   highlight,

@@ -19,7 +19,7 @@ function getTileStyle(size: number, backgroundColor: string): ViewStyle {
   };
 }
 
-/** Its strokes are near-black, so it needs a light ground in both themes. */
+/** Its strokes are near-black, so it needs a light background in both themes. */
 export const Illustration = memo(function Illustration({
   name,
   size,

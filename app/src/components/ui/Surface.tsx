@@ -7,7 +7,7 @@ export function DarkSurface({ children }: { children: ReactNode }): ReactElement
   return <ColorSchemeContext value="dark">{children}</ColorSchemeContext>;
 }
 
-/** While `isInverse`, gives its children the opposite palette, for a surface in the `text` colour. */
+/** While `isInverse`, gives its children the opposite palette, for a surface in the `text` color. */
 export function InverseSurface({
   isInverse = true,
   children,

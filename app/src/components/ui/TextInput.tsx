@@ -38,7 +38,7 @@ export function TextInput({ variant = 'body', style, onChangeText, ...props }: T
       }}
       cursorColor={palette.text}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      // A line height moves the text of a single-line input off centre on iOS.
+      // A line height moves the text of a single-line input off center on iOS.
       style={[
         fontStyle,
         { color: palette.text, paddingVertical: 0, paddingHorizontal: 0, minWidth: 0 },

@@ -6,7 +6,7 @@ import { SPACE_ILLUSTRATIONS } from './spaces';
 import { STATE_ILLUSTRATIONS } from './states';
 import { TASK_ILLUSTRATIONS } from './tasks';
 
-/** SVG documents for `SvgXml`. Their colours are fixed, so they need a light background in both themes. */
+/** SVG documents for `SvgXml`. Their colors are fixed, so they need a light background in both themes. */
 export const ILLUSTRATIONS = {
   ...SPACE_ILLUSTRATIONS,
   ...TASK_ILLUSTRATIONS,

@@ -18,20 +18,20 @@ export interface DiscardPrompt {
 export function useDiscardPrompt(hasChanges: boolean, isSaved: boolean): DiscardPrompt | null {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => setHeldAction(data.action));
+  usePreventRemove(hasChanges && !isSaved, ({ data }) => setPendingAction(data.action));
   useEffect(() => {
     if (isSaved && isFocused) navigation.goBack();
   }, [isSaved, isFocused, navigation]);
 
   return (
-    heldAction && {
+    pendingAction && {
       confirm() {
-        setHeldAction(null);
-        navigation.dispatch(heldAction);
+        setPendingAction(null);
+        navigation.dispatch(pendingAction);
       },
-      cancel: () => setHeldAction(null),
+      cancel: () => setPendingAction(null),
     }
   );
 }

@@ -9,10 +9,10 @@ const NO_PHOTO_IDS: string[] = [];
 export interface DraftPhotos {
   photoIds: string[];
   setPhotoIds: (photoIds: string[]) => void;
-  /** Complete only while `blocker` is null. */
+  /** Complete only while `disabledReason` is null. */
   keys: MediaKey[];
   /** Why the photos cannot be sent yet. */
-  blocker: string | null;
+  disabledReason: string | null;
   release: () => void;
 }
 
@@ -25,7 +25,7 @@ export function useDraftPhotos(jobId: string, field: 'afterPhotoIds' | 'problemP
     photoIds,
     setPhotoIds: (ids) => updateJobDraft(jobId, { [field]: ids }),
     keys: keys ?? [],
-    blocker: keys ? null : t(needsAttention ? 'job.photos.failed' : 'job.photos.uploading'),
+    disabledReason: keys ? null : t(needsAttention ? 'job.photos.failed' : 'job.photos.uploading'),
     release,
   };
 }

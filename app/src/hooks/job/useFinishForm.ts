@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { deleteJobDraft } from '../../stores/job/jobDrafts';
 import { useCallable } from '../core/useCallable';
 import { useDraftPhotos, type DraftPhotos } from './useDraftPhotos';
-import { useFormBlocker } from './useFormBlocker';
+import { useDisabledReason } from './useDisabledReason';
 import { useLeaveWithToast } from '../core/useLeaveWithToast';
 
 interface FinishForm {
   photos: DraftPhotos;
-  blocker: string | null;
+  disabledReason: string | null;
   isPending: boolean;
   submit: () => void;
 }
@@ -27,7 +27,7 @@ export function useFinishForm(job: Job): FinishForm {
   });
   return {
     photos,
-    blocker: useFormBlocker(job, 'finish') ?? photos.blocker,
+    disabledReason: useDisabledReason(job, 'finish') ?? photos.disabledReason,
     isPending,
     submit: () => run({ job_id: job.id, photo_keys: photos.keys }),
   };

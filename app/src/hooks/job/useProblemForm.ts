@@ -9,7 +9,7 @@ import { showToast } from '../../lib/toast';
 import { deleteJobDraft, getJobDraft, updateJobDraft } from '../../stores/job/jobDrafts';
 import { useCallable } from '../core/useCallable';
 import { useDraftPhotos, type DraftPhotos } from './useDraftPhotos';
-import { useFormBlocker } from './useFormBlocker';
+import { useDisabledReason } from './useDisabledReason';
 import { useLeaveWithToast } from '../core/useLeaveWithToast';
 
 type ProblemReport = z.infer<typeof problemReportSchema>;
@@ -17,7 +17,7 @@ type ProblemReport = z.infer<typeof problemReportSchema>;
 interface ProblemForm {
   control: Control<ProblemReport>;
   photos: DraftPhotos;
-  blocker: string | null;
+  disabledReason: string | null;
   isPending: boolean;
   submit: () => void;
 }
@@ -53,6 +53,6 @@ export function useProblemForm(job: Job): ProblemForm {
     ({ category }) => category && showToast({ kind: 'error', text: t('job.problem.categoryMissing') }),
   );
 
-  const blocker = useFormBlocker(job, 'report') ?? photos.blocker;
-  return { control, photos, blocker, isPending, submit: () => void submit() };
+  const disabledReason = useDisabledReason(job, 'report') ?? photos.disabledReason;
+  return { control, photos, disabledReason, isPending, submit: () => void submit() };
 }

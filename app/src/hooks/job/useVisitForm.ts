@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { getData } from '../core/resource';
 import { useCallable } from '../core/useCallable';
 import { useLiveDocument } from '../core/useLiveData';
-import { useFormBlocker } from './useFormBlocker';
+import { useDisabledReason } from './useDisabledReason';
 import { useLeaveWithToast } from '../core/useLeaveWithToast';
 
 interface VisitForm {
@@ -26,7 +26,7 @@ interface VisitForm {
   visitAt: EpochMs | null;
   /** The customer's preferred dates that have not passed. */
   preferredDates: CalendarDate[];
-  blocker: string | null;
+  disabledReason: string | null;
   isPending: boolean;
   submit: () => void;
 }
@@ -54,7 +54,7 @@ export function useVisitForm(job: Job, now: EpochMs): VisitForm {
     setTime,
     visitAt,
     preferredDates: request?.preferred_dates.filter((preferred) => preferred >= getSeoulDate(now)) ?? [],
-    blocker: useFormBlocker(job, 'set_visit') ?? describeInvalidChoice(),
+    disabledReason: useDisabledReason(job, 'set_visit') ?? describeInvalidChoice(),
     isPending,
     submit: () => visitAt !== null && run({ job_id: job.id, visit_at: visitAt }),
   };

@@ -22,6 +22,6 @@ export function useOwnQuote(quoteId: string): Resource<OwnQuote | null> {
   const view = getData(useQuotableRequest(quote?.request_id ?? null));
   const latestQuoteId = view?.latestQuote?.id ?? quoteId;
   const newerQuoteId = latestQuoteId === quoteId ? null : latestQuoteId;
-  const canRequote = view?.obstacle === null && newerQuoteId === null;
+  const canRequote = view?.refusal_reason === null && newerQuoteId === null;
   return mapResource(resource, (data) => data && { quote: data, job, canRequote, newerQuoteId });
 }

@@ -59,7 +59,7 @@ export function useAcceptQuote({ quote, request, contact }: QuoteDetail): QuoteA
     },
   });
 
-  function accept(ids: string[], { street, unit, phone }: ContactValues): void {
+  function acceptQuote(ids: string[], { street, unit, phone }: ContactValues): void {
     setDroppedIds(ids);
     run({
       quote_id: quote.id,
@@ -85,10 +85,10 @@ export function useAcceptQuote({ quote, request, contact }: QuoteDetail): QuoteA
     start() {
       const fields = getMissingContactFields(contact);
       if (fields.length > 0) setSheet({ kind: 'contact', fields });
-      else accept(droppedIds, EMPTY_CONTACT_VALUES);
+      else acceptQuote(droppedIds, EMPTY_CONTACT_VALUES);
     },
-    acceptWithContact: (values) => accept(droppedIds, values),
-    acceptWithout: (line) => accept([...droppedIds, line.material_id], contactValues),
+    acceptWithContact: (values) => acceptQuote(droppedIds, values),
+    acceptWithout: (line) => acceptQuote([...droppedIds, line.material_id], contactValues),
     closeSheet: () => setSheet(null),
   };
 }

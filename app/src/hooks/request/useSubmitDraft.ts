@@ -12,7 +12,7 @@ import { usePhotoUploads } from '../media/usePhotoUploads';
 interface DraftSubmission {
   submit: () => void;
   /** Why the draft cannot be submitted now, or null when it can. */
-  blockedReason: string | null;
+  disabledReason: string | null;
   isPending: boolean;
   error: unknown;
 }
@@ -31,7 +31,7 @@ export function useSubmitDraft(
     onError: () => playHaptic('error'),
   });
 
-  function getBlockedReason(): string | null {
+  function getDisabledReason(): string | null {
     const problem = findCurrentProblem(draft, isOnline);
     if (problem) return t(`request.wizard.problem.${problem}`);
     if (!isOnline) return t('request.wizard.review.offline');
@@ -40,10 +40,10 @@ export function useSubmitDraft(
     return uploads.keys ? null : t('request.wizard.review.uploading');
   }
 
-  function submit(): void {
+  function submitDraft(): void {
     const input = uploads.keys && buildSubmitInput(draft, { photoKeys: uploads.keys, materials });
     if (input) run(input);
   }
 
-  return { submit, blockedReason: getBlockedReason(), isPending, error };
+  return { submit: submitDraft, disabledReason: getDisabledReason(), isPending, error };
 }

@@ -11,7 +11,7 @@ import { useAndroidBack } from '../ui/useAndroidBack';
 const AUTO_ADVANCE_DELAY_MS = 260;
 
 interface WizardNavigation {
-  /** 1 when the current question was reached forwards, and -1 when backwards. */
+  /** 1 when the current question was reached forward, and -1 when backward. */
   direction: 1 | -1;
   isFirstQuestion: boolean;
   /** Goes one question back, or closes the wizard on the first. */
@@ -25,13 +25,13 @@ export function useWizardNavigation(draft: RequestDraft): WizardNavigation {
   const questions = listQuestions(draft);
   const isFirstQuestion = question === questions[0];
 
-  const [arrival, setArrival] = useState<{ question: QuestionId; direction: 1 | -1 }>({
+  const [transition, setTransition] = useState<{ question: QuestionId; direction: 1 | -1 }>({
     question,
     direction: 1,
   });
-  if (arrival.question !== question) {
-    const isForward = questions.indexOf(question) > questions.indexOf(arrival.question);
-    setArrival({ question, direction: isForward ? 1 : -1 });
+  if (transition.question !== question) {
+    const isForward = questions.indexOf(question) > questions.indexOf(transition.question);
+    setTransition({ question, direction: isForward ? 1 : -1 });
   }
 
   function goBack(): void {
@@ -41,7 +41,7 @@ export function useWizardNavigation(draft: RequestDraft): WizardNavigation {
   }
   useAndroidBack(goBack, useIsFocused());
 
-  return { direction: arrival.direction, isFirstQuestion, goBack, close: navigation.goBack };
+  return { direction: transition.direction, isFirstQuestion, goBack, close: navigation.goBack };
 }
 
 /** Returns the function that advances from `question` once its selection has shown. */

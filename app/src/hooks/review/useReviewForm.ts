@@ -16,7 +16,7 @@ import { useLeaveWithToast } from '../core/useLeaveWithToast';
 interface ReviewForm {
   control: Control<z.infer<typeof reviewFormSchema>>;
   /** Why the review cannot be sent, such as a final refusal of the server. */
-  blocker: string | null;
+  disabledReason: string | null;
   hasStars: boolean;
   isPending: boolean;
   submit: () => void;
@@ -52,7 +52,7 @@ export function useReviewForm(job: Job): ReviewForm {
 
   return {
     control,
-    blocker: refusal ?? (isOnline ? null : t('common.offline.action')),
+    disabledReason: refusal ?? (isOnline ? null : t('common.offline.action')),
     hasStars: useWatch({ control, name: 'stars' }) > 0,
     isPending,
     submit: () => void submit(),

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 import { DISTRICT_DATA_ATTRIBUTION, LICENSES } from './licenses';
 
-test('the licence list names every dependency of the app', () => {
+test('the license list names every dependency of the app', () => {
   const names = ['app', 'domain']
     .flatMap((workspace) =>
       Object.keys(JSON.parse(readFileSync(`${workspace}/package.json`, 'utf8')).dependencies),

@@ -4,7 +4,7 @@ export interface License {
   name: string;
   /** An SPDX identifier, or null when the package states none. */
   license: string | null;
-  /** Null for a package that ships no licence file. */
+  /** Null for a package that ships no license file. */
   text: string | null;
 }
 
@@ -18,6 +18,6 @@ export const LICENSES = {
   libraries: collected.libraries.map(resolveText),
 };
 
-/** The licence of the district data prescribes this wording, so it is not translated. */
+/** The license of the district data prescribes this wording, so it is not translated. */
 export const DISTRICT_DATA_ATTRIBUTION =
   '본 데이터는 통계청 통계지리정보서비스(SGIS, https://sgis.kostat.go.kr)에서 공공누리 제1유형으로 개방한 행정동 경계를 가공한 것이며(가공: vuski/admdongkor, https://github.com/vuski/admdongkor), CC BY 4.0으로 배포됩니다.';

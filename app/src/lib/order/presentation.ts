@@ -1,7 +1,7 @@
 import type { MaterialOrder, OrderStatus } from '@bulbit/domain';
 
 import type { Tone } from '../../constants/colors';
-import { i18n, localize } from '../i18n';
+import { i18n, localizeText } from '../i18n';
 
 const ORDER_NUMBER_LENGTH = 8;
 
@@ -19,6 +19,6 @@ export function formatOrderNumber({ id }: MaterialOrder): string {
 }
 
 export function formatOrderTitle({ items: [firstItem, ...otherItems] }: MaterialOrder): string {
-  const name = firstItem ? localize(firstItem.name) : '';
+  const name = firstItem ? localizeText(firstItem.name) : '';
   return otherItems.length === 0 ? name : i18n.t('order.summary', { name, count: otherItems.length });
 }

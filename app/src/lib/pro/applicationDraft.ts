@@ -1,6 +1,6 @@
 import {
   categorySchema,
-  getServiceAreaCentre,
+  getServiceAreaCenter,
   LICENSE_TYPES,
   parseMediaKey,
   proApplicationSchema,
@@ -65,7 +65,7 @@ export interface ProRecord {
 
 function createAreaAnswer(area: ServiceArea): AreaAnswer {
   const address = {
-    ...getServiceAreaCentre(area),
+    ...getServiceAreaCenter(area),
     district: area.district,
     street: '',
     unit: '',

@@ -12,7 +12,7 @@ import {
 import type { Tone } from '../../constants/colors';
 import type { IllustrationName } from '../../constants/illustrations';
 import { formatDate, joinParts } from '../format';
-import { i18n, localize } from '../i18n';
+import { i18n, localizeText } from '../i18n';
 
 export const PRO_STATUS_TONES: Record<ProStatus, Tone> = {
   pending: 'warning',
@@ -54,5 +54,5 @@ export function formatFirstPreferredDate(dates: CalendarDate[]): string {
 }
 
 export function formatServiceArea(area: Pick<ServiceArea, 'district' | 'radius_km'>): string {
-  return joinParts([localize(area.district.name), i18n.t('pro.area.within', { km: area.radius_km })]);
+  return joinParts([localizeText(area.district.name), i18n.t('pro.area.within', { km: area.radius_km })]);
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { flagLowest, getCostRows, sortQuotes } from './comparison';
-import { getQuoteStanding } from './standing';
+import { getCustomerQuoteStatus } from './customerStatus';
 
 function createQuote(id, total_krw, rating_avg, earliest_visit) {
   const pro = { rating_avg, rating_count: rating_avg > 0 ? 5 : 0 };
@@ -64,9 +64,9 @@ test.each([
   ['expired', 'quoted', null, 'expired'],
   ['request_closed', 'cancelled', null, 'declined'],
 ])(
-  'the standing is %s for a %s request that accepted %s and a %s quote',
+  'the customer status is %s for a %s request that accepted %s and a %s quote',
   (expected, status, acceptedId, quoteStatus) => {
     const request = { status, expires_at: 1, acceptance: acceptedId && { quote_id: acceptedId } };
-    expect(getQuoteStanding(request, { ...QUOTES[2], status: quoteStatus }, 0)).toBe(expected);
+    expect(getCustomerQuoteStatus(request, { ...QUOTES[2], status: quoteStatus }, 0)).toBe(expected);
   },
 );

@@ -1,7 +1,7 @@
 import { getMaterialsQuantity, type MaterialLine } from '@bulbit/domain';
 
 import { joinParts } from '../format';
-import { i18n, localize } from '../i18n';
+import { i18n, localizeText } from '../i18n';
 import { formatPreferredDates } from './details';
 import { getRequestTasks, type QuestionId, type RequestDraft } from './draft';
 import { getStepNumber, isAnswered } from './draftNavigation';
@@ -26,7 +26,7 @@ export function formatDraftTasks(draft: RequestDraft): string {
 }
 
 function formatShortAddress({ address }: RequestDraft): string | undefined {
-  return address?.kind === 'resolved' ? localize(address.address.district.short_name) : address?.text;
+  return address?.kind === 'resolved' ? localizeText(address.address.district.short_name) : address?.text;
 }
 
 /** Lists the answers before the current question, in order. A skipped question has none. */

@@ -101,18 +101,22 @@ function expectEarlierQuestionsAnswered(draft) {
 
 /** Returns whether the draft is submittable, and otherwise expects it to point at what is missing. */
 function checkOutcome(draft, now) {
-  const furthest = jumpToQuestion(draft, 'review');
-  const input = buildSubmitInput(furthest, { photoKeys: [], materials: furthest.materials });
+  const lastReachable = jumpToQuestion(draft, 'review');
+  const input = buildSubmitInput(lastReachable, { photoKeys: [], materials: lastReachable.materials });
   if (input) {
     expect(submitRequestContract.input.safeParse(input).error).toBeUndefined();
     expect(input.preferred_dates.filter((date) => !isPreferredDateAllowed(date, now))).toEqual([]);
     expect(listQuestions(draft)).toEqual(
       expect.arrayContaining(draft.materials.map(({ category }) => category)),
     );
-  } else if (furthest.question === 'review') {
-    expect(findCurrentProblem(furthest, true) ?? furthest.address.kind).toMatch(/^(text_too_long|typed)$/);
+  } else if (lastReachable.question === 'review') {
+    expect(findCurrentProblem(lastReachable, true) ?? lastReachable.address.kind).toMatch(
+      /^(text_too_long|typed)$/,
+    );
   } else {
-    expect(furthest.question).toBe(listQuestions(draft).find((question) => !isAnswered(draft, question)));
+    expect(lastReachable.question).toBe(
+      listQuestions(draft).find((question) => !isAnswered(draft, question)),
+    );
   }
   return input !== null;
 }

@@ -19,7 +19,7 @@ import { advanceFrom, findCurrentProblem, goToPreviousQuestion, jumpToQuestion }
 import { listPhotoSlots } from './photoSlots';
 
 const LINE = { material_id: 'lamp', category: 'lighting', quantity: 2, price_krw: 25_000 };
-const advance = (draft) => advanceFrom(draft, draft.question);
+const advanceQuestion = (draft) => advanceFrom(draft, draft.question);
 
 test.each([
   ['3', 3],
@@ -41,12 +41,12 @@ test('a double tap on Next advances one question', () => {
 
 test('after Back, advancing visits each question again', () => {
   const draft = goToPreviousQuestion(goToPreviousQuestion(createSampleDraft()));
-  expect(advance(draft).question).toBe('materials');
+  expect(advanceQuestion(draft).question).toBe('materials');
 });
 
 test('a Change link returns to the review after the newly needed question', () => {
-  const atNewQuestion = advance(addTask(jumpToQuestion(createSampleDraft(), 'tasks'), 'other'));
-  expect([atNewQuestion.question, advance(atNewQuestion).question]).toEqual(['other', 'review']);
+  const atNewQuestion = advanceQuestion(addTask(jumpToQuestion(createSampleDraft(), 'tasks'), 'other'));
+  expect([atNewQuestion.question, advanceQuestion(atNewQuestion).question]).toEqual(['other', 'review']);
 });
 
 test('undoing a deselection restores the task, its quantity and its materials', () => {

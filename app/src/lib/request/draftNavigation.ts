@@ -75,7 +75,7 @@ function findAnswerProblem(draft: RequestDraft, question: QuestionId): AnswerPro
   }
 }
 
-/** Says why the current question cannot be left forwards. An unresolved address passes only while offline. */
+/** Says why the current question cannot be left forward. An unresolved address passes only while offline. */
 export function findCurrentProblem(draft: RequestDraft, isOnline: boolean): AnswerProblem | null {
   const problem = findAnswerProblem(draft, draft.question);
   const mustResolve = isOnline && draft.question === 'address' && draft.address?.kind === 'typed';

@@ -11,7 +11,7 @@ export const proQuoting: typeof korean = {
     allCategories: 'All my categories',
     categoryTitle: 'Which requests?',
     radiusTitle: 'How far do you travel?',
-    moveCentre: 'Change the center',
+    moveCenter: 'Change the center',
     seeStatus: 'See verification status',
     retryNextPage: "Couldn't load more. Try again",
     new: 'New',

@@ -40,7 +40,7 @@ export const quote: typeof korean = {
     openRequest: 'View request',
     offline: 'Connect to the internet to accept this quote.',
   },
-  standing: {
+  customerStatus: {
     awaiting_payment: {
       title: 'Waiting for your payment',
       body: 'Pay within 30 minutes of accepting to book the job.',

@@ -9,7 +9,7 @@ export const proQuoting = {
     allCategories: '내 분야 전체',
     categoryTitle: '어떤 요청을 볼까요?',
     radiusTitle: '어디까지 가시나요?',
-    moveCentre: '중심 동네 바꾸기',
+    moveCenter: '중심 동네 바꾸기',
     seeStatus: '인증 상태 보기',
     retryNextPage: '더 불러오지 못했어요. 다시 시도',
     new: '새 요청',

@@ -38,7 +38,7 @@ export const quote = {
     openRequest: '요청 보기',
     offline: '인터넷에 연결되어야 견적을 수락할 수 있어요.',
   },
-  standing: {
+  customerStatus: {
     awaiting_payment: {
       title: '결제를 기다리고 있어요',
       body: '수락한 뒤 30분 안에 결제하면 작업이 확정돼요.',

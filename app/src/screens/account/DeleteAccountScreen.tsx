@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeletionBlockers } from '../../components/account/DeletionBlockers';
+import { BlockingJobList } from '../../components/account/BlockingJobList';
 import {
   Button,
   Card,
@@ -73,7 +73,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   return (
     <Screen header={<Header title={t('account.deletion.title')} />} footer={footer}>
       <ResourceView resource={blockingJobs}>
-        {(jobs) => (jobs.length > 0 ? <DeletionBlockers jobs={jobs} /> : <DeletionSummary />)}
+        {(jobs) => (jobs.length > 0 ? <BlockingJobList jobs={jobs} /> : <DeletionSummary />)}
       </ResourceView>
       {isConfirming && (
         <ConfirmSheet

@@ -116,7 +116,7 @@ export function SignUpScreen(): ReactElement {
       )}
       {step === 'consent' && (
         <Question title={t('auth.consent.title')} description={t('auth.consent.description')}>
-          <ConsentList given={consents} onChange={setConsents} />
+          <ConsentList acceptedConsents={consents} onChange={setConsents} />
         </Question>
       )}
       {isLeaving && (

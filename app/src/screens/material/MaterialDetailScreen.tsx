@@ -27,7 +27,7 @@ import type { ScreenProps } from '../../constants/routes';
 import { getData } from '../../hooks/core/resource';
 import { useLiveDocument } from '../../hooks/core/useLiveData';
 import { useCartItem } from '../../hooks/order/useCartItem';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { cacheHandedItem } from '../../stores/material/catalogCache';
 
 const PICTURE_HEIGHT = 200;
@@ -67,7 +67,7 @@ function PurchaseFooter({ item }: { item: CatalogItem }): ReactElement {
           {t('material.detail.inCart')}
         </Text>
         <Stepper
-          label={localize(item.name)}
+          label={localizeText(item.name)}
           value={quantity}
           min={0}
           max={getMaxMaterialQuantity(item)}
@@ -102,7 +102,7 @@ export function MaterialDetailScreen({ route, navigation }: ScreenProps<'Materia
             </Card>
             <Column gap="xs">
               <Text role="heading" variant="heading">
-                {localize(item.name)}
+                {localizeText(item.name)}
               </Text>
               <Row wrap justify="space-between">
                 <Amount krw={item.price_krw} />

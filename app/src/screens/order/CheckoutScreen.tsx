@@ -48,11 +48,11 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactEl
     );
   }
 
-  function getBlocker(): string | null {
+  function getDisabledReason(): string | null {
     if (!isOnline) return t('common.offline.action');
     return checkout.addressProblem && t(`order.checkout.${checkout.addressProblem}`);
   }
-  const blocker = getBlocker();
+  const disabledReason = getDisabledReason();
 
   /** Repeats what can be scrolled out of view when the button is pressed. */
   function getWarning(): string | null {
@@ -64,11 +64,11 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactEl
     <Screen
       header={header}
       footer={
-        <Footer hint={blocker ?? getWarning()}>
+        <Footer hint={disabledReason ?? getWarning()}>
           <Button
             label={t('order.checkout.submit')}
             detail={<Amount size="small" krw={getMaterialsTotal(lines)} />}
-            isDisabled={blocker !== null}
+            isDisabled={disabledReason !== null}
             isLoading={checkout.isSubmitting}
             onPress={checkout.submit}
           />

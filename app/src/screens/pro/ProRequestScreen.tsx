@@ -24,9 +24,9 @@ export function ProRequestScreen({ route, navigation }: ScreenProps<'ProRequest'
     );
   }
 
-  const { request, obstacle, latestQuote } = resource.data;
+  const { request, refusal_reason: refusalReason, latestQuote } = resource.data;
   const freshLabel = t(latestQuote?.status === 'sent' ? 'pro.quote.replace' : 'pro.editor.title');
-  const footer = obstacle === null && (
+  const footer = refusalReason === null && (
     <Footer>
       <Button
         label={hasDraft ? t('pro.request.resumeDraft') : freshLabel}
@@ -36,8 +36,8 @@ export function ProRequestScreen({ route, navigation }: ScreenProps<'ProRequest'
   );
   return (
     <Screen header={header} footer={footer}>
-      <RequestHero request={request} isOpen={obstacle === null} />
-      {obstacle && latestQuote?.status !== 'accepted' && <Notice text={t(`errors.${obstacle}`)} />}
+      <RequestHero request={request} isOpen={refusalReason === null} />
+      {refusalReason && latestQuote?.status !== 'accepted' && <Notice text={t(`errors.${refusalReason}`)} />}
       {latestQuote && (
         <>
           <SectionTitle title={t('pro.quote.title')} />

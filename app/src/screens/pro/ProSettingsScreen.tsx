@@ -1,4 +1,4 @@
-import { getServiceAreaCentre, proMachine } from '@bulbit/domain';
+import { getServiceAreaCenter, proMachine } from '@bulbit/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ import type { ProSettingName } from '../../constants/routes/pro';
 import { useUser } from '../../hooks/core/useUser';
 import { useProRecord } from '../../hooks/pro/useProRecord';
 import { joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatCategories, formatServiceArea } from '../../lib/pro/labels';
 
 export function ProSettingsScreen({ navigation }: ScreenProps<'ProSettings'>): ReactElement {
@@ -28,8 +28,8 @@ export function ProSettingsScreen({ navigation }: ScreenProps<'ProSettings'>): R
               <ProIdentityRow profile={profile} trailing={<ProStatusBadge status={profile.status} />} />
             </Card>
             <AreaMap
-              center={getServiceAreaCentre(area)}
-              label={localize(area.district.name)}
+              center={getServiceAreaCenter(area)}
+              label={localizeText(area.district.name)}
               radiusKm={area.radius_km}
             />
             <ListGroup title={t('pro.settings.work')}>

@@ -17,7 +17,7 @@ function LoadedEditor({ view }: { view: QuotableRequest }): ReactElement {
   const editor = useQuoteEditor(view);
 
   function getDisabledReason(): string | null {
-    if (view.obstacle) return t(`errors.${view.obstacle}`);
+    if (view.refusal_reason) return t(`errors.${view.refusal_reason}`);
     if (editor.problem) return t(`pro.editor.problem.${editor.problem}`);
     return isOnline ? null : t('common.offline.action');
   }

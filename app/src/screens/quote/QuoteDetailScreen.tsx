@@ -18,9 +18,9 @@ import { useNow } from '../../hooks/core/useNow';
 import { useAcceptQuote } from '../../hooks/quote/useAcceptQuote';
 import { useQuoteDetail, type QuoteDetail } from '../../hooks/quote/useQuoteDetail';
 import { formatProName } from '../../lib/quote/comparisonRows';
-import { getQuoteStanding, type QuoteStanding } from '../../lib/quote/standing';
+import { getCustomerQuoteStatus, type CustomerQuoteStatus } from '../../lib/quote/customerStatus';
 
-const STANDING_TONES: Partial<Record<QuoteStanding, Tone>> = {
+const STATUS_TONES: Partial<Record<CustomerQuoteStatus, Tone>> = {
   awaiting_payment: 'warning',
   booked: 'success',
 };
@@ -28,7 +28,7 @@ const STANDING_TONES: Partial<Record<QuoteStanding, Tone>> = {
 function LoadedQuote({ detail }: { detail: QuoteDetail }): ReactElement {
   const { t } = useTranslation();
   const { quote, request } = detail;
-  const standing = getQuoteStanding(request, quote, useNow());
+  const customerStatus = getCustomerQuoteStatus(request, quote, useNow());
   const acceptance = useAcceptQuote(detail);
   const [isReporting, setIsReporting] = useState(false);
   const reportButton = (
@@ -40,18 +40,18 @@ function LoadedQuote({ detail }: { detail: QuoteDetail }): ReactElement {
       header={
         <Header title={t('quote.detail.titleFrom', { name: formatProName(quote) })} action={reportButton} />
       }
-      footer={<QuoteActions quote={quote} standing={standing} acceptance={acceptance} />}
+      footer={<QuoteActions quote={quote} customerStatus={customerStatus} acceptance={acceptance} />}
     >
-      {standing !== 'acceptable' && (
+      {customerStatus !== 'acceptable' && (
         <Notice
-          tone={STANDING_TONES[standing]}
-          title={t(`quote.standing.${standing}.title`)}
-          text={t(`quote.standing.${standing}.body`)}
+          tone={STATUS_TONES[customerStatus]}
+          title={t(`quote.customerStatus.${customerStatus}.title`)}
+          text={t(`quote.customerStatus.${customerStatus}.body`)}
         />
       )}
-      <QuoteAmountCard quote={quote} isAcceptable={standing === 'acceptable'} />
+      <QuoteAmountCard quote={quote} isAcceptable={customerStatus === 'acceptable'} />
       <QuoteTable quote={quote} />
-      {standing === 'acceptable' && (
+      {customerStatus === 'acceptable' && (
         <QuoteMaterialsCard
           lines={acceptance.materials}
           droppedCount={acceptance.droppedCount}

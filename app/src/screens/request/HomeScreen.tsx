@@ -11,7 +11,7 @@ import { getData } from '../../hooks/core/resource';
 import { useUser } from '../../hooks/core/useUser';
 import { useCatalogPrefetch } from '../../hooks/material/useCatalogPrefetch';
 import { useCustomerRequests } from '../../hooks/request/useCustomerRequests';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function HomeScreen(): ReactElement {
       header={
         <TabHeader
           hasUserText
-          caption={latestRequest && localize(latestRequest.district.name)}
+          caption={latestRequest && localizeText(latestRequest.district.name)}
           title={t('request.home.greeting', { name: user.display_name })}
         >
           <NotificationButton />

@@ -29,11 +29,11 @@ function ReviewForm({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const form = useReviewForm(job);
   const footer = (
-    <Footer hint={form.blocker}>
+    <Footer hint={form.disabledReason}>
       <Button
         label={t('review.submit')}
         endIcon="send"
-        isDisabled={!form.hasStars || form.blocker !== null}
+        isDisabled={!form.hasStars || form.disabledReason !== null}
         isLoading={form.isPending}
         onPress={form.submit}
       />

@@ -7,7 +7,7 @@ import type { LocationServices, Position } from './types';
 
 const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** A user who grants only an approximate location gets a position that is off by kilometres. */
+/** A user who grants only an approximate location gets a position that is off by kilometers. */
 const MAX_EXACT_ACCURACY_METERS = 300;
 
 export type LocationFailure = 'denied' | 'blocked' | 'timeout' | 'unavailable' | 'abroad' | 'unreachable';
@@ -17,7 +17,7 @@ export type LocationResult = { status: 'found'; address: Address } | { status: L
 async function readPosition(location: LocationServices): Promise<Position | LocationFailure> {
   try {
     const permission = await location.requestPermission();
-    // The time in the system's permission prompt does not count towards the timeout.
+    // The time in the system's permission prompt does not count toward the timeout.
     return permission === 'granted'
       ? await withTimeout(location.getPosition, POSITION_TIMEOUT_MS)
       : permission;

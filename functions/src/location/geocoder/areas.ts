@@ -10,7 +10,7 @@ export interface Area {
   level: DistrictLevel;
   kind: AreaKind;
   name: LocalizedText;
-  centre: Coordinates;
+  center: Coordinates;
   population: number;
   parent: Area | undefined;
   children: Area[];
@@ -27,7 +27,7 @@ function createArea(row: AreaRow, parent: Area | undefined): Area {
     level: kind === 'region' ? regionLevel : 'neighborhood',
     kind,
     name: { ko, en },
-    centre: { lat, lng },
+    center: { lat, lng },
     population,
     parent,
     children: [],
@@ -102,7 +102,7 @@ function joinNames(path: Area[]): LocalizedText {
   };
 }
 
-export function toDistrictOption(area: Area): DistrictOption {
+export function convertToDistrictOption(area: Area): DistrictOption {
   const path = getPath(area);
   // In 세종 the province takes the role of the 시·군·구.
   const localPath = path.filter(
@@ -113,6 +113,6 @@ export function toDistrictOption(area: Area): DistrictOption {
     district: { code: area.code, name, short_name: area.level === 'neighborhood' ? { ...area.name } : name },
     level: area.level,
     full_name: joinNames(path),
-    coordinates: { ...area.centre },
+    coordinates: { ...area.center },
   };
 }

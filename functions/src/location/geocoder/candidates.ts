@@ -74,8 +74,8 @@ export function findCandidates(allMentions: Mention[]): Candidate[] {
     ...selectEvidence(mentions.filter((mention) => supportsArea(mention, area))),
   }));
   const best = keepBestCandidates(candidates);
-  const rivals = mentions
+  const conflictingMentions = mentions
     .filter((mention) => best.every((candidate) => isContradiction(mention, candidate)))
     .flatMap((mention) => keepBestCandidates(candidates.filter(({ area }) => supportsArea(mention, area))));
-  return uniq([...best, ...rivals]);
+  return uniq([...best, ...conflictingMentions]);
 }

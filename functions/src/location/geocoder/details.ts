@@ -16,7 +16,7 @@ export function removeCountry(text: string): string {
   return text.replace(COUNTRY, ' ');
 }
 
-function tidyPunctuation(text: string): string {
+function normalizePunctuation(text: string): string {
   return text
     .replace(/\([\s,]*\)/g, ' ')
     .replace(/\s+/g, ' ')
@@ -43,5 +43,5 @@ export function extractDetails(text: string, mentions: Mention[]): AddressDetail
     units.push(unit.trim());
     return ' ';
   });
-  return { street: tidyPunctuation(street), unit: units.join(' ') };
+  return { street: normalizePunctuation(street), unit: units.join(' ') };
 }

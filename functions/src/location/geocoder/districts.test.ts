@@ -1,7 +1,7 @@
 import { districtSchema, type DistrictOption } from '@bulbit/domain';
 import { expect, test } from 'vitest';
 
-import { getAllAreas, toDistrictOption } from './areas';
+import { getAllAreas, convertToDistrictOption } from './areas';
 import { findNearestDistrict, getDistrict, isNearDistrict, listChildDistricts } from './districts';
 
 const SEJONG_CODE = '3600000000';
@@ -15,7 +15,7 @@ function listLeaves(parentCode: string | null): DistrictOption[] {
 
 test('the picker reaches every neighborhood name exactly once', () => {
   const neighborhoods = getAllAreas().filter((area) => area.level === 'neighborhood');
-  const expectedNames = new Set(neighborhoods.map((area) => toDistrictOption(area).full_name.ko));
+  const expectedNames = new Set(neighborhoods.map((area) => convertToDistrictOption(area).full_name.ko));
   expect(
     listLeaves(null)
       .map((option) => option.full_name.ko)
@@ -61,7 +61,7 @@ test('a GPS position abroad gives no district', () => {
 
 test.each([
   ['a GPS position in a city', { lat: 37.5543, lng: 126.9051 }],
-  ['a GPS position in the mountains, far from any centre', { lat: 38.12, lng: 128.46 }],
+  ['a GPS position in the mountains, far from any center', { lat: 38.12, lng: 128.46 }],
   ['a GPS position on 독도', { lat: 37.24, lng: 131.87 }],
 ])('%s is near the district that is found for it', (_name, position) => {
   expect(isNearDistrict(position, findNearestDistrict(position))).toBe(true);

@@ -6,7 +6,7 @@ import {
   getSelectableChildren,
   hasNeighborhoods,
   sortByProminence,
-  toDistrictOption,
+  convertToDistrictOption,
 } from './areas';
 import { findCandidates } from './candidates';
 import { extractDetails, removeCountry } from './details';
@@ -24,12 +24,12 @@ function askForNeighborhood(area: Area, details: AddressDetails): GeocodeResult 
   const [likely, others] = partition(getSelectableChildren(area), (child) =>
     isNamedAfter(details.street, child),
   );
-  const neighborhoods = [...likely, ...others].map(toDistrictOption);
-  return { status: 'needs_neighborhood', ...toDistrictOption(area), neighborhoods, ...details };
+  const neighborhoods = [...likely, ...others].map(convertToDistrictOption);
+  return { status: 'needs_neighborhood', ...convertToDistrictOption(area), neighborhoods, ...details };
 }
 
 function askForChoice(areas: Area[], details: AddressDetails): GeocodeResult {
-  return { status: 'choices', choices: areas.map(toDistrictOption), ...details };
+  return { status: 'choices', choices: areas.map(convertToDistrictOption), ...details };
 }
 
 /**
@@ -45,7 +45,8 @@ function narrowByStreet(areas: Area[], street: string): Area[] {
 function createResult(areas: Area[], details: AddressDetails): GeocodeResult {
   const [area, ...alternatives] = narrowByStreet(areas, details.street);
   if (!area || alternatives.length > 0) return askForChoice(sortByProminence(areas), details);
-  if (area.level === 'neighborhood') return { status: 'resolved', ...toDistrictOption(area), ...details };
+  if (area.level === 'neighborhood')
+    return { status: 'resolved', ...convertToDistrictOption(area), ...details };
   if (hasNeighborhoods(area)) return askForNeighborhood(area, details);
   const children = getSelectableChildren(area);
   return area.level === 'province' ? askForChoice(children, details) : createResult(children, details);

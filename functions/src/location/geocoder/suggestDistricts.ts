@@ -1,7 +1,13 @@
 import { type DistrictOption, getJamoSequence } from '@bulbit/domain';
 import { once, partition, uniq } from 'es-toolkit';
 
-import { type Area, getSelectableChildren, isWithin, sortByProminence, toDistrictOption } from './areas';
+import {
+  type Area,
+  getSelectableChildren,
+  isWithin,
+  sortByProminence,
+  convertToDistrictOption,
+} from './areas';
 import { findCandidates } from './candidates';
 import { findMentions } from './mentions';
 import { getMaxKeyLength, getNameIndex } from './names';
@@ -64,5 +70,5 @@ export function suggestDistricts(input: string): DistrictOption[] {
   ];
   const areas = uniq(completions.length > 0 ? completions : findNamedAreas(text));
   const children = areas.length === 1 ? areas.flatMap(getSelectableChildren) : [];
-  return [...areas, ...children].slice(0, SUGGESTION_COUNT).map(toDistrictOption);
+  return [...areas, ...children].slice(0, SUGGESTION_COUNT).map(convertToDistrictOption);
 }

@@ -2,12 +2,12 @@ import { isInKorea } from '@bulbit/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { getAllAreas, hasNeighborhoods, toDistrictOption } from './areas';
+import { getAllAreas, hasNeighborhoods, convertToDistrictOption } from './areas';
 import { geocodeAddress } from './geocodeAddress';
 
 const fullNames = getAllAreas()
   .filter((area) => area.level === 'neighborhood' || hasNeighborhoods(area))
-  .map((area) => toDistrictOption(area).full_name);
+  .map((area) => convertToDistrictOption(area).full_name);
 
 function getMatchedName(text: string): string | undefined {
   const result = geocodeAddress(text);
@@ -52,10 +52,10 @@ test('an English full name resolves to itself or offers itself', () => {
   );
 });
 
-test('every centre is in Korea', () => {
+test('every center is in Korea', () => {
   expect(
     getAllAreas()
-      .filter((area) => !isInKorea(area.centre))
+      .filter((area) => !isInKorea(area.center))
       .map((area) => area.name.ko),
   ).toEqual([]);
 });

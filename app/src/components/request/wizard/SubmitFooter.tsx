@@ -16,14 +16,14 @@ interface SubmitFooterProps {
 
 export function SubmitFooter({ draft, lines, isGuarded, onSubmitted }: SubmitFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { submit, blockedReason, isPending, error } = useSubmitDraft(draft, lines, onSubmitted);
+  const { submit, disabledReason, isPending, error } = useSubmitDraft(draft, lines, onSubmitted);
   return (
-    <Footer hint={blockedReason}>
-      {Boolean(error) && !blockedReason && <FieldError message={describeError(error)} />}
+    <Footer hint={disabledReason}>
+      {Boolean(error) && !disabledReason && <FieldError message={describeError(error)} />}
       <Button
         label={t('request.wizard.review.submit')}
         endIcon="send"
-        isDisabled={blockedReason !== null}
+        isDisabled={disabledReason !== null}
         isLoading={isPending}
         isGuarded={isGuarded}
         onPress={submit}

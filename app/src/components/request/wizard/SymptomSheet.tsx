@@ -24,7 +24,7 @@ function SymptomList({ symptomCodes }: Pick<SymptomSheetProps, 'symptomCodes'>):
   const toggledCode = useRef<SymptomCode>(null);
 
   /** Scrolls to the advice of a newly selected symptom when it opens below the visible area. */
-  function revealAdvice(code: SymptomCode, { y, height }: LayoutRectangle): void {
+  function scrollToAdvice(code: SymptomCode, { y, height }: LayoutRectangle): void {
     if (code !== toggledCode.current) return;
     toggledCode.current = null;
     const offsetY = Math.min(y, y + height + SPACE.md - viewport.current.height);
@@ -56,7 +56,7 @@ function SymptomList({ symptomCodes }: Pick<SymptomSheetProps, 'symptomCodes'>):
                 }}
               />
               {isSelected && advice && (
-                <View onLayout={({ nativeEvent }) => revealAdvice(code, nativeEvent.layout)}>
+                <View onLayout={({ nativeEvent }) => scrollToAdvice(code, nativeEvent.layout)}>
                   <SafetyAdviceNotice advice={advice} />
                 </View>
               )}

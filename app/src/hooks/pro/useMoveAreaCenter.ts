@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../lib/toast';
 import { useCallable } from '../core/useCallable';
 
-/** Returns the function that names the district of a point on the map and reports it as the new centre. */
-export function useMoveAreaCentre(onMove: (centre: Address) => void): (position: Coordinates) => void {
+/** Returns the function that names the district of a point on the map and reports it as the new center. */
+export function useMoveAreaCenter(onMove: (center: Address) => void): (position: Coordinates) => void {
   const { t } = useTranslation();
   return useCallable(findNearestDistrictContract, {
     onSuccess(nearest, { lat, lng }) {

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useUser } from '../../hooks/core/useUser';
 import { formatDateTime, joinParts } from '../../lib/format';
-import { localize } from '../../lib/i18n';
+import { localizeText } from '../../lib/i18n';
 import { formatTasks, getTasksIllustration } from '../../lib/request/summary';
 import { Card, Column, Icon, IllustrationTile, ItemRow, Notice, Row } from '../ui';
 import { SupportRows } from './SupportRows';
 
-export function DeletionBlockers({ jobs }: { jobs: Job[] }): ReactElement {
+export function BlockingJobList({ jobs }: { jobs: Job[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // A suspended account cannot open a job, so support closes it.
@@ -33,7 +33,7 @@ export function DeletionBlockers({ jobs }: { jobs: Job[] }): ReactElement {
                 leading={<IllustrationTile name={getTasksIllustration(request.tasks)} />}
                 title={formatTasks(request.tasks)}
                 description={joinParts([
-                  localize(request.district.short_name),
+                  localizeText(request.district.short_name),
                   visit_at !== null && formatDateTime(visit_at),
                 ])}
               />
