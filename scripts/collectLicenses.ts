@@ -55,4 +55,4 @@ const indexTexts = (licenses: License[]): object[] =>
 
 const output = { fonts: indexTexts(fonts), libraries: indexTexts(libraries), texts };
 await writeFile(OUTPUT_PATH, `${JSON.stringify(output, null, 2)}\n`);
-console.log(`Wrote ${fonts.length + libraries.length} licences to ${OUTPUT_PATH}`);
+console.log(`Wrote ${fonts.length + libraries.length} licenses to ${OUTPUT_PATH}`);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/core/useNow';
-import { useUser } from '../../hooks/core/useUser';
+import { useParty } from '../../hooks/core/useUser';
 import { formatKrw } from '../../lib/format';
 import { formatJobSchedule, getJobStage } from '../../lib/job/stage';
 import { formatTasks } from '../../lib/request/summary';
@@ -12,7 +12,7 @@ import { HeroCard, HeroCardFooter, Text } from '../ui';
 export function JobHero({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const party = useUser().role === 'pro' ? 'pro' : 'customer';
+  const party = useParty();
   const textKey = `job.hero.${party}.${getJobStage(job)}` as const;
   const highlight =
     party === 'customer' && job.status === 'refunded'

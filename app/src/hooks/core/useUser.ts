@@ -9,3 +9,8 @@ export function useUser(): User {
   if (!user) throw new Error('useUser needs a signed-in user with a profile');
   return user;
 }
+
+/** Returns the side whose wording the user reads. An operator reads the customer's. */
+export function useParty(): 'customer' | 'pro' {
+  return useUser().role === 'pro' ? 'pro' : 'customer';
+}

@@ -19,17 +19,17 @@ import type { ScreenProps } from '../../constants/routes';
 import { useBlockingJobs, useRequestDeletion } from '../../hooks/account/useDeletion';
 import { getData } from '../../hooks/core/resource';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
-import { useUser } from '../../hooks/core/useUser';
+import { useParty, useUser } from '../../hooks/core/useUser';
 import { POLICY_VALUES } from '../../lib/account/policyValues';
 
 const STAGES = ['now', 'grace', 'erasure'] as const;
 
 function DeletionSummary(): ReactElement {
   const { t } = useTranslation();
-  const role = useUser().role === 'pro' ? 'pro' : 'customer';
+  const party = useParty();
   const steps = STAGES.map((stage) => ({
     title: t(`account.deletion.stages.${stage}`, POLICY_VALUES),
-    description: t(`account.deletion.${role}.${stage}`),
+    description: t(`account.deletion.${party}.${stage}`),
     state: stage === 'now' ? ('current' as const) : ('upcoming' as const),
   }));
   return (
@@ -41,8 +41,8 @@ function DeletionSummary(): ReactElement {
       <Card>
         <Timeline steps={steps} />
       </Card>
-      <Footnote icon="archive" text={t(`account.deletion.${role}.kept`)} />
-      <Footnote icon="clock" text={t(`account.deletion.${role}.delay`, POLICY_VALUES)} />
+      <Footnote icon="archive" text={t(`account.deletion.${party}.kept`)} />
+      <Footnote icon="clock" text={t(`account.deletion.${party}.delay`, POLICY_VALUES)} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SupportRows } from '../../components/account/SupportRows';
 import { Header, Icon, ListGroup, Screen, Text, Touchable } from '../../components/ui';
 import { BUTTON_HEIGHT, SPACE } from '../../constants/layout';
-import { useUser } from '../../hooks/core/useUser';
+import { useParty } from '../../hooks/core/useUser';
 import { POLICY_VALUES } from '../../lib/account/policyValues';
 
 function HelpEntry({ question, answer }: { question: string; answer: string }): ReactElement {
@@ -33,7 +33,7 @@ function HelpEntry({ question, answer }: { question: string; answer: string }): 
 
 export function HelpScreen(): ReactElement {
   const { t } = useTranslation();
-  const audience = useUser().role === 'pro' ? 'pro' : 'customer';
+  const audience = useParty();
   const topics = t(`account.help.${audience}`, { returnObjects: true, ...POLICY_VALUES });
   return (
     <Screen header={<Header title={t('account.help.title')} />}>

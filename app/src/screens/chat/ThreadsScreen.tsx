@@ -9,12 +9,12 @@ import { EmptyState, PagedList, Screen, TabHeader } from '../../components/ui';
 import { useThreads } from '../../hooks/chat/useThreads';
 import { getData } from '../../hooks/core/resource';
 import { useNow } from '../../hooks/core/useNow';
-import { useUser } from '../../hooks/core/useUser';
+import { useParty } from '../../hooks/core/useUser';
 
 export function ThreadsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const party = useUser().role === 'pro' ? 'pro' : 'customer';
+  const party = useParty();
   const now = useNow();
   const threads = useThreads(party);
 

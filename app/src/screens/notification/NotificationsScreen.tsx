@@ -9,13 +9,13 @@ import type { ScreenProps } from '../../constants/routes';
 import { getData } from '../../hooks/core/resource';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { useNow } from '../../hooks/core/useNow';
-import { useUser } from '../../hooks/core/useUser';
+import { useParty } from '../../hooks/core/useUser';
 import { useNotifications, useUnreadNotificationCount } from '../../hooks/notification/useNotifications';
 import { formatDayLabel } from '../../lib/notification/dayLabel';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {
   const { t } = useTranslation();
-  const { role } = useUser();
+  const party = useParty();
   const isOnline = useIsOnline();
   const today = getSeoulDate(useNow());
   const { list, open, markAllRead } = useNotifications();
@@ -62,7 +62,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
           <EmptyState
             illustration="empty_notifications"
             title={t('notification.emptyTitle')}
-            body={t(`notification.emptyBody.${role === 'pro' ? 'pro' : 'customer'}`)}
+            body={t(`notification.emptyBody.${party}`)}
             action={{ label: t('common.goBack'), onPress: navigation.goBack }}
           />
         }
