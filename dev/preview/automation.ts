@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 
 import { navigationRef } from '../../app/src/lib/navigationRef';
+import { useLastUserStore } from '../../app/src/stores/auth/lastUser';
 import { usePreferencesStore, type Preferences } from '../../app/src/stores/preferences';
 import type { DevClient } from '../client/devClient';
 import type { ReadMeter } from '../client/readMeter';
@@ -8,6 +9,8 @@ import type { ReadMeter } from '../client/readMeter';
 /** What the browser tests and benchmarks can call, as `window.bulbit`. */
 export interface Automation extends Pick<DevClient, 'signInAs' | 'setNetworkMode' | 'syncClock'> {
   readMeter: ReadMeter;
+  /** Returns the user whose session the next launch opens first. */
+  getLastUserId(): string | null;
   getRouteName(): string | undefined;
   navigate(name: string, params?: object): void;
   setPreferences(preferences: Partial<Preferences>): void;
@@ -28,6 +31,7 @@ export function createAutomation(
     setNetworkMode,
     syncClock,
     readMeter,
+    getLastUserId: () => useLastUserStore.getState().userId,
     getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
     navigate: (name, params) =>
       navigationRef.dispatch(

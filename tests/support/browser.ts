@@ -33,6 +33,7 @@ export async function openApp(page, user) {
   await page.evaluate(() => window.bulbit.syncClock());
   if (!user) return;
   await page.evaluate((userId) => window.bulbit.signInAs(userId), user.id);
+  await page.waitForFunction((userId) => window.bulbit.getLastUserId() === userId, user.id);
   await page.reload();
   await page.waitForFunction(() => window.bulbit?.getRouteName());
 }
