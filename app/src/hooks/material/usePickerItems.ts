@@ -52,7 +52,8 @@ export function useCategoryCountLabel(): (category: Category) => string | null {
   const pages = useCatalogCache((state) => state.pages);
   return (category) => {
     const itemCount = pages[category]?.length;
-    if (itemCount === undefined) return null;
+    // A cached count of 0 would read as the result of a request that is pending or has failed.
+    if (!itemCount) return null;
     return itemCount < PICKER_PAGE_SIZE ? String(itemCount) : `${PICKER_PAGE_SIZE}+`;
   };
 }
