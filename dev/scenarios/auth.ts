@@ -1,4 +1,14 @@
+import { POLICY_VERSION } from '@bulbit/domain';
+
 import type { Controls } from '../functions/controls';
+
+/** The part of a sign-up's input that accepts every policy. */
+export const SAMPLE_CONSENTS = {
+  policy_version: POLICY_VERSION,
+  agrees_to_terms: true,
+  agrees_to_privacy: true,
+  is_14_or_older: true,
+} as const;
 
 export async function getLatestCode(controls: Controls): Promise<string> {
   const message = (await controls.listCodes()).at(-1);

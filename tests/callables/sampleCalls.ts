@@ -1,18 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  addDays,
-  collections,
-  DAY_MS,
-  getSeoulDate,
-  getThreadId,
-  paths,
-  POLICY_VERSION,
-} from '@bulbit/domain';
+import { addDays, collections, DAY_MS, getSeoulDate, getThreadId, paths } from '@bulbit/domain';
 
 import { pick } from 'es-toolkit';
 
 import { SAMPLE_PHOTOS } from '../../dev/photos/samples';
+import { SAMPLE_CONSENTS } from '../../dev/scenarios/auth';
 import { sendSampleMessage } from '../../dev/scenarios/chat';
 import { SAMPLE_ADDRESS } from '../../dev/scenarios/location';
 import { createMaterial } from '../../dev/scenarios/material';
@@ -128,10 +121,7 @@ export async function createSampleCalls(controls) {
       role: 'customer',
       display_name: '김서연',
       language: 'ko',
-      policy_version: POLICY_VERSION,
-      agrees_to_terms: true,
-      agrees_to_privacy: true,
-      is_14_or_older: true,
+      ...SAMPLE_CONSENTS,
     },
     cancelSignUp: {},
     requestDeletion: {},

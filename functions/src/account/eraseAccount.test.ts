@@ -6,7 +6,6 @@ import {
   finishJobContract,
   getThreadId,
   paths,
-  POLICY_VERSION,
   registerPushTokenContract,
   reportContentContract,
   reportProblemContract,
@@ -22,6 +21,7 @@ import {
 import { expect, test } from 'vitest';
 
 import { eraseSampleAccount } from '../../../dev/scenarios/account';
+import { SAMPLE_CONSENTS } from '../../../dev/scenarios/auth';
 import { sendSampleMessage } from '../../../dev/scenarios/chat';
 import { SAMPLE_ADDRESS } from '../../../dev/scenarios/location';
 import { createMaterial } from '../../../dev/scenarios/material';
@@ -200,15 +200,9 @@ test('the old token is refused, and cannot sign up again', async () => {
   await eraseSampleAccount(controls, customer);
   const refusal = { reason: 'unauthenticated' };
   await expect(controls.call(customer, cancelDeletionContract, {})).rejects.toMatchObject(refusal);
-  const consents = {
-    policy_version: POLICY_VERSION,
-    agrees_to_terms: true,
-    agrees_to_privacy: true,
-    is_14_or_older: true,
-  };
   await expect(
     controls.call(customer, signUpContract, {
-      ...consents,
+      ...SAMPLE_CONSENTS,
       role: 'pro',
       display_name: '김서연',
       language: 'ko',

@@ -1,13 +1,13 @@
 import {
   DURATIONS_MS,
   paths,
-  POLICY_VERSION,
   requestDeletionContract,
   restoreCustomerContract,
   signUpContract,
 } from '@bulbit/domain';
 import { expect, test } from 'vitest';
 
+import { SAMPLE_CONSENTS } from '../../../dev/scenarios/auth';
 import { dumpDatabase } from '../../../tests/support/dumpDatabase';
 import { setUpBackend } from '../../../tests/support/functions';
 import { resolveAuthUserId } from '../auth/authUser';
@@ -21,10 +21,7 @@ async function signUp(role = 'customer') {
     role,
     display_name: '김서연',
     language: 'ko',
-    policy_version: POLICY_VERSION,
-    agrees_to_terms: true,
-    agrees_to_privacy: true,
-    is_14_or_older: true,
+    ...SAMPLE_CONSENTS,
   });
   return controls.get(paths.user(id));
 }

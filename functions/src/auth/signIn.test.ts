@@ -11,7 +11,7 @@ import {
 import { range } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
 
-import { getLatestCode, getWrongCode } from '../../../dev/scenarios/auth';
+import { getLatestCode, getWrongCode, SAMPLE_CONSENTS } from '../../../dev/scenarios/auth';
 import { setUpBackend } from '../../../tests/support/functions';
 import { CODES_PER_ADDRESS_PER_HOUR, requestCode as requestCodeCallable } from './requestCode';
 import { SIGN_IN_CODES } from './storedCode';
@@ -180,10 +180,7 @@ describe('signUp', () => {
     role: 'pro',
     display_name: ' 박정호 ',
     language: 'en',
-    policy_version: POLICY_VERSION,
-    agrees_to_terms: true,
-    agrees_to_privacy: true,
-    is_14_or_older: true,
+    ...SAMPLE_CONSENTS,
   };
   const signUp = (uid, overrides) => controls.call({ id: uid }, signUpContract, { ...INPUT, ...overrides });
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { playHaptic } from '../../lib/haptics';
+import { addHaptic } from '../../lib/haptics';
 import type { TouchableProps } from './Touchable';
 
 const PRESSED_STYLE = { opacity: 0.5 };
@@ -17,10 +17,7 @@ export function DimmingTouchable({
   return (
     <Pressable
       role={role}
-      onPress={() => {
-        if (haptic) playHaptic(haptic);
-        onPress();
-      }}
+      onPress={addHaptic(onPress, haptic)}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
       {...props}
     />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { playHaptic, type HapticKind } from '../../lib/haptics';
+import { addHaptic, type HapticKind } from '../../lib/haptics';
 import { animateTo, PRESSED_SCALE } from '../../lib/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -29,10 +29,7 @@ export function Touchable({
       role={role}
       onPressIn={() => scale.set(animateTo(PRESSED_SCALE, 'press'))}
       onPressOut={() => scale.set(animateTo(1, 'release'))}
-      onPress={() => {
-        if (haptic) playHaptic(haptic);
-        onPress();
-      }}
+      onPress={addHaptic(onPress, haptic)}
       style={[style, pressStyle]}
       {...props}
     />
